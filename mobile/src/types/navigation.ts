@@ -1,0 +1,73 @@
+import type { Album } from '@fullspin/contract/albums';
+import type { ReviewContent } from '@fullspin/contract/reviews';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Feed: undefined;
+  Search: undefined;
+  Diary: undefined;
+  ListenLater: undefined;
+  Profile: undefined;
+};
+
+export type StorySubject =
+  | {
+      type: 'album';
+      album: Album;
+      stars: number | null;
+      review: ReviewContent | null;
+    }
+  | { type: 'tierList'; tierListId: string };
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  Album: { albumId: string };
+  AlbumListens: { albumId: string };
+  Artist: { artistId: string };
+  LogPicker: undefined;
+  AddAlbum: { query?: string };
+
+  User: { userId: string };
+  EditProfile: undefined;
+  Follows: { userId: string; direction: 'followers' | 'following' };
+  FollowRequests: undefined;
+  BlockedUsers: undefined;
+  Compare: { userId: string };
+  ComparePicker: { albumId: string };
+
+  TierList: { tierListId: string };
+  TierListEditor: { artistId: string; tierListId?: string };
+  Ranking: { rankingId: string };
+  RankingEditor: { rankingId?: string };
+  Story: { subject: StorySubject };
+
+  Conversations: undefined;
+  Chat: { threadId: string };
+
+  Settings: undefined;
+  FavouriteGenres: undefined;
+  Password: undefined;
+  NotificationSettings: undefined;
+  Language: undefined;
+  PrivacyPromise: undefined;
+  HistoryImport: undefined;
+  DeleteAccount: undefined;
+  Report: {
+    targetType: 'review' | 'message' | 'profile' | 'list';
+    targetId: string;
+  };
+  Moderation: undefined;
+};
+
+export type StackScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
