@@ -1,0 +1,42 @@
+import swagger from '@fastify/swagger';
+import { errorResponseSchema } from '@fullspin/contract/errors';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+
+import { version } from '../../../package.json';
+import type { ApiServer } from '../types';
+import type { AccessLevel } from './access';
+
+const BEARER = { bearer: [] };
+const SECURITY_REQUIREMENTS: Record<AccessLevel, Record<string, string[]>[]> = {
+  public: [],
+  optional: [{}, BEARER],
+  account: [BEARER],
+  member: [BEARER],
+  moderator: [BEARER],
+};
+
+/** Collects every route that is registered afterwards into the OpenAPI document. */
+export const registerOpenApi = async (server: ApiServer): Promise<void> => {
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Fullspin API', version },
+      components: {
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+    transform: operation =>
+      jsonSchemaTransform({
+        ...operation,
+        schema: {
+          ...operation.schema,
+          security:
+            SECURITY_REQUIREMENTS[operation.route.config?.access ?? 'member'],
+          response: {
+            ...(operation.schema?.response as object),
+            default: errorResponseSchema,
+          },
+        },
+      }),
+  });
+};

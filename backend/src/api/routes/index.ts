@@ -1,0 +1,58 @@
+import type { RouteRegistrar } from '../types';
+import { registerAccountRoutes } from './account';
+import { registerAlbumRoutes } from './albums';
+import { registerArtistRoutes } from './artists';
+import { registerAuthRoutes } from './auth';
+import { registerBlockRoutes } from './blocks';
+import { registerCatalogueRoutes } from './catalogue';
+import { registerChatRoutes } from './chat';
+import { registerCompareRoutes } from './compare';
+import { registerDiaryRoutes } from './diary';
+import { registerDiscoverRoutes } from './discover';
+import { registerExportRoutes } from './export';
+import { registerFeedRoutes } from './feed';
+import { registerFollowRoutes } from './follows';
+import { registerImportRoutes } from './imports';
+import { registerListenLaterRoutes } from './listenLater';
+import { registerLogRoutes } from './logs';
+import { registerMediaRoutes } from './media';
+import { registerModerationRoutes } from './moderation';
+import { registerNotificationRoutes } from './notifications';
+import { registerProfileRoutes } from './profile';
+import { registerRankingRoutes } from './rankings';
+import { registerRatingRoutes } from './ratings';
+import { registerReviewRoutes } from './reviews';
+import { registerSystemRoutes } from './system';
+import { registerThreadRoutes } from './threads';
+import { registerTierListRoutes } from './tierLists';
+import { registerUserRoutes } from './users';
+
+export const ROUTE_REGISTRARS: RouteRegistrar[] = [
+  registerAccountRoutes,
+  registerAlbumRoutes,
+  registerArtistRoutes,
+  registerAuthRoutes,
+  registerBlockRoutes,
+  registerCatalogueRoutes,
+  registerChatRoutes,
+  registerCompareRoutes,
+  registerDiaryRoutes,
+  registerDiscoverRoutes,
+  registerExportRoutes,
+  registerFeedRoutes,
+  registerFollowRoutes,
+  registerImportRoutes,
+  registerListenLaterRoutes,
+  registerLogRoutes,
+  registerMediaRoutes,
+  registerModerationRoutes,
+  registerNotificationRoutes,
+  registerProfileRoutes,
+  registerRankingRoutes,
+  registerRatingRoutes,
+  registerReviewRoutes,
+  registerSystemRoutes,
+  registerThreadRoutes,
+  registerTierListRoutes,
+  registerUserRoutes,
+];

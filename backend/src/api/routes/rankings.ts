@@ -1,0 +1,3 @@
+import type { RouteRegistrar } from '../types';
+
+export const registerRankingRoutes: RouteRegistrar = () => {};

@@ -1,0 +1,45 @@
+import { Kysely, PostgresDialect, type Transaction } from 'kysely';
+import pg from 'pg';
+
+import type { Logger } from '../core/logger';
+import { PreparingClient } from './preparingClient';
+import type { Tables } from './tables';
+
+const POOL_SIZE = 20;
+const CONNECTION_TIMEOUT_MS = 5000;
+
+export type Database = Kysely<Tables>;
+export type DatabaseTransaction = Transaction<Tables>;
+
+export interface DatabaseConnection {
+  db: Database;
+  /** The pool behind `db`. `pool.end()` closes both. */
+  pool: pg.Pool;
+}
+
+const types = new pg.TypeOverrides();
+// pg's default parser converts a date to local midnight, which shifts it across time zones.
+types.setTypeParser(pg.types.builtins.DATE, (text: string) => text);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) =>
+  new Date(text).toISOString(),
+);
+
+export const connectDatabase = (
+  databaseUrl: string,
+  logger: Logger,
+): DatabaseConnection => {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    Client: PreparingClient,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: POOL_SIZE,
+    types,
+  });
+  pool.on('error', error =>
+    logger.warn({ err: error }, 'Idle database connection failed'),
+  );
+  // A lost connection rejects the active query and also emits `error`, which
+  // would terminate the process if a checked-out client had no listener.
+  pool.on('connect', client => client.on('error', () => {}));
+  return { db: new Kysely({ dialect: new PostgresDialect({ pool }) }), pool };
+};

@@ -1,0 +1,16 @@
+import { deleteExpiredCredentials } from '../services/auth/expiry';
+import { deleteUnusedAvatars } from '../services/profiles/avatars';
+import type { JobDefinition } from './types';
+
+export const ACCOUNT_JOBS: JobDefinition[] = [
+  {
+    name: 'delete_expired_credentials',
+    schedule: '10 * * * *',
+    run: ({ db }) => deleteExpiredCredentials(db),
+  },
+  {
+    name: 'delete_unused_avatars',
+    schedule: '20 * * * *',
+    run: deleteUnusedAvatars,
+  },
+];

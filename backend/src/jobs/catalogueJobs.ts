@@ -1,0 +1,3 @@
+import type { JobDefinition } from './types';
+
+export const CATALOGUE_JOBS: JobDefinition[] = [];

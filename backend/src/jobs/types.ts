@@ -1,0 +1,10 @@
+import type { AppContext } from '../services/context';
+
+/** A background task. It may run more than once for the same payload, so it must be idempotent. */
+export interface JobDefinition {
+  name: string;
+  /** A cron expression in UTC. Without it, the task runs only through `enqueueJob`. */
+  schedule?: string;
+  /** `id` is the one passed to `enqueueJob`; a scheduled run has none. */
+  run(context: AppContext, payload: { id: string }): Promise<void>;
+}

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import websocket from '@fastify/websocket';
+import { LIMITS } from '@fullspin/contract/limits';
+import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import { registerAccessControl } from './api/hooks/access';
+import { handleError } from './api/hooks/errors';
+import { registerJsonBodyParser } from './api/hooks/jsonBody';
+import { registerOpenApi } from './api/hooks/openapi';
+import { ROUTE_REGISTRARS } from './api/routes';
+import type { ApiServer } from './api/types';
+import { createNotFoundError } from './core/errors';
+import type { AppContext } from './services/context';
+
+/** Builds the API without listening. `trustedProxyCount` proxies may set X-Forwarded-For. */
+export const buildServer = async (
+  context: AppContext,
+  trustedProxyCount: number = 0,
+): Promise<ApiServer> => {
+  const server = Fastify({
+    loggerInstance: context.logger as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: LIMITS.jsonBodyMaxBytes,
+    trustProxy: (_address, hopIndex) => hopIndex < trustedProxyCount,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler((request, reply) =>
+    handleError(createNotFoundError('Route'), request, reply),
+  );
+  registerJsonBodyParser(server);
+
+  await server.register(helmet);
+  await server.register(multipart, {
+    limits: { files: 1, fields: 10, fieldSize: 1024 },
+  });
+  await server.register(websocket, {
+    options: { maxPayload: LIMITS.socketFrameMaxBytes },
+  });
+  await registerOpenApi(server);
+  registerAccessControl(server, context);
+
+  for (const registerRoutes of ROUTE_REGISTRARS) {
+    registerRoutes(server, context);
+  }
+  return server;
+};

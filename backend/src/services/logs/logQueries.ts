@@ -1,0 +1,108 @@
+import type { Log } from '@fullspin/contract/logs';
+import type { Page, PageQuery } from '@fullspin/contract/pages';
+import {
+  type Expression,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
+import { z } from 'zod';
+
+import {
+  buildPage,
+  cursorBigintSchema,
+  cursorDateSchema,
+  decodeCursor,
+} from '../../core/cursors';
+import { createNotFoundError } from '../../core/errors';
+import type { Database } from '../../db/database';
+import type { Tables } from '../../db/tables';
+import { LOG_COLUMNS, type LogRow, mapLogRow } from '../rows/logRow';
+import { isNotHidden } from '../visibility';
+
+const logCursorSchema = z.tuple([cursorDateSchema, cursorBigintSchema]);
+
+type LogQuery = SelectQueryBuilder<
+  Tables,
+  'logs' | 'albums' | 'reviews',
+  LogRow
+>;
+
+/** Selects logs with their albums and the reviews that are not hidden from the viewer. */
+export const selectLogs = (db: Database, viewerId: string | null): LogQuery =>
+  db
+    .selectFrom('logs')
+    .innerJoin('albums', 'albums.id', 'logs.album_id')
+    .leftJoin('reviews', join =>
+      join
+        .onRef('reviews.log_id', '=', 'logs.id')
+        .on(isNotHidden(viewerId, 'reviews')),
+    )
+    .select(LOG_COLUMNS) as LogQuery;
+
+export const findOwnLog = async (
+  db: Database,
+  userId: string,
+  logId: string,
+): Promise<Log | undefined> => {
+  const row = await selectLogs(db, userId)
+    .where('logs.id', '=', logId)
+    .where('logs.user_id', '=', userId)
+    .executeTakeFirst();
+  return row && mapLogRow(row);
+};
+
+export const getOwnLog = async (
+  db: Database,
+  userId: string,
+  logId: string,
+): Promise<Log> => {
+  const log = await findOwnLog(db, userId, logId);
+  if (!log) {
+    throw createNotFoundError('Log');
+  }
+  return log;
+};
+
+interface LogPageRequest extends PageQuery {
+  viewerId: string | null;
+  ownerId: string;
+  /** Conditions on `logs`, `albums` and `reviews`. */
+  filters?: Expression<SqlBool>[];
+}
+
+/** Pages the owner's logs, latest listen first. The caller checks that the viewer may see them. */
+export const listLogs = async (
+  db: Database,
+  { viewerId, ownerId, filters = [], cursor, limit }: LogPageRequest,
+): Promise<Page<Log>> => {
+  let query = selectLogs(db, viewerId)
+    .where('logs.user_id', '=', ownerId)
+    .where(eb => eb.and(filters))
+    .orderBy('logs.listened_on', 'desc')
+    .orderBy('logs.sequence_number', 'desc')
+    .limit(limit + 1);
+  const sortKey = decodeCursor(cursor, logCursorSchema);
+  if (sortKey) {
+    query = query.where(
+      sql<boolean>`(logs.listened_on, logs.sequence_number) < (${sql.join(sortKey)})`,
+    );
+  }
+  return buildPage(await query.execute(), limit, mapLogRow, row => [
+    row.listened_on,
+    row.sequence_number,
+  ]);
+};
+
+export const listOwnAlbumLogs = (
+  db: Database,
+  userId: string,
+  albumId: string,
+  page: PageQuery,
+): Promise<Page<Log>> =>
+  listLogs(db, {
+    ...page,
+    viewerId: userId,
+    ownerId: userId,
+    filters: [sql`logs.album_id = ${albumId}`],
+  });

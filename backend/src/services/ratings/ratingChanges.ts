@@ -1,0 +1,86 @@
+import type { Rating } from '@fullspin/contract/ratings';
+import { sql } from 'kysely';
+
+import type { DatabaseTransaction } from '../../db/database';
+import { mapRatingRow, RATING_COLUMNS } from '../rows/ratingRow';
+
+export interface RatingChange {
+  albumId: string;
+  /** Null removes the rating. */
+  rating: Rating | null;
+}
+
+/**
+ * The only writer of `ratings` and `album_totals`. `changes` has at most one entry per album.
+ * Call it once, last, inside `runUserTransaction`: totals are then locked briefly
+ * and in album id order, which rules out deadlocks.
+ */
+export const saveRatingChanges = async (
+  transaction: DatabaseTransaction,
+  userId: string,
+  changes: RatingChange[],
+): Promise<void> => {
+  const rows = changes.map(({ albumId, rating }) => ({
+    user_id: userId,
+    album_id: albumId,
+    stars: rating?.stars,
+    given_at: rating?.givenAt,
+    source_log_id: rating?.sourceLogId,
+    direct_stars: rating?.direct?.stars,
+    direct_given_at: rating?.direct?.givenAt,
+  }));
+  // All parts of the statement share one snapshot, so `old_stars` precedes the writes.
+  await sql`
+    with changes as (
+      select * from json_populate_recordset(null::ratings, ${JSON.stringify(rows)})
+    ), removed as (
+      delete from ratings
+      where user_id = ${userId}
+        and album_id = any(array(select album_id from changes where stars is null))
+    ), saved as (
+      insert into ratings select * from changes where stars is not null
+      on conflict (user_id, album_id) do update set
+        stars = excluded.stars,
+        given_at = excluded.given_at,
+        source_log_id = excluded.source_log_id,
+        direct_stars = excluded.direct_stars,
+        direct_given_at = excluded.direct_given_at
+    ), star_changes as materialized (
+      select album_id, coalesce(stars, 0) as new_stars, coalesce((
+        select stars from ratings where user_id = changes.user_id and album_id = changes.album_id
+      ), 0) as old_stars
+      from changes
+    )
+    insert into album_totals (album_id, star_1_count, star_2_count, star_3_count, star_4_count, star_5_count)
+    select album_id,
+      (new_stars = 1)::int - (old_stars = 1)::int,
+      (new_stars = 2)::int - (old_stars = 2)::int,
+      (new_stars = 3)::int - (old_stars = 3)::int,
+      (new_stars = 4)::int - (old_stars = 4)::int,
+      (new_stars = 5)::int - (old_stars = 5)::int
+    from star_changes where new_stars <> old_stars order by album_id
+    on conflict (album_id) do update set
+      star_1_count = album_totals.star_1_count + excluded.star_1_count,
+      star_2_count = album_totals.star_2_count + excluded.star_2_count,
+      star_3_count = album_totals.star_3_count + excluded.star_3_count,
+      star_4_count = album_totals.star_4_count + excluded.star_4_count,
+      star_5_count = album_totals.star_5_count + excluded.star_5_count
+  `.execute(transaction);
+};
+
+/** Replaces the user's rating of `albumId` with the result of `applyRule`. */
+export const updateRating = async (
+  transaction: DatabaseTransaction,
+  userId: string,
+  albumId: string,
+  applyRule: (rating: Rating | null) => Rating | null,
+): Promise<void> => {
+  const row = await transaction
+    .selectFrom('ratings')
+    .select(RATING_COLUMNS)
+    .where('user_id', '=', userId)
+    .where('album_id', '=', albumId)
+    .executeTakeFirst();
+  const rating = applyRule(row ? mapRatingRow(row) : null);
+  await saveRatingChanges(transaction, userId, [{ albumId, rating }]);
+};
