@@ -58,6 +58,7 @@ const FIELD_ERROR_MESSAGES = {
   invalid_date: 'must be an existing date in YYYY-MM-DD format',
   date_too_early: 'must not be before 1900-01-01',
   date_in_future: 'must not be in the future',
+  invalid_year: 'must be a year from 1880 to next year',
 } as const;
 
 export type FieldErrorCode = keyof typeof FIELD_ERROR_MESSAGES;

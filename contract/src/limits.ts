@@ -13,6 +13,7 @@ export const LIMITS = {
   listenLaterNoteMaxLength: 200,
   searchMinLength: 2,
   searchMaxLength: 200,
+  catalogueNameMaxLength: 500,
   listTitleMaxLength: 80,
   tierLabelMaxLength: 12,
   tierMinCount: 2,

@@ -1,9 +1,36 @@
 import { randomBytes } from 'node:crypto';
 
-import { ALBUM_COLUMNS, mapAlbumRow } from '../../src/services/rows/albumRow';
+import {
+  buildAlbumNameColumns,
+  lockCatalogue,
+  saveAlbums,
+  saveArtists,
+  UNSAVED_ID,
+} from '../../src/services/catalogue/catalogueWrites';
+import { mapAlbumRow } from '../../src/services/rows/albumRow';
 
-/** Creates a catalogue album and returns it as an `Album`. Albums with one `artistName` share an artist. */
-export const createAlbum = async (
+const findOrCreateArtist = async (db, { artist_name, artist_key }) => {
+  const existingArtist = await db
+    .selectFrom('artists')
+    .select('id')
+    .where('name_key', '=', artist_key)
+    .where('name', '=', artist_name)
+    .executeTakeFirst();
+  if (existingArtist) {
+    return existingArtist;
+  }
+  const artist = {
+    id: UNSAVED_ID,
+    name: artist_name,
+    name_key: artist_key,
+    is_member_added: false,
+  };
+  await saveArtists(db, [artist]);
+  return artist;
+};
+
+/** Creates a searchable catalogue album and returns it as an `Album`. Albums with one `artistName` share an artist. */
+export const createAlbum = (
   { db },
   {
     title = `Album ${randomBytes(4).toString('hex')}`,
@@ -13,30 +40,23 @@ export const createAlbum = async (
     trackCount = 10,
     popularity = 0,
   } = {},
-) => {
-  const artist =
-    (await db
-      .selectFrom('artists')
-      .select('id')
-      .where('name', '=', artistName)
-      .executeTakeFirst()) ??
-    (await db
-      .insertInto('artists')
-      .values({ name: artistName })
-      .returning('id')
-      .executeTakeFirstOrThrow());
-  const row = await db
-    .insertInto('albums')
-    .values({
+) =>
+  db.transaction().execute(async transaction => {
+    await lockCatalogue(transaction);
+    const nameColumns = buildAlbumNameColumns(artistName, title);
+    const artist = await findOrCreateArtist(transaction, nameColumns);
+    const album = {
+      ...nameColumns,
+      id: UNSAVED_ID,
       artist_id: artist.id,
-      artist_name: artistName,
-      title,
       release_date: releaseDate,
       genre,
       track_count: trackCount,
       popularity,
-    })
-    .returning(ALBUM_COLUMNS)
-    .executeTakeFirstOrThrow();
-  return mapAlbumRow(row);
-};
+      cover_key: null,
+      is_member_added: false,
+      source: 'test',
+    };
+    await saveAlbums(transaction, [album]);
+    return mapAlbumRow({ ...album, album_id: album.id, album_title: title });
+  });

@@ -1,0 +1,25 @@
+import { type RawBuilder, sql } from 'kysely';
+
+export interface AlbumKeys {
+  artist_key: string;
+  title_key: string;
+}
+
+/** Albums with an equal result are namesakes: they have the same artist name and title. */
+export const getNamesakeKey = (album: AlbumKeys): string =>
+  `${album.artist_key} ${album.title_key}`;
+
+/** Selects the `id` of every album that has one of `keys`. */
+export const selectNamesakeIds = (keys: AlbumKeys[]): RawBuilder<unknown> =>
+  // `offset 0` keeps the subquery from being flattened, so that each key is one index look-up.
+  sql`
+    select namesake.id
+    from unnest(
+      (select ${keys.map(key => key.artist_key)}::text[]),
+      (select ${keys.map(key => key.title_key)}::text[])
+    ) as keys (artist_key, title_key),
+    lateral (
+      select id from albums
+      where artist_key = keys.artist_key and title_key = keys.title_key offset 0
+    ) as namesake
+  `;
