@@ -43,6 +43,10 @@ export default [
   },
   ...reactNativeConfig,
   {
+    files: ['**/*.js'],
+    languageOptions: { parserOptions: { requireConfigFile: false } },
+  },
+  {
     rules: {
       'no-void': ['error', { allowAsStatement: true }],
       'react/react-in-jsx-scope': 'off',

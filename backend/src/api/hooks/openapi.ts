@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import { errorResponseSchema } from '@fullspin/contract/errors';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import type { ApiServer } from '../types';
 import type { AccessLevel } from './access';
 
@@ -20,7 +20,7 @@ export const registerOpenApi = async (server: ApiServer): Promise<void> => {
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Fullspin API', version },
+      info: { title: 'Fullspin API', version: manifest.version },
       components: {
         securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
       },

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="dark" />
+    <title>Fullspin</title>
+    <link rel="icon" href="/icon.svg" />
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        background: #111;
+      }
+      #root {
+        display: flex;
+        height: 100%;
+        overflow: hidden;
+        background: #000;
+      }
+      body {
+        max-width: 430px;
+        margin: 0 auto;
+        /* Makes the body the containing block of fixed-position modals. */
+        contain: layout;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/dev/browser/index.bundle?platform=web"></script>
+  </body>
+</html>

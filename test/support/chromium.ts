@@ -1,0 +1,18 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns the path of CHROMIUM_PATH or, if that is unset, of the first Chromium on PATH. */
+export const findChromium = () => {
+  const { CHROMIUM_PATH } = process.env;
+  const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES;
+  const executablePath = candidates
+    .map(name => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      `Cannot find Chromium (tried ${candidates.join(', ')}). Set CHROMIUM_PATH to its executable.`,
+    );
+  }
+  return executablePath;
+};

@@ -1,0 +1,40 @@
+const MOVE_STEP_COUNT = 15;
+const FRAME_MS = 20;
+
+const getCentre = async locator => {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+/**
+ * Drags a finger from the locator `source` to `target`: a locator, or an offset `{ x, y }`.
+ * The finger rests for `holdMs` before it moves and before it lifts, as drag and drop requires.
+ */
+export const dragByTouch = async (source, target, { holdMs = 0 } = {}) => {
+  const page = source.page();
+  await source.scrollIntoViewIfNeeded();
+  const start = await getCentre(source);
+  const end =
+    'boundingBox' in target
+      ? await getCentre(target)
+      : { x: start.x + (target.x ?? 0), y: start.y + (target.y ?? 0) };
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  await dispatchTouch('touchStart', [start]);
+  await page.waitForTimeout(holdMs);
+  for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
+    const progress = step / MOVE_STEP_COUNT;
+    await dispatchTouch('touchMove', [
+      {
+        x: start.x + (end.x - start.x) * progress,
+        y: start.y + (end.y - start.y) * progress,
+      },
+    ]);
+    await page.waitForTimeout(FRAME_MS);
+  }
+  await page.waitForTimeout(holdMs);
+  await dispatchTouch('touchEnd', []);
+  await session.detach();
+};
