@@ -82,5 +82,7 @@ test('a write whose response is dropped still reaches the API', async ({
   });
 
   expect(status).toBe('failed');
-  expect((await member.get(`/logs/${log.id}`)).status).toBe(200);
+  expect(await api.db.selectFrom('logs').select('id').execute()).toEqual([
+    { id: log.id },
+  ]);
 });
