@@ -67,8 +67,6 @@ export const tokensSchema = z.object({
 export type Tokens = z.infer<typeof tokensSchema>;
 
 export const signInResultSchema = tokensSchema.extend({
-  /** Equal to `profile.id` once the profile exists. */
-  userId: z.string(),
   profile: profileSchema.nullable(),
 });
 export type SignInResult = z.infer<typeof signInResultSchema>;

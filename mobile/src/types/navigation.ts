@@ -22,7 +22,6 @@ export type StorySubject =
 
 export type RootStackParamList = {
   Welcome: undefined;
-  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   Album: { albumId: string };

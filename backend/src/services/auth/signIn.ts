@@ -30,5 +30,5 @@ export const signInUser = async (
   const userId = await findOrCreateAccount(context.db, input.email);
   const profile = await findProfile(context.db, userId);
   assertNotDeleting(profile?.status);
-  return { ...(await createSession(context, userId)), userId, profile };
+  return { ...(await createSession(context, userId)), profile };
 };

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import DialogProvider from './src/components/overlays/DialogProvider';
+import ToastProvider from './src/components/overlays/ToastProvider';
+import StoreProvider from './src/components/StoreProvider';
+import { COLORS } from './src/constants/theme';
+import type { Device } from './src/device/types';
+import { DeviceContext } from './src/hooks/useDevice';
+import { i18n } from './src/locales/i18n';
+import Navigation from './src/navigations/Navigation';
+import RootStack from './src/navigations/RootStack';
+
+interface Props {
+  device: Device;
+}
+
+const App = ({ device }: Props): ReactElement => (
+  <GestureHandlerRootView style={styles.root}>
+    <StatusBar barStyle="light-content" />
+    <DeviceContext value={device}>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StoreProvider>
+              <DialogProvider>
+                <ToastProvider>
+                  <Navigation>
+                    <RootStack />
+                  </Navigation>
+                </ToastProvider>
+              </DialogProvider>
+            </StoreProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </DeviceContext>
+  </GestureHandlerRootView>
+);
+
+export default App;
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: COLORS.page },
+});

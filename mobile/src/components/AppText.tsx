@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import {
+  type ColorName,
+  COLORS,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '../constants/theme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isBold?: boolean;
+  isCentered?: boolean;
+}
+
+const AppText = ({
+  variant = 'body',
+  color = 'text',
+  isBold,
+  isCentered,
+  style,
+  ...props
+}: Props): ReactElement => (
+  <Text
+    style={[
+      TYPOGRAPHY[variant],
+      { color: COLORS[color] },
+      isBold && styles.bold,
+      isCentered && styles.centered,
+      style,
+    ]}
+    {...props}
+  />
+);
+
+export default AppText;
+
+const styles = StyleSheet.create({
+  bold: { fontWeight: '600' },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,120 @@
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { RefreshControl } from 'react-native';
+
+import { isUnreachableError } from '../api/apiError';
+import { COLORS } from '../constants/theme';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useRefresh } from '../hooks/useRefresh';
+import type { Resource } from '../hooks/useResource';
+import ResourceFallback from './ResourceFallback';
+
+// By default FlashList anchors the first visible row, which would hide a row added above it.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface ListResource extends Pick<
+  Resource<unknown>,
+  'data' | 'error' | 'isFetching' | 'refetch'
+> {
+  hasNextPage?: boolean;
+  fetchNextPage?: () => void;
+}
+
+interface Props<Item> extends Omit<
+  FlashListProps<Item>,
+  'data' | 'ListEmptyComponent' | 'ListFooterComponent'
+> {
+  resource: ListResource;
+  /** The rows to show: `resource.data`, or what the screen derives from it. */
+  items: Item[] | undefined;
+  keyExtractor: (item: Item) => string;
+  /** Shown only after a successful load with no rows. */
+  emptyState: ReactNode;
+  errorTitle?: string;
+  /** Shown after the last page. */
+  footer?: ReactNode;
+}
+
+/** A virtualized list with paging, pull-to-refresh, and loading, error and empty states. */
+const PagedList = <Item,>({
+  resource,
+  items = [],
+  emptyState,
+  errorTitle,
+  footer,
+  ...listProps
+}: Props<Item>): ReactElement => {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const paddingBottom = useBottomInset();
+  const { isRefreshing, refresh } = useRefresh(resource.refetch);
+  useScrollToTop(listRef);
+
+  const { error, hasNextPage = false, isFetching, fetchNextPage } = resource;
+
+  // The end can be reached during a refetch, so the request waits until that has settled.
+  const [isNextPageRequested, setIsNextPageRequested] = useState(false);
+  useEffect(() => {
+    if (isNextPageRequested && !isFetching && !error) {
+      setIsNextPageRequested(false);
+      fetchNextPage?.();
+    }
+  }, [isNextPageRequested, isFetching, error, fetchNextPage]);
+
+  const renderFooter = (): ReactNode => {
+    if (
+      resource.data === undefined ||
+      (items.length === 0 && error && !isUnreachableError(error))
+    ) {
+      return <ResourceFallback resource={resource} errorTitle={errorTitle} />;
+    }
+    if (hasNextPage) {
+      return (
+        <ResourceFallback
+          resource={{ error, refetch: async () => fetchNextPage?.() }}
+          errorTitle={errorTitle}
+        />
+      );
+    }
+    return (
+      <>
+        {items.length === 0 && emptyState}
+        {footer}
+      </>
+    );
+  };
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      onEndReached={() => setIsNextPageRequested(hasNextPage)}
+      onEndReachedThreshold={1.5}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refresh}
+          tintColor={COLORS.text}
+        />
+      }
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom }}
+      ListFooterComponent={<>{renderFooter()}</>}
+      {...listProps}
+    />
+  );
+};
+
+export default PagedList;

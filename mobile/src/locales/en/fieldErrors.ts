@@ -1,0 +1,15 @@
+export default {
+  required: 'Fill this in.',
+  too_short: 'Use at least {{limit, number}} characters.',
+  too_long: 'Use at most {{limit, number}} characters.',
+  too_few: 'Choose at least {{limit}}.',
+  too_many: 'Choose at most {{limit}}.',
+  duplicate_items: 'Each one can appear only once.',
+  invalid_characters: "This has a character that can't be saved.",
+  invalid_email: 'Enter an e-mail address, like name@example.com.',
+  invalid_sign_in_code: 'Enter the 6 digits from the e-mail.',
+  invalid_handle: 'Use 3 to 20 characters: a–z, 0–9 and _.',
+  invalid_date: "That date doesn't exist.",
+  date_too_early: 'Choose a date from 1900 on.',
+  date_in_future: "The date can't be in the future.",
+};

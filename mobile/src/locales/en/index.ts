@@ -1,0 +1,49 @@
+import album from './album';
+import artist from './artist';
+import auth from './auth';
+import chat from './chat';
+import common from './common';
+import compare from './compare';
+import diary from './diary';
+import discover from './discover';
+import errors from './errors';
+import feed from './feed';
+import fieldErrors from './fieldErrors';
+import genres from './genres';
+import historyImport from './historyImport';
+import listenLater from './listenLater';
+import lists from './lists';
+import log from './log';
+import moderation from './moderation';
+import notifications from './notifications';
+import profile from './profile';
+import search from './search';
+import settings from './settings';
+import story from './story';
+import tabs from './tabs';
+
+export default {
+  album,
+  artist,
+  auth,
+  chat,
+  common,
+  compare,
+  diary,
+  discover,
+  errors,
+  feed,
+  fieldErrors,
+  genres,
+  historyImport,
+  listenLater,
+  lists,
+  log,
+  moderation,
+  notifications,
+  profile,
+  search,
+  settings,
+  story,
+  tabs,
+};

@@ -1,0 +1,7 @@
+export default {
+  Feed: 'Feed',
+  Search: 'Search',
+  Diary: 'Diary',
+  ListenLater: 'Listen Later',
+  Profile: 'Profile',
+};

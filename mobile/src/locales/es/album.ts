@@ -1,0 +1,3 @@
+import type en from '../en/album';
+
+export default {} satisfies typeof en;

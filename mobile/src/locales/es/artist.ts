@@ -1,0 +1,3 @@
+import type en from '../en/artist';
+
+export default {} satisfies typeof en;

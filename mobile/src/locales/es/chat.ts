@@ -1,0 +1,3 @@
+import type en from '../en/chat';
+
+export default {} satisfies typeof en;

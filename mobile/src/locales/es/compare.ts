@@ -1,0 +1,3 @@
+import type en from '../en/compare';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/diary';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/discover';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/feed';
+
+export default {} satisfies typeof en;

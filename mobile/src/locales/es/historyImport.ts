@@ -1,0 +1,3 @@
+import type en from '../en/historyImport';
+
+export default {} satisfies typeof en;

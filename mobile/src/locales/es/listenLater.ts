@@ -1,0 +1,3 @@
+import type en from '../en/listenLater';
+
+export default {} satisfies typeof en;

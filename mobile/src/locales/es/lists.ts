@@ -1,0 +1,3 @@
+import type en from '../en/lists';
+
+export default {} satisfies typeof en;

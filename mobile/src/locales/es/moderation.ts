@@ -1,0 +1,3 @@
+import type en from '../en/moderation';
+
+export default {} satisfies typeof en;

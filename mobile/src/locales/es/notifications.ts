@@ -1,0 +1,3 @@
+import type en from '../en/notifications';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/profile';
+
+export default {} satisfies typeof en;

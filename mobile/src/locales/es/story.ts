@@ -1,0 +1,3 @@
+import type en from '../en/story';
+
+export default {} satisfies typeof en;

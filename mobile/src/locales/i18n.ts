@@ -1,0 +1,36 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
+import { type Language, LANGUAGES } from '@fullspin/contract/languages';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import en from './en';
+import es from './es';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const DEVICE_LOCALE = new Intl.DateTimeFormat().resolvedOptions().locale;
+const [deviceLanguageCode] = DEVICE_LOCALE.split('-');
+
+export const DEVICE_LANGUAGE: Language =
+  LANGUAGES.find(language => language === deviceLanguageCode) ?? 'en';
+
+/** Returns the locale for dates and numbers: the device's regional variant if it is of `language`. */
+export const getLocale = (language: string): string =>
+  language === deviceLanguageCode ? DEVICE_LOCALE : language;
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { en: { translation: en }, es: { translation: es } },
+  lng: DEVICE_LANGUAGE,
+  fallbackLng: 'en',
+  initAsync: false,
+  // React Native renders strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,109 @@
+import type { Album } from '@fullspin/contract/albums';
+import type { ListenLaterItem } from '@fullspin/contract/listenLater';
+import type {
+  CreateLogInput,
+  Log,
+  UpdateLogInput,
+} from '@fullspin/contract/logs';
+import type { Rating } from '@fullspin/contract/ratings';
+import type { TagDescription } from '@reduxjs/toolkit/query';
+import type { AxiosRequestConfig } from 'axios';
+
+import type { TagType } from '../api/baseApi';
+
+/** The effect of an operation on the user's rating, as predicted when it was queued. */
+export interface RatingChange {
+  album: Album;
+  previousStars: number | null;
+  rating: Rating | null;
+}
+
+/** A stored write. It holds all that screens need to show it before the server has it. */
+export type Operation =
+  | { type: 'createLog'; log: Log; ratingChange?: RatingChange }
+  | {
+      type: 'updateLog';
+      log: Log;
+      previousLog: Log;
+      changes: UpdateLogInput;
+      ratingChange?: RatingChange;
+    }
+  | { type: 'deleteLog'; log: Log; ratingChange?: RatingChange }
+  | { type: 'setRating'; ratingChange: RatingChange }
+  | { type: 'saveListenLater'; item: ListenLaterItem }
+  | { type: 'removeListenLater'; item: ListenLaterItem };
+
+export const getOperationAlbum = (operation: Operation): Album => {
+  if ('log' in operation) {
+    return operation.log.album;
+  }
+  return 'item' in operation
+    ? operation.item.album
+    : operation.ratingChange.album;
+};
+
+const toCreateLogInput = ({
+  id,
+  album,
+  listenedOn,
+  stars,
+  isRelisten,
+  review,
+}: Log): CreateLogInput => ({
+  id,
+  albumId: album.id,
+  listenedOn,
+  stars,
+  isRelisten,
+  review: review && { body: review.body, hasSpoilers: review.hasSpoilers },
+});
+
+/** Every request is idempotent, so that a retry after a lost response changes nothing. */
+export const getOperationRequest = (
+  operation: Operation,
+): AxiosRequestConfig => {
+  const albumId = getOperationAlbum(operation).id;
+  switch (operation.type) {
+    case 'createLog':
+      return {
+        method: 'POST',
+        url: '/logs',
+        data: toCreateLogInput(operation.log),
+      };
+    case 'updateLog':
+      return {
+        method: 'PATCH',
+        url: `/logs/${operation.log.id}`,
+        data: operation.changes,
+      };
+    case 'deleteLog':
+      return { method: 'DELETE', url: `/logs/${operation.log.id}` };
+    case 'setRating': {
+      const { rating } = operation.ratingChange;
+      const url = `/ratings/${albumId}`;
+      return rating
+        ? { method: 'PUT', url, data: { stars: rating.stars } }
+        : { method: 'DELETE', url };
+    }
+    case 'saveListenLater': {
+      const { note, addedAt } = operation.item;
+      return {
+        method: 'PUT',
+        url: `/listen-later/${albumId}`,
+        data: { note, addedAt },
+      };
+    }
+    case 'removeListenLater':
+      return { method: 'DELETE', url: `/listen-later/${albumId}` };
+  }
+};
+
+/** Returns the tags of the queries to refetch once `operation` has synced. */
+export const getOperationTags = (
+  operation: Operation,
+): TagDescription<TagType>[] => {
+  const id = getOperationAlbum(operation).id;
+  return 'item' in operation
+    ? []
+    : [{ type: 'Album', id }, { type: 'Reviews', id }, 'Logs', 'Ratings'];
+};

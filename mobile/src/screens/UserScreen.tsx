@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import Screen from '../components/Screen';
+
+const UserScreen = (): ReactElement => <Screen title="User">{null}</Screen>;
+
+export default UserScreen;

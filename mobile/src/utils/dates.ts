@@ -1,0 +1,22 @@
+const padNumber = (value: number, length: number): string =>
+  String(value).padStart(length, '0');
+
+/** Returns the `YYYY-MM-DD` date of `instant` in the device's time zone. */
+export const toLocalDate = (instant: Date): string =>
+  [
+    padNumber(instant.getFullYear(), 4),
+    padNumber(instant.getMonth() + 1, 2),
+    padNumber(instant.getDate(), 2),
+  ].join('-');
+
+export const getToday = (): string => toLocalDate(new Date());
+
+/** Converts a `YYYY-MM-DD` date to midnight UTC, for arithmetic and formatting in UTC. */
+export const toUtcMidnight = (date: string): Date =>
+  new Date(`${date}T00:00:00Z`);
+
+export const addDays = (date: string, dayCount: number): string => {
+  const result = toUtcMidnight(date);
+  result.setUTCDate(result.getUTCDate() + dayCount);
+  return result.toISOString().slice(0, 10);
+};
