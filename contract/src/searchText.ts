@@ -1,5 +1,5 @@
 const NAME_KEY_MAX_LENGTH = 300;
-const STOP_WORDS = ['the', 'and'];
+export const STOP_WORDS = ['the', 'and'];
 
 // Letters that have no Unicode decomposition to their plain spelling.
 const LETTER_REPLACEMENTS: Record<string, string> = {

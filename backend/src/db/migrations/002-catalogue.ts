@@ -74,4 +74,9 @@ export default `
   ${createSearchTable('artist_search', 'artists')}
 
   create table search_words (word text collate "C" primary key);
+
+  alter table profiles
+    add column handle_tokens tsvector not null default '',
+    add column display_name_tokens tsvector not null default '';
+  create index on profiles using gin ((handle_tokens || display_name_tokens)) with (fastupdate = off);
 `;

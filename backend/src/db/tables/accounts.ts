@@ -33,6 +33,8 @@ export interface AccountTables {
     id: string;
     handle: string;
     display_name: string;
+    handle_tokens: Generated<string>;
+    display_name_tokens: Generated<string>;
     avatar_key: string | null;
     bio: Generated<string>;
     favourite_genres: Genre[];

@@ -9,6 +9,7 @@ import { AppError, createValidationError } from '../../core/errors';
 import type { Database } from '../../db/database';
 import { isConstraintViolation } from '../../db/errors';
 import type { Tables } from '../../db/tables';
+import { buildProfileTokens } from '../search/userSearch';
 
 const mapProfileRow = (row: Selectable<Tables['profiles']>): Profile => ({
   id: row.id,
@@ -88,6 +89,8 @@ export const createProfile = async (
       id: userId,
       handle: input.handle,
       display_name: input.displayName,
+      handle_tokens: buildProfileTokens(input.handle),
+      display_name_tokens: buildProfileTokens(input.displayName),
       favourite_genres: input.favouriteGenres,
       avatar_key: input.avatarKey,
     })
@@ -114,6 +117,9 @@ export const updateProfile = (
         id: userId,
         handle: input.handle,
         display_name: input.displayName,
+        handle_tokens: input.handle && buildProfileTokens(input.handle),
+        display_name_tokens:
+          input.displayName && buildProfileTokens(input.displayName),
         avatar_key: input.avatarKey,
         bio: input.bio,
         favourite_genres: input.favouriteGenres,

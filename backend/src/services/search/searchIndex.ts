@@ -10,7 +10,7 @@ export const TIER_MAX_RANKS = [20_000, 200_000] as const;
 export const CATALOGUE_TIERS = [0, 1, 2] as const;
 export const MEMBER_ADDED_TIER = 3;
 
-const DICTIONARY_WORD = /^[\p{L}\p{N}]{3,30}$/u;
+export const DICTIONARY_WORD = /^[\p{L}\p{N}]{2,30}$/u;
 
 export interface SearchEntry {
   id: string;

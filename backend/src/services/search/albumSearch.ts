@@ -1,0 +1,54 @@
+import type { AlbumResult, SearchQuery } from '@fullspin/contract/catalogue';
+import type { Page } from '@fullspin/contract/pages';
+import { sql } from 'kysely';
+
+import type { Database } from '../../db/database';
+import { selectNamesakeIds } from '../catalogue/namesakes';
+import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
+import { isAlbumListed } from '../visibility';
+import { selectArtistIdsByName } from './artistSearch';
+import { searchRanked, type SearchTarget } from './rankedSearch';
+import { type AlbumCandidate, scoreAlbum } from './scoring';
+import { ALBUM_WEIGHT } from './searchRanks';
+
+const EXACT_MATCH_LIMIT = sql.lit(20);
+
+interface AlbumSearchRow extends AlbumRow, AlbumCandidate {
+  viewer_stars: number | null;
+}
+
+const ALBUM_TARGET: SearchTarget<AlbumSearchRow, AlbumResult> = {
+  tableName: 'album_search',
+  selectExactIds: ({ key, albumKeys }) => sql`
+    ${selectNamesakeIds(albumKeys)}
+    union all
+    (select id from albums where title_key = ${key} order by popularity desc, id limit ${EXACT_MATCH_LIMIT})
+    union all
+    (
+      select album.id from (${selectArtistIdsByName(key)}) as artist, lateral (
+        select id, popularity from albums where artist_id = artist.id
+        order by popularity desc, id limit ${EXACT_MATCH_LIMIT}
+      ) as album
+      order by popularity desc, album.id limit ${EXACT_MATCH_LIMIT}
+    )
+  `,
+  selectRows: (candidates, viewerId) => sql`
+    select * from (${candidates}) as candidates, lateral (
+      select ${sql.raw(ALBUM_COLUMNS.join())}, artist_key, title_key, search_text,
+        ${ALBUM_WEIGHT} as weight,
+        (select stars from ratings where user_id = ${viewerId} and album_id = albums.id) as viewer_stars
+      from albums left join album_totals on album_totals.album_id = albums.id
+      where albums.id = candidates.id and ${isAlbumListed(viewerId)}
+      limit 1
+    ) as album
+  `,
+  scoreRow: scoreAlbum,
+  mapRow: row => ({ ...mapAlbumRow(row), viewerStars: row.viewer_stars }),
+};
+
+export const searchAlbums = (
+  db: Database,
+  viewerId: string | null,
+  query: SearchQuery,
+): Promise<Page<AlbumResult>> =>
+  searchRanked(db, viewerId, ALBUM_TARGET, query);

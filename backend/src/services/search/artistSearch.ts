@@ -1,0 +1,50 @@
+import type { ArtistResult, SearchQuery } from '@fullspin/contract/catalogue';
+import type { Page } from '@fullspin/contract/pages';
+import { buildSearchText } from '@fullspin/contract/searchText';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Database } from '../../db/database';
+import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
+import { isAlbumListed } from '../visibility';
+import { searchRanked, type SearchTarget } from './rankedSearch';
+import { type Candidate, scoreNames } from './scoring';
+
+interface ArtistSearchRow extends AlbumRow, Candidate {
+  name: string;
+  name_key: string;
+}
+
+/** Selects the `id` of every artist whose name or alias has `nameKey`. */
+export const selectArtistIdsByName = (
+  nameKey: string,
+): RawBuilder<unknown> => sql`
+  select id from artists where name_key = ${nameKey}
+  union all
+  select artist_id from artist_aliases where name_key = ${nameKey}
+`;
+
+const ARTIST_TARGET: SearchTarget<ArtistSearchRow, ArtistResult> = {
+  tableName: 'artist_search',
+  selectExactIds: ({ key }) => selectArtistIdsByName(key),
+  // An artist is listed only if one of their albums is.
+  selectRows: (candidates, viewerId) => sql`
+    select * from (${candidates}) as candidates, lateral (
+      select name, name_key, weight from artists join artist_search using (id)
+      where artists.id = candidates.id limit 1
+    ) as artist, lateral (
+      select ${sql.raw(ALBUM_COLUMNS.join())} from albums
+      where artist_id = candidates.id and ${isAlbumListed(viewerId)}
+      order by popularity desc, albums.id limit 1
+    ) as top_album
+  `,
+  scoreRow: (query, row) =>
+    scoreNames(query, row, [row.name_key], buildSearchText(row.name)),
+  mapRow: row => ({ id: row.id, name: row.name, topAlbum: mapAlbumRow(row) }),
+};
+
+export const searchArtists = (
+  db: Database,
+  viewerId: string | null,
+  query: SearchQuery,
+): Promise<Page<ArtistResult>> =>
+  searchRanked(db, viewerId, ARTIST_TARGET, query);

@@ -1,0 +1,52 @@
+import {
+  joinNameKey,
+  selectSignificantWords,
+  splitSearchWords,
+} from '@fullspin/contract/searchText';
+
+import type { AlbumKeys } from '../catalogue/namesakes';
+import { buildWordQuery, joinWithAnd } from './tokens';
+
+const WORD_MAX_COUNT = 8;
+
+export interface ParsedQuery {
+  /** The name key of the whole query. */
+  key: string;
+  /** The distinct words that a match must contain. Of a long query, only the longest. */
+  words: string[];
+  /** The word that may be unfinished. */
+  lastWord: string | undefined;
+  /** Every reading of the query as an artist and a title, in either order. */
+  albumKeys: AlbumKeys[];
+}
+
+const listAlbumKeys = (words: string[]): AlbumKeys[] =>
+  words.slice(1).flatMap((_word, index) => {
+    const leftKey = joinNameKey(words.slice(0, index + 1));
+    const rightKey = joinNameKey(words.slice(index + 1));
+    return [
+      { artist_key: leftKey, title_key: rightKey },
+      { artist_key: rightKey, title_key: leftKey },
+    ];
+  });
+
+export const parseQuery = (text: string): ParsedQuery => {
+  const allWords = splitSearchWords(text);
+  const significantWords = selectSignificantWords(allWords);
+  return {
+    key: joinNameKey(allWords),
+    words: [...new Set(significantWords)]
+      .sort((first, second) => second.length - first.length)
+      .slice(0, WORD_MAX_COUNT),
+    lastWord: significantWords.at(-1),
+    albumKeys: listAlbumKeys(allWords),
+  };
+};
+
+/** Builds the tsquery literal that requires every word as typed, the last as a prefix. */
+export const buildLiteralQuery = ({ words, lastWord }: ParsedQuery): string =>
+  joinWithAnd(
+    words.map(word =>
+      buildWordQuery(word, word === lastWord ? 'prefix' : 'whole'),
+    ),
+  );

@@ -1,0 +1,145 @@
+import type { SearchQuery } from '@fullspin/contract/catalogue';
+import type { Page } from '@fullspin/contract/pages';
+import type { RawBuilder } from 'kysely';
+import { z } from 'zod';
+
+import {
+  buildPage,
+  cursorBigintSchema,
+  decodeCursor,
+} from '../../core/cursors';
+import type { Database } from '../../db/database';
+import {
+  type CandidatesQuery,
+  RANKED_MATCH_COUNT,
+  selectRemainingCandidates,
+  selectTopCandidates,
+} from './candidates';
+import { buildLiteralQuery, type ParsedQuery, parseQuery } from './parsedQuery';
+import { buildCorrectedQuery, buildPartialQuery } from './relaxedQueries';
+import type { Candidate } from './scoring';
+import type { SearchTableName } from './searchIndex';
+
+const RELAXED_MATCH_PENALTY = 4;
+const UNRANKED_SCORE = -100;
+const CONCLUSIVE_MATCH_COUNT = 5;
+
+const cursorSchema = z.tuple([z.number(), cursorBigintSchema]);
+
+export interface SearchTarget<Row extends Candidate, Item> {
+  tableName: SearchTableName;
+  selectExactIds(query: ParsedQuery): RawBuilder<unknown>;
+  /** Selects the candidates that the viewer may see, with the columns of `Row`. */
+  selectRows(
+    candidates: CandidatesQuery,
+    viewerId: string | null,
+  ): RawBuilder<Row>;
+  scoreRow(query: ParsedQuery, row: Row): number;
+  mapRow(row: Row): Item;
+}
+
+interface Position {
+  score: number;
+  id: string;
+}
+
+interface Match<Row> extends Position {
+  row: Row;
+}
+
+const comparePositions = (first: Position, second: Position): number =>
+  second.score - first.score || Number(first.id) - Number(second.id);
+
+/** A few obscure matches may be accidental, and hide the popular name that was mistyped. */
+const isConclusive = (matches: Match<Candidate>[]): boolean =>
+  matches.length >= CONCLUSIVE_MATCH_COUNT ||
+  matches.some(({ row }) => row.tier === 0);
+
+/** Tries the query as typed, then corrected, then partially. Returns the sorted matches and the last tsquery. */
+const rankMatches = async <Row extends Candidate>(
+  db: Database,
+  viewerId: string | null,
+  target: SearchTarget<Row, unknown>,
+  query: ParsedQuery,
+): Promise<{ matches: Match<Row>[]; tokenQuery: string }> => {
+  const exactIds = target.selectExactIds(query);
+  const findMatches = async (
+    tokenQuery: string,
+    penalty: number,
+  ): Promise<Match<Row>[]> => {
+    const candidates = selectTopCandidates(
+      target.tableName,
+      tokenQuery,
+      exactIds,
+    );
+    const { rows } = await target.selectRows(candidates, viewerId).execute(db);
+    return rows.map(row => ({
+      id: row.id,
+      score: target.scoreRow(query, row) - penalty,
+      row,
+    }));
+  };
+
+  let tokenQuery = buildLiteralQuery(query);
+  let matches = await findMatches(tokenQuery, 0);
+  if (!isConclusive(matches)) {
+    tokenQuery = await buildCorrectedQuery(db, query);
+    const literalIds = matches.map(match => match.id);
+    const correctedMatches = await findMatches(
+      tokenQuery,
+      RELAXED_MATCH_PENALTY,
+    );
+    matches.push(
+      ...correctedMatches.filter(({ id }) => !literalIds.includes(id)),
+    );
+  }
+  const partialQuery = matches.length === 0 && buildPartialQuery(query);
+  if (partialQuery) {
+    tokenQuery = partialQuery;
+    matches = await findMatches(tokenQuery, RELAXED_MATCH_PENALTY);
+  }
+  return { matches: matches.sort(comparePositions), tokenQuery };
+};
+
+export const searchRanked = async <Row extends Candidate, Item>(
+  db: Database,
+  viewerId: string | null,
+  target: SearchTarget<Row, Item>,
+  { q, cursor, limit }: SearchQuery,
+): Promise<Page<Item>> => {
+  const [score, id] = decodeCursor(cursor, cursorSchema) ?? [Infinity, '0'];
+  const query = parseQuery(q);
+  if (query.words.length === 0) {
+    return { items: [], nextCursor: null };
+  }
+  const { matches, tokenQuery } = await rankMatches(
+    db,
+    viewerId,
+    target,
+    query,
+  );
+  const pageMatches = matches.filter(
+    match => comparePositions({ score, id }, match) < 0,
+  );
+  if (pageMatches.length <= limit && matches.length >= RANKED_MATCH_COUNT) {
+    const candidates = selectRemainingCandidates(
+      target.tableName,
+      tokenQuery,
+      matches.map(match => match.id),
+      score === UNRANKED_SCORE ? id : '0',
+      limit + 1,
+    );
+    const { rows } = await target.selectRows(candidates, viewerId).execute(db);
+    pageMatches.push(
+      ...rows
+        .map(row => ({ id: row.id, score: UNRANKED_SCORE, row }))
+        .sort(comparePositions),
+    );
+  }
+  return buildPage(
+    pageMatches,
+    limit,
+    match => target.mapRow(match.row),
+    match => [match.score, match.id],
+  );
+};

@@ -1,0 +1,88 @@
+import { STOP_WORDS } from '@fullspin/contract/searchText';
+import { sql } from 'kysely';
+
+import type { Database } from '../../db/database';
+import type { ParsedQuery } from './parsedQuery';
+import { DICTIONARY_WORD } from './searchIndex';
+import { isWithinOneEdit, listEdits, listSplits } from './spelling';
+import { buildWordQuery, joinWithAnd, joinWithOr } from './tokens';
+
+const YEAR = /^(19|20)\d\d$/;
+const PARTIAL_MATCH_MIN_WORD_COUNT = 3;
+
+const findKnownWords = async (
+  db: Database,
+  words: string[],
+): Promise<Set<string>> => {
+  const { rows } = await sql<{ word: string }>`
+    select word from search_words where word = any((select ${words}::text[])::text[])
+  `.execute(db);
+  return new Set(rows.map(row => row.word));
+};
+
+/** Each correction is a list of words that together replace `word`. */
+const listCorrections = (word: string): string[][] => [
+  ...listEdits(word).map(edit => [edit]),
+  ...listSplits(word),
+];
+
+const listJoinedForms = (word: string, words: string[]): string[] =>
+  words
+    .filter(other => other !== word)
+    .flatMap(other => [word + other, other + word]);
+
+/**
+ * Builds a tsquery literal in which every word may be unfinished or one typo away, and a year is
+ * ignored. If the dictionary lacks some of the words, only those are corrected.
+ */
+export const buildCorrectedQuery = async (
+  db: Database,
+  query: ParsedQuery,
+): Promise<string> => {
+  const knownWords = await findKnownWords(db, query.words);
+  const isMistypedStopWord = (word: string): boolean =>
+    !knownWords.has(word) &&
+    STOP_WORDS.some(stopWord => isWithinOneEdit(word, stopWord));
+  const requiredWords = query.words.filter(
+    word => !YEAR.test(word) && !isMistypedStopWord(word),
+  );
+  const words = requiredWords.length > 0 ? requiredWords : query.words;
+
+  const hasUnknownWord = query.words.some(word => !knownWords.has(word));
+  const shouldCorrect = (word: string): boolean =>
+    DICTIONARY_WORD.test(word) && !(hasUnknownWord && knownWords.has(word));
+  const alternatives = words.map(word => ({
+    word,
+    corrections: [
+      ...listJoinedForms(word, words).map(joinedForm => [joinedForm]),
+      ...(shouldCorrect(word) ? listCorrections(word) : []),
+    ],
+  }));
+  const knownCorrections = await findKnownWords(
+    db,
+    alternatives.flatMap(({ corrections }) => corrections.flat()),
+  );
+  return joinWithAnd(
+    alternatives.map(({ word, corrections }) =>
+      joinWithOr([
+        buildWordQuery(word, 'prefix'),
+        ...corrections
+          .filter(parts => parts.every(part => knownCorrections.has(part)))
+          .map(parts =>
+            joinWithAnd(parts.map(part => buildWordQuery(part, 'whole'))),
+          ),
+      ]),
+    ),
+  );
+};
+
+/** Builds a tsquery literal that requires all words but one, or null if the query has too few words. */
+export const buildPartialQuery = ({ words }: ParsedQuery): string | null => {
+  if (words.length < PARTIAL_MATCH_MIN_WORD_COUNT) {
+    return null;
+  }
+  const wordQueries = words.map(word => buildWordQuery(word, 'whole'));
+  return joinWithOr(
+    words.map((_word, index) => joinWithAnd(wordQueries.toSpliced(index, 1))),
+  );
+};

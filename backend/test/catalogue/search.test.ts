@@ -1,0 +1,173 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { refreshSearchRanks } from '../../src/services/search/searchRanks';
+import { createAlbum } from '../support/albumFactory';
+import { createMember } from '../support/factories';
+import { createTestApi } from '../support/testApi';
+import { buildSearchUrl, searchIds, searchItems } from './searchClient';
+
+const api = await createTestApi();
+const member = await createMember(api);
+
+for (const [artistName, title, popularity, releaseDate] of [
+  ['Radiohead', 'OK Computer', 90],
+  ['Radiohead', 'Kid A', 95],
+  ['Sigur Rós', 'Ágætis byrjun', 50],
+  ['Sigur Rós', '( )', 40],
+  ['Kendrick Lamar', 'DAMN.', 80],
+  ['AC/DC', 'Back in Black', 70],
+  ['!!!', 'Myth Takes', 5],
+  ['The The', 'Soul Mining', 10],
+  ['The Beatles', 'The Beatles', 100],
+  ['はっぴいえんど', '風街ろまん', 10],
+  ['Кино', 'Группа крови', 10],
+  ['Beyoncé', '4', 20],
+  ['Beyoncé', 'Lemonade', 90],
+  ['Ed Sheeran', '+', 10],
+  ['Ed Sheeran', '÷', 60],
+  ['Simon & Garfunkel', 'Bookends', 40],
+  ['Weezer', 'Pinkerton', 60, '1996'],
+  ['Weezer', 'Maladroit', 10, '2002'],
+]) {
+  await createAlbum(api, { artistName, title, popularity, releaseDate });
+}
+
+const createAlbums = async (count, getFields) => {
+  const albums = [];
+  for (let index = 0; index < count; index += 1) {
+    albums.push(await createAlbum(api, getFields(index)));
+  }
+  return albums;
+};
+
+test.each([
+  ['radiohead ok comp', 'OK Computer'],
+  ['ok computer radiohead', 'OK Computer'],
+  ['Radiohead - OK Computer', 'OK Computer'],
+  ['radioh comput', 'OK Computer'],
+  ['radiohaed ok computer', 'OK Computer'],
+  ['radioheadok computer', 'OK Computer'],
+  ['radio head computer', 'OK Computer'],
+  ['radiohead ok computer remastered', 'OK Computer'],
+  ['agaetis byrjun', 'Ágætis byrjun'],
+  ['sigur ros ()', '( )'],
+  ['kendrik lamar', 'DAMN.'],
+  ['acdc', 'Back in Black'],
+  ['acdc black', 'Back in Black'],
+  ['!!!', 'Myth Takes'],
+  ['the the', 'Soul Mining'],
+  ['teh beatles', 'The Beatles'],
+  ['ろまん', '風街ろまん'],
+  ['кино група крови', 'Группа крови'],
+  ['beyonce 4', '4'],
+  ['beyonce', 'Lemonade'],
+  ['ed sheeran +', '+'],
+  ['simon and garfunkel', 'Bookends'],
+  ['weezer 2002', 'Maladroit'],
+])('"%s" finds %s first', async (query, expectedTitle) => {
+  const [album] = await searchItems(api.guest, query);
+
+  expect(album?.title).toBe(expectedTitle);
+});
+
+test.each([
+  ['sigur', 'Sigur Rós', 'Ágætis byrjun'],
+  ['radoihead', 'Radiohead', 'Kid A'],
+  ['the the', 'The The', 'Soul Mining'],
+])(
+  '"%s" finds the artist %s with the top album %s',
+  async (query, name, title) => {
+    const [artist] = await searchItems(api.guest, query, 'artist');
+
+    expect(artist).toMatchObject({ name, topAlbum: { title } });
+  },
+);
+
+test.each(['%%', '__', "''", '\\\\', ':*'])(
+  '"%s" is not a wildcard',
+  async query => {
+    expect(await searchItems(api.guest, query)).toEqual([]);
+  },
+);
+
+test('a one-character query is refused', async () => {
+  const { status, body } = await api.guest.get(buildSearchUrl(' 4 '));
+
+  expect(status).toBe(400);
+  expect(body.error.fields).toHaveProperty('q');
+});
+
+test('no query text causes a server error', async () => {
+  const queries = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 200, size: 'max' }),
+    fc.string({ unit: fc.constantFrom(...`'\\&|!():*<-> a\u0301風ｶﾞ`) }),
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      queries,
+      fc.constantFrom('album', 'artist', 'user'),
+      async (query, type) => {
+        const { status } = await member.get(buildSearchUrl(query, { type }));
+        expect([200, 400]).toContain(status);
+      },
+    ),
+    { seed: 1, numRuns: 200 },
+  );
+});
+
+test("a result has the viewer's own stars only", async () => {
+  const album = await createAlbum(api, { title: 'Starlit Harbour' });
+
+  await member.put(`/ratings/${album.id}`, { stars: 4 });
+
+  expect(await searchItems(member, 'starlit')).toEqual([
+    { ...album, viewerStars: 4 },
+  ]);
+  expect(await searchItems(api.guest, 'starlit')).toEqual([
+    { ...album, viewerStars: null },
+  ]);
+});
+
+test('a rating raises an album above an equal match at once', async () => {
+  const [first, second] = await createAlbums(2, () => ({ title: 'Tidewater' }));
+
+  await member.put(`/ratings/${second.id}`, { stars: 3 });
+
+  expect(await searchIds(api.guest, 'tidewater')).toEqual([
+    second.id,
+    first.id,
+  ]);
+});
+
+test('the rank refresh raises a rated album above many equal matches', async () => {
+  const albums = await createAlbums(60, index => ({
+    title: `Lantern ${100 + index}`,
+  }));
+  await member.put(`/ratings/${albums.at(-1).id}`, { stars: 5 });
+
+  await refreshSearchRanks(api.db);
+
+  expect((await searchIds(api.guest, 'lantern'))[0]).toBe(albums.at(-1).id);
+});
+
+test('paging lists 300 equal matches, and one added midway, exactly once', async () => {
+  const albums = await createAlbums(300, index => ({
+    title: `Nocturne ${100 + index}`,
+  }));
+  const listedIds = [];
+
+  let cursor = '';
+  do {
+    const { body } = await api.guest.get(
+      buildSearchUrl('nocturne', { cursor }),
+    );
+    if (!cursor) {
+      albums.push(await createAlbum(api, { title: 'Nocturne 999' }));
+    }
+    listedIds.push(...body.items.map(item => item.id));
+    cursor = body.nextCursor;
+  } while (cursor);
+
+  expect(listedIds).toEqual(albums.map(album => album.id));
+});
