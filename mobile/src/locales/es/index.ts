@@ -10,6 +10,7 @@ import discover from './discover';
 import errors from './errors';
 import feed from './feed';
 import fieldErrors from './fieldErrors';
+import filters from './filters';
 import genres from './genres';
 import historyImport from './historyImport';
 import listenLater from './listenLater';
@@ -36,6 +37,7 @@ export default {
   errors,
   feed,
   fieldErrors,
+  filters,
   genres,
   historyImport,
   listenLater,

@@ -1,0 +1,7 @@
+export default {
+  genre: 'Genre',
+  allGenres: 'All genres',
+  decade: 'Decade',
+  allDecades: 'All decades',
+  decadeName: '{{decade}}s',
+};
