@@ -18,6 +18,7 @@ export const LIMITS = {
   tierLabelMaxLength: 12,
   tierMinCount: 2,
   tierMaxCount: 8,
+  tierListAlbumMaxCount: 200,
   rankingAlbumMaxCount: 100,
   storyExcerptMaxLength: 200,
   messageMaxLength: 1000,

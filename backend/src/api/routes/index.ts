@@ -14,17 +14,16 @@ import { registerFeedRoutes } from './feed';
 import { registerFollowRoutes } from './follows';
 import { registerImportRoutes } from './imports';
 import { registerListenLaterRoutes } from './listenLater';
+import { registerListRoutes } from './lists';
 import { registerLogRoutes } from './logs';
 import { registerMediaRoutes } from './media';
 import { registerModerationRoutes } from './moderation';
 import { registerNotificationRoutes } from './notifications';
 import { registerProfileRoutes } from './profile';
-import { registerRankingRoutes } from './rankings';
 import { registerRatingRoutes } from './ratings';
 import { registerReviewRoutes } from './reviews';
 import { registerSystemRoutes } from './system';
 import { registerThreadRoutes } from './threads';
-import { registerTierListRoutes } from './tierLists';
 import { registerUserRoutes } from './users';
 
 export const ROUTE_REGISTRARS: RouteRegistrar[] = [
@@ -43,16 +42,15 @@ export const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerFollowRoutes,
   registerImportRoutes,
   registerListenLaterRoutes,
+  registerListRoutes,
   registerLogRoutes,
   registerMediaRoutes,
   registerModerationRoutes,
   registerNotificationRoutes,
   registerProfileRoutes,
-  registerRankingRoutes,
   registerRatingRoutes,
   registerReviewRoutes,
   registerSystemRoutes,
   registerThreadRoutes,
-  registerTierListRoutes,
   registerUserRoutes,
 ];

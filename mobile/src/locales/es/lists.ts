@@ -1,3 +1,8 @@
 import type en from '../en/lists';
 
-export default {} satisfies typeof en;
+export default {
+  draft: 'Borrador',
+  hidden: 'Ocultada por un moderador. Solo tú puedes verla.',
+  albumCount_one: '{{count, number}} álbum',
+  albumCount_other: '{{count, number}} álbumes',
+} satisfies typeof en;

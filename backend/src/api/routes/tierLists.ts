@@ -1,3 +1,0 @@
-import type { RouteRegistrar } from '../types';
-
-export const registerTierListRoutes: RouteRegistrar = () => {};

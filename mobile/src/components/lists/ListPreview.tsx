@@ -1,0 +1,69 @@
+import type { ListSummary } from '@fullspin/contract/lists';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTileSize } from '../../hooks/useTileSize';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+import CoverStrip from './CoverStrip';
+import ListStatus from './ListStatus';
+import TierLabel from './TierLabel';
+
+// A summary has five albums a line, and a tier's label takes one more column.
+const COLUMN_COUNTS = { tierlist: 6, ranking: 5 };
+
+interface Props {
+  list: ListSummary;
+}
+
+/** A full-width card, with its own padding, that opens the list. */
+const ListPreview = ({ list }: Props): ReactElement => {
+  const navigation = useAppNavigation();
+  const tileSize = useTileSize(COLUMN_COUNTS[list.type]);
+
+  const openList = (): void =>
+    list.type === 'tierlist'
+      ? navigation.push('TierList', { tierListId: list.id })
+      : navigation.push('Ranking', { rankingId: list.id });
+
+  return (
+    <Touchable onPress={openList} style={styles.card}>
+      <View style={styles.heading}>
+        <AppText isBold numberOfLines={2}>
+          {list.title}
+        </AppText>
+        <ListStatus list={list} />
+      </View>
+      {list.type === 'tierlist' ? (
+        list.tiers.map(({ index, label, albums, albumCount }) => (
+          <View key={index} aria-hidden style={styles.line}>
+            <TierLabel label={label} tierIndex={index} width={tileSize} />
+            <CoverStrip
+              albums={albums}
+              albumCount={albumCount}
+              coverSize={tileSize}
+            />
+          </View>
+        ))
+      ) : (
+        <View style={styles.line}>
+          <CoverStrip albums={list.albums} coverSize={tileSize} />
+        </View>
+      )}
+    </Touchable>
+  );
+};
+
+export default memo(ListPreview);
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.row,
+  },
+  heading: { gap: SPACING.xxs, marginBottom: SPACING.xs },
+  line: { flexDirection: 'row', gap: SPACING.xs },
+});

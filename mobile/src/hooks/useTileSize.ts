@@ -1,0 +1,14 @@
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import { SPACING } from '../constants/theme';
+
+/** Returns the edge of `columnCount` square tiles, `SPACING.xs` apart, that span the padded screen. */
+export const useTileSize = (columnCount: number): number => {
+  const { width } = useSafeAreaFrame();
+  const { left, right } = useSafeAreaInsets();
+  const contentWidth = width - left - right - SPACING.lg * 2;
+  return Math.floor((contentWidth + SPACING.xs) / columnCount - SPACING.xs);
+};
