@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useListenLaterSync } from '../hooks/useListenLaterSync';
 import DiaryScreen from '../screens/DiaryScreen';
 import FeedScreen from '../screens/FeedScreen';
 import ListenLaterScreen from '../screens/ListenLaterScreen';
@@ -18,14 +19,20 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
   <TabBar {...props} />
 );
 
-const MainTabs = (): ReactElement => (
-  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-    <Tabs.Screen name="Feed" component={FeedScreen} />
-    <Tabs.Screen name="Search" component={SearchScreen} />
-    <Tabs.Screen name="Diary" component={DiaryScreen} />
-    <Tabs.Screen name="ListenLater" component={ListenLaterScreen} />
-    <Tabs.Screen name="Profile" component={OwnProfileScreen} />
-  </Tabs.Navigator>
-);
+const MainTabs = (): ReactElement => {
+  useListenLaterSync();
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Feed" component={FeedScreen} />
+      <Tabs.Screen name="Search" component={SearchScreen} />
+      <Tabs.Screen name="Diary" component={DiaryScreen} />
+      <Tabs.Screen name="ListenLater" component={ListenLaterScreen} />
+      <Tabs.Screen name="Profile" component={OwnProfileScreen} />
+    </Tabs.Navigator>
+  );
+};
 
 export default MainTabs;

@@ -31,6 +31,7 @@ export type Operation =
   | { type: 'deleteLog'; log: Log; ratingChange?: RatingChange }
   | { type: 'setRating'; ratingChange: RatingChange }
   | { type: 'saveListenLater'; item: ListenLaterItem }
+  | { type: 'setListenLaterNote'; item: ListenLaterItem }
   | { type: 'removeListenLater'; item: ListenLaterItem };
 
 export const getOperationAlbum = (operation: Operation): Album => {
@@ -85,12 +86,15 @@ export const getOperationRequest = (
         ? { method: 'PUT', url, data: { stars: rating.stars } }
         : { method: 'DELETE', url };
     }
-    case 'saveListenLater': {
+    case 'saveListenLater':
+    case 'setListenLaterNote': {
       const { note, addedAt } = operation.item;
+      // A bookmark must not clear a note that was written on another device.
+      const keepsNote = operation.type === 'saveListenLater' && note === null;
       return {
         method: 'PUT',
         url: `/listen-later/${albumId}`,
-        data: { note, addedAt },
+        data: keepsNote ? { addedAt } : { note, addedAt },
       };
     }
     case 'removeListenLater':

@@ -1,0 +1,66 @@
+import type { Album } from '@fullspin/contract/albums';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useRemoveFromListenLater } from '../../hooks/useRemoveFromListenLater';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import { selectListenLaterItem } from '../../redux/listenLater';
+import { writeQueued } from '../../redux/outbox/outboxSlice';
+import Button from '../Button';
+import IconButton from '../IconButton';
+
+interface Props {
+  album: Album;
+  variant?: 'icon' | 'button';
+  /** Applies to the `button` variant. */
+  style?: StyleProp<ViewStyle>;
+}
+
+const BookmarkButton = ({
+  album,
+  variant = 'icon',
+  style,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const requireMember = useRequireMember();
+  const removeItem = useRemoveFromListenLater();
+  const savedItem = useAppSelector(state =>
+    selectListenLaterItem(state, album.id),
+  );
+
+  const saveAlbum = (): void => {
+    const item = { album, note: null, addedAt: new Date().toISOString() };
+    dispatch(writeQueued({ type: 'saveListenLater', item }));
+  };
+  const toggleBookmark = (): void =>
+    requireMember(savedItem ? () => removeItem(savedItem) : saveAlbum);
+
+  const label = t(
+    savedItem ? 'listenLater.removeAlbum' : 'listenLater.saveAlbum',
+    { title: album.title },
+  );
+  return variant === 'icon' ? (
+    <IconButton
+      icon={Bookmark}
+      label={label}
+      isFilled={savedItem !== undefined}
+      onPress={toggleBookmark}
+    />
+  ) : (
+    <Button
+      icon={savedItem ? BookmarkCheck : Bookmark}
+      label={t(savedItem ? 'listenLater.saved' : 'tabs.ListenLater')}
+      accessibilityLabel={label}
+      variant="secondary"
+      onPress={toggleBookmark}
+      style={style}
+    />
+  );
+};
+
+export default memo(BookmarkButton);

@@ -1,0 +1,23 @@
+import type { ListenLaterItem } from '@fullspin/contract/listenLater';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+
+import { getListenLater } from '../redux/api/listenLater';
+import { selectListenLaterItems } from '../redux/listenLater';
+import { selectUserId } from '../redux/session';
+import { useAppSelector } from './useAppStore';
+import { type Resource, useResource } from './useResource';
+
+export interface ListenLaterResource extends Resource<unknown> {
+  /** The whole list with the user's unsent changes, newest first. */
+  items: ListenLaterItem[];
+}
+
+export const useListenLater = (): ListenLaterResource => {
+  const isMember = useAppSelector(selectUserId) !== null;
+  const resource = useResource(
+    getListenLater,
+    isMember ? undefined : skipToken,
+    { refetchOnMount: false },
+  );
+  return { ...resource, items: useAppSelector(selectListenLaterItems) };
+};

@@ -1,0 +1,65 @@
+import type { ListenLaterItem } from '@fullspin/contract/listenLater';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { getQueryKey } from './api/baseApi';
+import { getListenLater } from './api/listenLater';
+import { getWritesSince, type Write } from './outbox/outboxSlice';
+import type { RootState } from './types';
+
+const QUERY_KEY = getQueryKey(getListenLater.name, undefined);
+
+/** Applies `writes` to `items` by the server's rules, and indexes the result by album id. */
+export const projectListenLater = (
+  items: ListenLaterItem[],
+  writes: Write[],
+): Map<string, ListenLaterItem> => {
+  const itemsByAlbumId = new Map(items.map(item => [item.album.id, item]));
+  for (const { operation } of writes) {
+    if (!('item' in operation)) {
+      continue;
+    }
+    const { type, item } = operation;
+    const { album, note, addedAt } = itemsByAlbumId.get(item.album.id) ?? item;
+    if (type === 'removeListenLater') {
+      itemsByAlbumId.delete(album.id);
+    } else {
+      itemsByAlbumId.set(album.id, {
+        album,
+        note: type === 'setListenLaterNote' ? item.note : (item.note ?? note),
+        addedAt: item.addedAt < addedAt ? item.addedAt : addedAt,
+      });
+    }
+  }
+  return itemsByAlbumId;
+};
+
+const selectQueryResult = getListenLater.select();
+
+const selectServerItems = (state: RootState): ListenLaterItem[] | undefined =>
+  selectQueryResult(state).data ??
+  (state.offlineCache[QUERY_KEY]?.data as ListenLaterItem[] | undefined);
+
+// Memoized once for all subscribers, so that each bookmark costs one map lookup.
+const selectItemsByAlbumId = createSelector(
+  [
+    selectServerItems,
+    (state: RootState) => state.outbox,
+    (state: RootState) => state.offlineCache[QUERY_KEY]?.syncedCount ?? 0,
+  ],
+  (serverItems, outbox, syncedCount) =>
+    projectListenLater(serverItems ?? [], getWritesSince(outbox, syncedCount)),
+);
+
+export const selectListenLaterItem = (
+  state: RootState,
+  albumId: string,
+): ListenLaterItem | undefined => selectItemsByAlbumId(state).get(albumId);
+
+/** Returns the whole list with the user's unsent changes, newest first. */
+export const selectListenLaterItems = createSelector(
+  [selectItemsByAlbumId],
+  itemsByAlbumId =>
+    [...itemsByAlbumId.values()].sort(
+      (a, b) => Date.parse(b.addedAt) - Date.parse(a.addedAt),
+    ),
+);
