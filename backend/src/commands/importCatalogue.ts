@@ -1,0 +1,166 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { z } from 'zod';
+
+import { runCommand } from '../core/runCommand';
+import type { Database } from '../db/database';
+import { readCsvRecords } from '../services/catalogueImport/csvRecords';
+import type { ImportedRow } from '../services/catalogueImport/importBatch';
+import {
+  finishImport,
+  importRows,
+} from '../services/catalogueImport/importRows';
+import { readMusicBrainzRecords } from '../services/catalogueImport/musicBrainzRecords';
+import { DATE_ORDERS } from '../services/catalogueImport/releaseDates';
+import { isHttpUrl } from '../services/covers/coverDownloads';
+import { type CoverRequest, storeCovers } from '../services/covers/storeCovers';
+import { createDiskStorage } from '../storage/diskStorage';
+import {
+  parseOptions,
+  resolveArgumentPath,
+  runWithDatabase,
+} from './support/commandContext';
+import {
+  type ProgressReport,
+  startProgressReport,
+} from './support/progressReport';
+
+const USAGE =
+  'Usage: npm run catalogue:import -- [--format csv|musicbrainz] [--source NAME] [--date-order dmy|mdy] FILE... (- is standard input)';
+const READERS = { csv: readCsvRecords, musicbrainz: readMusicBrainzRecords };
+
+const optionsSchema = z.object({
+  format: z.enum(['csv', 'musicbrainz']).default('csv'),
+  source: z.string().min(1).max(100).optional(),
+  'date-order': z.enum(DATE_ORDERS).optional(),
+});
+
+interface InputFile {
+  name: string;
+  /** The base of relative paths in the `cover` column. */
+  directory: string;
+  /** 0 if unknown. */
+  byteCount: number;
+  openStream(): AsyncIterable<Buffer>;
+}
+
+const describeInput = async (argument: string): Promise<InputFile> => {
+  if (argument === '-') {
+    return {
+      name: 'stdin',
+      directory: resolveArgumentPath('.'),
+      byteCount: 0,
+      openStream: () => process.stdin,
+    };
+  }
+  const filePath = resolveArgumentPath(argument);
+  return {
+    name: path.basename(filePath),
+    directory: path.dirname(filePath),
+    byteCount: (await stat(filePath)).size,
+    openStream: () => createReadStream(filePath),
+  };
+};
+
+async function* readChunks(
+  file: InputFile,
+  report: ProgressReport,
+): AsyncGenerator<Buffer, void> {
+  for await (const chunk of file.openStream()) {
+    report.addBytes(chunk.length);
+    yield chunk;
+  }
+}
+
+const listCoverRequests = (
+  file: InputFile,
+  rows: ImportedRow[],
+): CoverRequest[] =>
+  rows.flatMap(({ album, record: { cover } }) =>
+    cover && !album.cover_key
+      ? [
+          {
+            albumId: album.id,
+            location: isHttpUrl(cover)
+              ? cover
+              : path.resolve(file.directory, cover),
+          },
+        ]
+      : [],
+  );
+
+const importFile = async (
+  db: Database,
+  file: InputFile,
+  options: z.infer<typeof optionsSchema>,
+): Promise<void> => {
+  const mediaDirectory = process.env.MEDIA_DIR;
+  const report = startProgressReport(
+    file.name,
+    ['added', 'updated', 'unchanged', 'skipped'],
+    file.byteCount,
+  );
+  const excludedCounts = new Map<string, number>();
+  const sourceRows = READERS[options.format](readChunks(file, report), {
+    source: options.source ?? file.name,
+    dateOrder: options['date-order'],
+    onWarning: report.printWarning,
+  });
+  try {
+    await importRows(db, sourceRows, {
+      onSkippedRow: ({ lineNumber, reason, isInvalid }) => {
+        report.incrementCounter('skipped');
+        if (isInvalid) {
+          report.printWarning(`line ${lineNumber}: ${reason}`);
+        } else {
+          excludedCounts.set(reason, (excludedCounts.get(reason) ?? 0) + 1);
+        }
+      },
+      onImportedRows: async rows => {
+        rows.forEach(row => report.incrementCounter(row.outcome));
+        const requests = listCoverRequests(file, rows);
+        if (mediaDirectory) {
+          await storeCovers(
+            { db, mediaStorage: createDiskStorage(mediaDirectory) },
+            requests,
+            report,
+          );
+        } else {
+          requests.forEach(() =>
+            report.incrementCounter('covers not stored (MEDIA_DIR is not set)'),
+          );
+        }
+      },
+    });
+  } finally {
+    for (const [reason, count] of excludedCounts) {
+      report.printWarning(`not an album or EP (${reason}): ${count}`);
+    }
+    report.finish();
+  }
+};
+
+await runCommand(async () => {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      format: { type: 'string' },
+      source: { type: 'string' },
+      'date-order': { type: 'string' },
+    },
+  });
+  if (positionals.length === 0) {
+    throw new Error(USAGE);
+  }
+  const options = parseOptions(optionsSchema, values);
+  const files = await Promise.all(positionals.map(describeInput));
+  await runWithDatabase(async db => {
+    for (const file of files) {
+      await importFile(db, file, options);
+    }
+    await finishImport(db);
+  });
+});

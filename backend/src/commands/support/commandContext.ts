@@ -1,0 +1,46 @@
+import path from 'node:path';
+
+import type { z } from 'zod';
+
+import { configSchema, parseConfig } from '../../core/config';
+import { createLogger } from '../../core/logger';
+import { connectDatabase, type Database } from '../../db/database';
+import { migrateDatabase } from '../../db/migrate';
+
+/** Runs `callback` on the migrated database at DATABASE_URL, then disconnects. */
+export const runWithDatabase = async (
+  callback: (db: Database) => Promise<void>,
+): Promise<void> => {
+  const config = parseConfig(
+    configSchema.pick({ DATABASE_URL: true }),
+    process.env,
+  );
+  const logger = createLogger('warn');
+  const connection = connectDatabase(config.DATABASE_URL, logger);
+  try {
+    await migrateDatabase(connection, logger);
+    await callback(connection.db);
+  } finally {
+    await connection.pool.end();
+  }
+};
+
+/** npm runs a script in the package root, and passes the caller's working directory as INIT_CWD. */
+export const resolveArgumentPath = (argument: string): string =>
+  path.resolve(process.env.INIT_CWD ?? '', argument);
+
+/** Validates the `values` of `parseArgs`. The error names each invalid option. */
+export const parseOptions = <Options>(
+  schema: z.ZodType<Options>,
+  values: unknown,
+): Options => {
+  const result = schema.safeParse(values);
+  if (!result.success) {
+    throw new Error(
+      result.error.issues
+        .map(issue => `--${issue.path.join()}: ${issue.message}`)
+        .join('; '),
+    );
+  }
+  return result.data;
+};
