@@ -1,5 +1,6 @@
 import { getAvatarStorageKey, getMediaUrl } from '@fullspin/contract/media';
 import type { User } from '@fullspin/contract/profiles';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -14,6 +15,7 @@ interface Props {
 
 const Avatar = ({ user, size = SIZES.rowAvatar }: Props): ReactElement => {
   const { background, foreground } = getArtworkPalette(user.id);
+  const initials = getInitials(user.displayName.trim());
   return (
     <View
       aria-hidden
@@ -22,12 +24,19 @@ const Avatar = ({ user, size = SIZES.rowAvatar }: Props): ReactElement => {
         { width: size, height: size, backgroundColor: background },
       ]}
     >
-      <Text
-        allowFontScaling={false}
-        style={[styles.initials, { color: foreground, fontSize: size * 0.36 }]}
-      >
-        {getInitials(user.displayName)}
-      </Text>
+      {initials ? (
+        <Text
+          allowFontScaling={false}
+          style={[
+            styles.initials,
+            { color: foreground, fontSize: size * 0.36 },
+          ]}
+        >
+          {initials}
+        </Text>
+      ) : (
+        <UserRound color={foreground} size={size / 2} />
+      )}
       {user.avatarKey !== null && (
         <MediaImage path={getMediaUrl(getAvatarStorageKey(user.avatarKey))} />
       )}

@@ -66,6 +66,7 @@ export const SIZES = {
   icon: 24,
   smallIcon: 16,
   rowAvatar: 44,
+  profileAvatar: 90,
   rowCover: 56,
 } as const;
 

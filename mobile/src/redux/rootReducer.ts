@@ -10,6 +10,7 @@ import { offlineCacheSlice } from './offlineCache';
 import { outboxSlice } from './outbox/outboxSlice';
 import { storageHealthSlice } from './persistence/storageHealth';
 import { preferencesSlice } from './preferences';
+import { recentSearchesSlice } from './recentSearches';
 import { sessionSlice } from './session';
 
 const combinedReducer = combineSlices(
@@ -18,6 +19,7 @@ const combinedReducer = combineSlices(
   offlineCacheSlice,
   outboxSlice,
   preferencesSlice,
+  recentSearchesSlice,
   sessionSlice,
   storageHealthSlice,
 );
@@ -28,7 +30,7 @@ export type RootState = ReturnType<typeof combinedReducer>;
 export const DEVICE_SLICE_NAMES = ['session', 'preferences'] as const;
 
 /** Slices that are stored once per account and never evicted. */
-export const ACCOUNT_SLICE_NAMES = ['outbox'] as const;
+export const ACCOUNT_SLICE_NAMES = ['recentSearches', 'outbox'] as const;
 
 /** Replaces all account state with the payload: a session and that account's stored slices. */
 export const accountSwitched =

@@ -12,4 +12,5 @@ export default {
   invalid_date: "That date doesn't exist.",
   date_too_early: 'Choose a date from 1900 on.',
   date_in_future: "The date can't be in the future.",
+  invalid_year: 'Enter the release year, like 1997.',
 };

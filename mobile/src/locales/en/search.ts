@@ -1,1 +1,26 @@
-export default {};
+export default {
+  label: 'Albums, artists, people',
+  albumTab: 'Albums',
+  artistTab: 'Artists',
+  userTab: 'Users',
+  catalogueUnreachable: "Can't reach the music catalogue",
+  tooShort: 'Type at least {{limit}} characters',
+  tooShortHint: 'For a one-character title, add the artist.',
+  noResults: 'Nothing found for “{{query}}”',
+  noResultsHint: 'Check the spelling, or try fewer words.',
+  onThisPhone: 'On this phone',
+  recent: 'Recent searches',
+  clearRecent: 'Clear',
+  clearRecentLabel: 'Clear recent searches',
+  addMissingAlbum: 'Add a missing album',
+  addAlbumTitle: 'Add an album',
+  addAlbumIntro:
+    'You can log it straight away. Other people see it in your logs, but not in their search.',
+  artist: 'Artist',
+  albumTitle: 'Title',
+  year: 'Year (optional)',
+  genre: 'Genre (optional)',
+  noGenre: 'No genre',
+  likelyMatches: 'Is it one of these?',
+  addAlbum: 'Add album',
+};

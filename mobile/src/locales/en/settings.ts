@@ -1,1 +1,49 @@
-export default {};
+export default {
+  title: 'Settings',
+  accountSection: 'Account',
+  privacySection: 'Privacy',
+  dataSection: 'Your data',
+  appSection: 'App',
+  editProfile: 'Edit profile',
+  genres: 'Favourite genres',
+  genresTitle: 'Genres',
+  password: 'Password',
+  notifications: 'Notifications',
+  privateAccount: 'Private account',
+  privateAccountHint:
+    'Only followers you approve see your diary, ratings, reviews and lists.',
+  goPublicTitle: 'Make your account public?',
+  goPublicMessage:
+    'Anyone will be able to see your diary, ratings, reviews and lists. Waiting follow requests will be accepted.',
+  goPublic: 'Make public',
+  followRequests: 'Follow requests',
+  blockedUsers: 'Blocked users',
+  language: 'Language',
+  deviceLanguage: 'Same as the phone',
+  importHistory: 'Import ratings and diary',
+  exportData: 'Export my data',
+  promise: 'Free and ad-free',
+  moderation: 'Moderation',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  unsentWork_one:
+    '{{count}} change or draft is only on this phone. Signing out deletes it.',
+  unsentWork_other:
+    '{{count, number}} changes or drafts are only on this phone. Signing out deletes them.',
+  passwordIntro:
+    'A password is optional: you can always sign in with a code sent to {{email}}. Saving one signs out your other devices.',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  newPasswordHint: 'At least {{limit}} characters',
+  codeHint: "The code confirms that it's you.",
+  codeSent: 'Code sent to {{email}}',
+  savePassword: 'Save password',
+  passwordSaved: 'Password saved',
+  deleteAccount: 'Delete account',
+  deleteIntro:
+    "Your profile, diary, ratings, reviews, lists and messages are hidden at once, and erased after {{days}} days. This can't be undone.",
+  exportFirst: 'Export my data first',
+  deleteConfirmation: 'Type your handle, {{handle}}, to confirm',
+  deleteForever: 'Delete my account',
+  deletionStarted: 'Your account is being deleted.',
+};

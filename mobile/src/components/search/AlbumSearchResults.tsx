@@ -1,0 +1,50 @@
+import type { AlbumResult } from '@fullspin/contract/catalogue';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import type { AlbumSearch } from '../../hooks/useAlbumSearch';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import Button from '../Button';
+import SearchResults from './SearchResults';
+
+interface Props {
+  search: AlbumSearch;
+  renderRow: (album: AlbumResult) => ReactElement;
+}
+
+const AlbumSearchResults = ({ search, renderRow }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requireMember = useRequireMember();
+  const { query } = search;
+
+  return (
+    <SearchResults
+      query={query}
+      resource={search}
+      renderRow={renderRow}
+      errorTitle={t('search.catalogueUnreachable')}
+      footer={
+        <Button
+          label={t('search.addMissingAlbum')}
+          icon={Plus}
+          variant="secondary"
+          onPress={() =>
+            requireMember(() => navigation.navigate('AddAlbum', { query }))
+          }
+          style={styles.addButton}
+        />
+      }
+    />
+  );
+};
+
+export default AlbumSearchResults;
+
+const styles = StyleSheet.create({
+  addButton: { margin: SPACING.lg },
+});

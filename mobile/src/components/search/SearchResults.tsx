@@ -1,0 +1,55 @@
+import { LIMITS } from '@fullspin/contract/limits';
+import type { Page } from '@fullspin/contract/pages';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PagedResource } from '../../hooks/usePagedResource';
+import EmptyState from '../EmptyState';
+import PagedList from '../PagedList';
+
+interface Props<Result> {
+  query: string | undefined;
+  resource: PagedResource<Page<Result>>;
+  renderRow: (result: Result) => ReactElement;
+  errorTitle?: string;
+  footer?: ReactNode;
+}
+
+const SearchResults = <Result extends { id: string }>({
+  query,
+  resource,
+  renderRow,
+  ...listProps
+}: Props<Result>): ReactElement => {
+  const { t } = useTranslation();
+  if (query === undefined) {
+    return (
+      <EmptyState
+        icon={Search}
+        title={t('search.tooShort', { limit: LIMITS.searchMinLength })}
+        message={t('search.tooShortHint')}
+      />
+    );
+  }
+
+  return (
+    <PagedList
+      resource={resource}
+      items={resource.data}
+      keyExtractor={result => result.id}
+      renderItem={({ item }) => renderRow(item)}
+      emptyState={
+        <EmptyState
+          icon={SearchX}
+          title={t('search.noResults', { query })}
+          message={t('search.noResultsHint')}
+        />
+      }
+      {...listProps}
+    />
+  );
+};
+
+export default SearchResults;

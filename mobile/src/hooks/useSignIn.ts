@@ -1,0 +1,12 @@
+import type { VerifyInput } from '@fullspin/contract/auth';
+
+import { useVerifyCredentialMutation } from '../redux/api/auth';
+import { startSession } from '../redux/sessionThunks';
+import { useAppDispatch } from './useAppStore';
+
+export const useSignIn = (): ((input: VerifyInput) => Promise<void>) => {
+  const dispatch = useAppDispatch();
+  const [verifyCredential] = useVerifyCredentialMutation();
+  return async input =>
+    dispatch(startSession(await verifyCredential(input).unwrap()));
+};

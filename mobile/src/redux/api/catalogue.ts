@@ -1,0 +1,38 @@
+import type { Album } from '@fullspin/contract/albums';
+import type {
+  AddAlbumInput,
+  AlbumResult,
+  ArtistResult,
+  SearchType,
+} from '@fullspin/contract/catalogue';
+import type { Page } from '@fullspin/contract/pages';
+import type { User } from '@fullspin/contract/profiles';
+
+import { baseApi, CURSOR_PAGINATION } from './baseApi';
+
+export const catalogueApi = baseApi.injectEndpoints({
+  endpoints: build => {
+    // Each text has its own cache entry, so a late response cannot replace a newer one.
+    const buildSearch = <Result>(type: SearchType) =>
+      build.infiniteQuery<Page<Result>, string, string | null>({
+        infiniteQueryOptions: CURSOR_PAGINATION,
+        query: ({ queryArg: q, pageParam: cursor }) => ({
+          url: '/catalogue/search',
+          params: { q, type, cursor },
+        }),
+        providesTags: type === 'user' ? ['Blocks'] : [],
+        extraOptions: { offlineCache: 'none' },
+      });
+
+    return {
+      searchAlbums: buildSearch<AlbumResult>('album'),
+      searchArtists: buildSearch<ArtistResult>('artist'),
+      searchUsers: buildSearch<User>('user'),
+      addAlbum: build.mutation<Album, AddAlbumInput>({
+        query: data => ({ method: 'POST', url: '/catalogue/albums', data }),
+      }),
+    };
+  },
+});
+
+export const { useAddAlbumMutation } = catalogueApi;
