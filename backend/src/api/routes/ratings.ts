@@ -1,14 +1,47 @@
 import { albumIdParamsSchema } from '@fullspin/contract/ids';
+import { createPageSchema } from '@fullspin/contract/pages';
+import {
+  ratedAlbumSchema,
+  ratingsQuerySchema,
+  ratingsSummarySchema,
+} from '@fullspin/contract/ratedAlbums';
 import { ratingSchema, setRatingSchema } from '@fullspin/contract/ratings';
 
 import {
   deleteRating,
   setDirectRating,
 } from '../../services/ratings/directRatings';
+import {
+  getRatingsSummary,
+  listRatedAlbums,
+} from '../../services/ratings/ratedAlbums';
 import { NO_CONTENT_RESPONSE } from '../responses';
 import type { RouteRegistrar } from '../types';
 
 export const registerRatingRoutes: RouteRegistrar = (server, { db }) => {
+  server.get(
+    '/ratings',
+    {
+      schema: {
+        summary: 'List the albums that I have rated',
+        querystring: ratingsQuerySchema,
+        response: { 200: createPageSchema(ratedAlbumSchema) },
+      },
+    },
+    ({ caller, query }) => listRatedAlbums(db, caller.userId, query),
+  );
+
+  server.get(
+    '/ratings/summary',
+    {
+      schema: {
+        summary: 'Count my ratings by stars, genre and decade',
+        response: { 200: ratingsSummarySchema },
+      },
+    },
+    ({ caller }) => getRatingsSummary(db, caller.userId),
+  );
+
   server.put(
     '/ratings/:albumId',
     {
