@@ -1,0 +1,26 @@
+import type { Album } from '@fullspin/contract/albums';
+import type { ArtistDetails } from '@fullspin/contract/artists';
+import { LIMITS } from '@fullspin/contract/limits';
+import type { Page } from '@fullspin/contract/pages';
+
+import { baseApi, CURSOR_PAGINATION } from './baseApi';
+
+const getArtistUrl = (artistId: string): string =>
+  `/catalogue/artists/${encodeURIComponent(artistId)}`;
+
+export const artistsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getArtist: build.query<ArtistDetails, string>({
+      query: artistId => ({ url: getArtistUrl(artistId) }),
+      providesTags: ['Ratings'],
+    }),
+    getArtistAlbums: build.infiniteQuery<Page<Album>, string, string | null>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: artistId, pageParam: cursor }) => ({
+        url: `${getArtistUrl(artistId)}/albums`,
+        params: { cursor, limit: LIMITS.pageMaxSize },
+      }),
+      providesTags: ['Album'],
+    }),
+  }),
+});
