@@ -1,0 +1,35 @@
+import { useState } from 'react';
+
+import { shareAccountExport } from '../redux/accountExport';
+import { useAppDispatch } from './useAppStore';
+import { useErrorMessage } from './useErrorMessage';
+import { useToast } from './useToast';
+
+interface DataExport {
+  /** Never rejects: a failure is shown in a toast. */
+  exportData(): Promise<void>;
+  isExporting: boolean;
+}
+
+export const useExportData = (): DataExport => {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [isExporting, setIsExporting] = useState(false);
+
+  const exportData = async (): Promise<void> => {
+    if (isExporting) {
+      return;
+    }
+    setIsExporting(true);
+    try {
+      await dispatch(shareAccountExport());
+    } catch (error) {
+      showToast(getErrorMessage(error));
+    } finally {
+      setIsExporting(false);
+    }
+  };
+
+  return { exportData, isExporting };
+};
