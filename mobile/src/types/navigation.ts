@@ -1,7 +1,7 @@
-import type { Album } from '@fullspin/contract/albums';
-import type { ReviewContent } from '@fullspin/contract/reviews';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { StorySubject } from './story';
 
 export type TabParamList = {
   Feed: undefined;
@@ -10,15 +10,6 @@ export type TabParamList = {
   ListenLater: undefined;
   Profile: undefined;
 };
-
-export type StorySubject =
-  | {
-      type: 'album';
-      album: Album;
-      stars: number | null;
-      review: ReviewContent | null;
-    }
-  | { type: 'tierList'; tierListId: string };
 
 export type RootStackParamList = {
   Welcome: undefined;
