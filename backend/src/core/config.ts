@@ -14,10 +14,9 @@ export const configSchema = z.object({
     .min(0)
     .max(65535)
     .default(3000),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    error: 'must be an smtp:// or smtps:// URL',
-  }),
+  SMTP_URL: z
+    .string()
+    .regex(/^smtps?:\/\/./, 'must be an smtp:// or smtps:// URL'),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must contain an e-mail address'),
   TOKEN_SECRET: z
     .string()
