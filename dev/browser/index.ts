@@ -1,3 +1,6 @@
+// Installs Fast Refresh, which must precede React.
+import 'expo';
+
 import App from '@fullspin/mobile/App';
 import { AppRegistry } from 'react-native';
 

@@ -78,3 +78,12 @@ export const dropDatabase = async (databaseName: string): Promise<void> => {
     `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
   );
 };
+
+export const renameDatabase = async (
+  databaseName: string,
+  newName: string,
+): Promise<void> => {
+  await queryServer(
+    `alter database ${pg.escapeIdentifier(databaseName)} rename to ${pg.escapeIdentifier(newName)}`,
+  );
+};

@@ -5,6 +5,8 @@ import type { Mail } from '@fullspin/backend/core/mailer';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
+import { LOOPBACK_HOST } from '../ports';
+
 export interface ReceivedMail extends Mail {
   receivedAt: Date;
 }
@@ -32,10 +34,10 @@ export const startSmtpInbox = async (): Promise<SmtpInbox> => {
   });
   // A client that resets its connection emits `error`, which would end the process.
   smtpServer.on('error', error => console.warn(`SMTP: ${error.message}`));
-  const listener = smtpServer.listen(0, '127.0.0.1');
+  const listener = smtpServer.listen(0, LOOPBACK_HOST);
   await once(listener, 'listening');
   return {
-    smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    smtpUrl: `smtp://${LOOPBACK_HOST}:${(listener.address() as AddressInfo).port}`,
     mails,
     stop: () => new Promise(resolve => smtpServer.close(resolve)),
   };

@@ -7,6 +7,11 @@ export type MetroConfig = Awaited<ReturnType<typeof loadConfig>>;
 /** The browser entry, relative to Metro's server root and without an extension. */
 export const BROWSER_ENTRY = 'dev/browser/index';
 
+// Expo's `fetch` needs it. The Expo CLI, which makes the release bundles, adds it itself.
+const STREAMS_POLYFILL_PATH = resolveRepositoryPath(
+  'node_modules/expo/virtual/streams.js',
+);
+
 const resolveRequest: MetroConfig['resolver']['resolveRequest'] = (
   context,
   moduleName,
@@ -24,7 +29,7 @@ const resolveRequest: MetroConfig['resolver']['resolveRequest'] = (
       )
     : context.resolveRequest(context, moduleName, platform);
 
-/** Loads the app's Metro configuration and adds the `web` platform. Phone bundles are unaffected. */
+/** Loads the app's Metro configuration and adds the `web` platform. */
 export const loadMetroConfig = async (): Promise<MetroConfig> => {
   const config = await loadConfig({ cwd: resolveRepositoryPath('mobile') });
   return mergeConfig(config, {
@@ -36,7 +41,7 @@ export const loadMetroConfig = async (): Promise<MetroConfig> => {
       getPolyfills: options =>
         options.platform === 'web'
           ? []
-          : config.serializer.getPolyfills(options),
+          : [...config.serializer.getPolyfills(options), STREAMS_POLYFILL_PATH],
     },
   });
 };

@@ -1,0 +1,43 @@
+import { createDevServerMiddleware } from '@react-native-community/cli-server-api';
+import { createDevMiddleware } from '@react-native/dev-middleware';
+import { mergeConfig, runServer, Terminal, TerminalReporter } from 'metro';
+
+import { LOOPBACK_HOST } from '../ports';
+import { loadMetroConfig } from './config';
+
+/** Starts Metro for the browser and for phones, with the endpoints that debug builds and DevTools use. */
+export const startMetroServer = async (
+  port: number,
+  apiUrl: string,
+): Promise<void> => {
+  process.env.EXPO_PUBLIC_API_URL = apiUrl;
+  const reporter = new TerminalReporter(new Terminal(process.stdout));
+  const config = mergeConfig(await loadMetroConfig(), {
+    server: { port },
+    // Debug bundles do not inline `apiUrl`, so one cache serves every address.
+    cacheVersion: 'debug',
+    // Hoisted packages lie above the project root, and a URL path cannot hold "..".
+    transformer: { publicPath: '/assets/?unstable_path=.' },
+    reporter: {
+      update: event => {
+        // This event only prints Metro's logo.
+        if (event.type !== 'initialize_started') {
+          reporter.update(event);
+        }
+      },
+    },
+  });
+  // `watchFolders` would be served as static files, which Metro does not need.
+  const packager = createDevServerMiddleware({ port, watchFolders: [] });
+  const devTools = createDevMiddleware({
+    serverBaseUrl: `http://localhost:${port}`,
+  });
+  await runServer(config, {
+    host: LOOPBACK_HOST,
+    unstable_extraMiddleware: [packager.middleware, devTools.middleware],
+    websocketEndpoints: {
+      ...packager.websocketEndpoints,
+      ...devTools.websocketEndpoints,
+    },
+  });
+};

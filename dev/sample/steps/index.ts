@@ -1,0 +1,5 @@
+import type { SampleStep } from '../types';
+import { addDiaries } from './diaries';
+import { addReviews } from './reviews';
+
+export const SAMPLE_STEPS: SampleStep[] = [addDiaries, addReviews];
