@@ -24,6 +24,24 @@ export const isProfileVisible = (
 ): RawBuilder<boolean> =>
   sql`(profiles.status <> 'deleting' and not ${isBlocked(viewerId, 'profiles.id')})`;
 
+/** Equivalent to `isProfileVisible`, for scans of many ids that do not join `profiles`. */
+export const isUserIdVisible = (
+  viewerId: string | null,
+  userIdColumn: string,
+): RawBuilder<boolean> => sql`(
+  ${sql.ref(userIdColumn)} not in (select id from profiles where status = 'deleting')
+  and not ${isBlocked(viewerId, userIdColumn)}
+)`;
+
+/** A subquery of the viewer's approved followees, as `followee_id`. Their content is visible. */
+export const selectFolloweeIds = (
+  viewerId: string,
+): RawBuilder<{ followee_id: string }> => sql`(
+  select followee_id from follows
+  where follower_id = ${viewerId} and state = 'active'
+    and ${isUserIdVisible(viewerId, 'followee_id')}
+)`;
+
 /** True if the viewer may see the owner's logs, reviews, ratings, lists and follows. */
 export const isContentVisible = (
   viewerId: string | null,

@@ -1,0 +1,37 @@
+import type { Recommendation } from '@fullspin/contract/discover';
+import type { Page } from '@fullspin/contract/pages';
+import { type NotNull, sql } from 'kysely';
+
+import type { Database } from '../../db/database';
+import { getFavouriteGenres } from '../profiles/userProfile';
+import { ALBUM_COLUMNS, mapAlbumRow } from '../rows/albumRow';
+import { selectFolloweeIds } from '../visibility';
+import { RECOMMENDATION_LIMIT, selectCandidates } from './candidates';
+
+/** Lists albums by score and then by popularity, or by popularity alone if the viewer follows nobody. */
+export const listRecommendations = async (
+  db: Database,
+  viewerId: string,
+): Promise<Page<Recommendation>> => {
+  const genres = await getFavouriteGenres(db, viewerId);
+  const score = sql`case when exists ${selectFolloweeIds(viewerId)} then
+    friend_rating_count * 2 + coalesce(rating_sum::numeric / nullif(rating_count, 0), 0)
+  end`;
+  const rows = await db
+    .selectFrom(selectCandidates(viewerId, genres).as('candidates'))
+    .innerJoin('albums', 'albums.id', 'candidates.album_id')
+    .leftJoin('album_totals', 'album_totals.album_id', 'albums.id')
+    .select([...ALBUM_COLUMNS, 'friend_rating_count'])
+    .orderBy(score, 'desc')
+    .orderBy(sql`coalesce(rating_count, 0)`, 'desc')
+    .orderBy('popularity', 'desc')
+    .orderBy('albums.id')
+    .limit(RECOMMENDATION_LIMIT)
+    .$narrowType<{ genre: NotNull }>()
+    .execute();
+  const items = rows.map(row => ({
+    album: mapAlbumRow(row),
+    reason: { genre: row.genre, friendRatingCount: row.friend_rating_count },
+  }));
+  return { items, nextCursor: null };
+};

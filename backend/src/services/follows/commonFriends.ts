@@ -1,0 +1,50 @@
+import type { CommonFriend } from '@fullspin/contract/follows';
+import type { Page } from '@fullspin/contract/pages';
+import { sql } from 'kysely';
+
+import type { Database } from '../../db/database';
+import {
+  FOLLOW_LIST_USER_COLUMNS,
+  mapFollowListUserRow,
+} from '../rows/followListUserRow';
+import { selectFolloweeIds } from '../visibility';
+import { isSuggestible, SUGGESTION_COUNT } from './suggestions';
+
+const MIN_COMMON_FRIEND_COUNT = 2;
+
+/** Lists users whom at least two of the viewer's followees follow, highest count first. */
+export const listCommonFriends = async (
+  db: Database,
+  viewerId: string,
+): Promise<Page<CommonFriend>> => {
+  // The array subquery forces one index scan per followee, whatever their estimated number.
+  const candidates = sql<{ id: string; common_friend_count: number }>`(
+    select id, common_friend_count from (
+      select id, count(*)::int as common_friend_count
+      from (
+        select unnest(array(
+          select followee_id from follows
+          where follower_id = friends.followee_id and state = 'active'
+        )) as id
+        from ${selectFolloweeIds(viewerId)} as friends
+      ) as friend_follows
+      group by id
+      having count(*) >= ${sql.lit(MIN_COMMON_FRIEND_COUNT)}
+    ) as counts
+    where ${isSuggestible(viewerId, 'counts.id')}
+    order by common_friend_count desc, id
+    limit ${sql.lit(SUGGESTION_COUNT)}
+  )`;
+  const rows = await db
+    .selectFrom(candidates.as('candidates'))
+    .innerJoin('profiles', 'profiles.id', 'candidates.id')
+    .select([...FOLLOW_LIST_USER_COLUMNS, 'common_friend_count'])
+    .orderBy('common_friend_count', 'desc')
+    .orderBy('handle')
+    .execute();
+  const items = rows.map(row => ({
+    ...mapFollowListUserRow({ ...row, follow_state: 'none' }),
+    commonFriendCount: row.common_friend_count,
+  }));
+  return { items, nextCursor: null };
+};
