@@ -77,13 +77,16 @@ export const isNotHidden = (
 export const isReviewVisible = (viewerId: string | null): RawBuilder<boolean> =>
   sql`(${isNotHidden(viewerId, 'reviews')} and ${isContentVisible(viewerId)})`;
 
-export const isListVisible = (
+/** True unless the row of `lists` is someone else's draft or hidden list. It does not check the owner. */
+export const isListStateVisible = (
   viewerId: string | null,
 ): RawBuilder<boolean> => sql`(
   (lists.state = 'published' or lists.user_id is not distinct from ${viewerId})
   and ${isNotHidden(viewerId, 'lists')}
-  and ${isContentVisible(viewerId)}
 )`;
+
+export const isListVisible = (viewerId: string | null): RawBuilder<boolean> =>
+  sql`(${isListStateVisible(viewerId)} and ${isContentVisible(viewerId)})`;
 
 /**
  * True if Search, Artist and Discover may list the row of `albums`: it is a

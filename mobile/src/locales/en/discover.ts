@@ -1,1 +1,13 @@
-export default {};
+export default {
+  title: 'Discover',
+  genreReason: 'Because you like {{genre}}',
+  friendReason_one: 'Rated highly by someone you follow',
+  friendReason_other: 'Rated highly by {{count, number}} people you follow',
+  dismissAlbum: 'Dismiss {{title}}',
+  emptyTitle: 'Nothing new in your genres',
+  emptyMessage: 'Add another favourite genre to get more recommendations.',
+  changeGenres: 'Change genres',
+  guestTitle: 'Find your next album',
+  guestMessage:
+    'Search for any album, or sign in for recommendations in the genres you like.',
+};

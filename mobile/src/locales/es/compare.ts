@@ -1,3 +1,19 @@
 import type en from '../en/compare';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Comparar',
+  pickerTitle: 'Comparar con alguien',
+  peopleYouFollow: 'Gente a la que sigues',
+  you: 'Tú',
+  percentage: '{{value}} %',
+  agreement_one: 'Afinidad en {{count, number}} álbum',
+  agreement_other: 'Afinidad en {{count, number}} álbumes',
+  notEnough: 'No hay suficiente en común',
+  notEnoughMessage:
+    'Habrá una puntuación cuando ambos hayáis valorado {{limit}} álbumes iguales.',
+  viewProfile: 'Ver los álbumes de {{handle}}',
+  notRated: 'Sin valorar',
+  noFriendsTitle: 'Aún no hay con quién comparar',
+  noFriendsMessage:
+    'Sigue a otras personas para ver si sus estrellas coinciden con las tuyas.',
+} satisfies typeof en;

@@ -1,3 +1,16 @@
 import type en from '../en/discover';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Descubrir',
+  genreReason: 'Porque te gusta: {{genre}}',
+  friendReason_one: 'Le encanta a alguien a quien sigues',
+  friendReason_other:
+    'Les encanta a {{count, number}} personas a las que sigues',
+  dismissAlbum: 'Descartar {{title}}',
+  emptyTitle: 'Nada nuevo en tus géneros',
+  emptyMessage: 'Añade otro género favorito para recibir más recomendaciones.',
+  changeGenres: 'Cambiar los géneros',
+  guestTitle: 'Encuentra tu próximo álbum',
+  guestMessage:
+    'Busca cualquier álbum o inicia sesión para recibir recomendaciones de tus géneros favoritos.',
+} satisfies typeof en;

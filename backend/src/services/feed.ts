@@ -1,0 +1,115 @@
+import type { FeedItem } from '@fullspin/contract/feed';
+import type { ListSummary } from '@fullspin/contract/lists';
+import type { Page, PageQuery } from '@fullspin/contract/pages';
+import { type Nullable, type RawBuilder, sql } from 'kysely';
+import { z } from 'zod';
+
+import { buildPage, cursorBigintSchema, decodeCursor } from '../core/cursors';
+import type { Database } from '../db/database';
+import { loadListSummaries } from './lists/listQueries';
+import { isLikedBy } from './reviews/likes';
+import { LOG_COLUMNS, type LogRow, mapLogRow } from './rows/logRow';
+import { mapUserRow, USER_COLUMNS, type UserRow } from './rows/userRow';
+import {
+  isListStateVisible,
+  isNotHidden,
+  selectFolloweeIds,
+} from './visibility';
+
+const MAX_BIGINT = '9223372036854775807';
+const feedCursorSchema = z.tuple([cursorBigintSchema]);
+
+interface FeedRow extends UserRow, Nullable<LogRow> {
+  activity_id: string;
+  activity_created_at: string;
+  list_id: string | null;
+  is_liked: boolean;
+}
+
+/**
+ * Selects an array of the latest `count` activity ids below `beforeId`. Only the `count`
+ * most recently active followees can contribute, so each other followee costs one index probe.
+ */
+const selectActivityIds = (
+  viewerId: string,
+  beforeId: string,
+  count: number,
+): RawBuilder<string[]> => {
+  const latestIds = sql`
+    select id from activities
+    where actor_id = followees.followee_id and id < ${beforeId}
+      and activities.followee_id is null
+      and (list_id is null or (select ${isListStateVisible(viewerId)} from lists where lists.id = list_id))
+    order by id desc`;
+  return sql`array(
+    select latest.id
+    from (
+      select followee_id
+      from ${selectFolloweeIds(viewerId)} as followees, lateral (${latestIds} limit 1) as latest
+      order by latest.id desc limit ${count}
+    ) as followees, lateral (${latestIds} limit ${count}) as latest
+    order by latest.id desc limit ${count}
+  )`;
+};
+
+const hasLog = (row: FeedRow): row is FeedRow & LogRow => row.log_id !== null;
+
+/** Returns undefined for a list that was deleted or unpublished after `row` was read. */
+const mapFeedRow = (
+  row: FeedRow,
+  listsById: Map<string, ListSummary>,
+): FeedItem | undefined => {
+  const activity = {
+    id: row.activity_id,
+    actor: mapUserRow(row),
+    createdAt: row.activity_created_at,
+  };
+  if (hasLog(row)) {
+    const log = mapLogRow(row);
+    const type = log.review ? 'review' : 'log';
+    return { type, log, isLiked: row.is_liked, ...activity };
+  }
+  const list = listsById.get(row.list_id ?? '');
+  return list && { type: list.type, list, ...activity };
+};
+
+/** Pages the logs and published lists of the viewer's followees, newest first. */
+export const listFeed = async (
+  db: Database,
+  viewerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<FeedItem>> => {
+  const [beforeId] = decodeCursor(cursor, feedCursorSchema) ?? [MAX_BIGINT];
+  const activityIds = selectActivityIds(viewerId, beforeId, limit + 1);
+  const rows = await db
+    .selectFrom('activities')
+    .innerJoin('profiles', 'profiles.id', 'activities.actor_id')
+    .leftJoin('logs', 'logs.id', 'activities.log_id')
+    .leftJoin('albums', 'albums.id', 'logs.album_id')
+    .leftJoin('reviews', join =>
+      join
+        .onRef('reviews.log_id', '=', 'logs.id')
+        .on(isNotHidden(viewerId, 'reviews')),
+    )
+    .select([
+      'activities.id as activity_id',
+      'activities.created_at as activity_created_at',
+      'activities.list_id',
+      ...USER_COLUMNS,
+      ...LOG_COLUMNS,
+      isLikedBy(viewerId).as('is_liked'),
+    ])
+    .where(sql<boolean>`activities.id = any(${activityIds})`)
+    .orderBy('activities.id', 'desc')
+    .execute();
+
+  const listIds = rows.flatMap(row => row.list_id ?? []);
+  const listsById = await loadListSummaries(db, viewerId, listIds);
+  const { items, nextCursor } = buildPage(
+    rows,
+    limit,
+    row => mapFeedRow(row, listsById),
+    row => [row.activity_id],
+  );
+  return { items: items.filter(item => item !== undefined), nextCursor };
+};

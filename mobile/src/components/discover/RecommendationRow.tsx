@@ -1,0 +1,52 @@
+import type { Recommendation } from '@fullspin/contract/discover';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import AlbumRow from '../AlbumRow';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+import BookmarkButton from '../listenLater/BookmarkButton';
+
+interface Props {
+  recommendation: Recommendation;
+  onDismiss: () => void;
+}
+
+const RecommendationRow = ({
+  recommendation: { album, reason },
+  onDismiss,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <AlbumRow
+      album={album}
+      trailing={
+        <View style={styles.actions}>
+          <BookmarkButton album={album} />
+          <IconButton
+            icon={X}
+            label={t('discover.dismissAlbum', { title: album.title })}
+            color="secondary"
+            onPress={onDismiss}
+          />
+        </View>
+      }
+    >
+      <AppText variant="label">
+        {reason.friendRatingCount > 0
+          ? t('discover.friendReason', { count: reason.friendRatingCount })
+          : t('discover.genreReason', { genre: t(`genres.${reason.genre}`) })}
+      </AppText>
+    </AlbumRow>
+  );
+};
+
+export default RecommendationRow;
+
+const styles = StyleSheet.create({
+  // The last icon's touch target supplies part of the row's edge padding.
+  actions: { flexDirection: 'row', marginRight: -SPACING.row },
+});
