@@ -1,9 +1,25 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
+import PasswordForm from '../components/settings/PasswordForm';
+import { useResource } from '../hooks/useResource';
+import { authApi } from '../redux/api/auth';
 
-const PasswordScreen = (): ReactElement => (
-  <Screen title="Password">{null}</Screen>
-);
+const PasswordScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const credentials = useResource(authApi.endpoints.getCredentials, undefined);
+
+  return (
+    <Screen title={t('settings.password')}>
+      {credentials.data ? (
+        <PasswordForm {...credentials.data} />
+      ) : (
+        <ResourceFallback resource={credentials} />
+      )}
+    </Screen>
+  );
+};
 
 export default PasswordScreen;

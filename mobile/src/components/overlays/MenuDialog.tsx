@@ -1,13 +1,12 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import AppText from '../AppText';
 import Button from '../Button';
-import Touchable from '../Touchable';
+import OptionRow from '../OptionRow';
 import type { DialogProps } from './AlertDialog';
 
 const MenuDialog = ({ request, onClose }: DialogProps): ReactElement => {
@@ -25,26 +24,9 @@ const MenuDialog = ({ request, onClose }: DialogProps): ReactElement => {
         </AppText>
       )}
       <ScrollView alwaysBounceVertical={false}>
-        {request.options.map(
-          ({ value, label, icon: Icon, isDestructive, isSelected }, index) => {
-            const color = isDestructive ? 'danger' : 'text';
-            return (
-              <Touchable
-                key={index}
-                role={isSelected === undefined ? 'button' : 'radio'}
-                aria-checked={isSelected}
-                onPress={() => onClose(value)}
-                style={styles.option}
-              >
-                {Icon && <Icon color={COLORS[color]} size={SIZES.icon} />}
-                <AppText variant="row" color={color} style={styles.label}>
-                  {label}
-                </AppText>
-                {isSelected && <Check color={COLORS.text} size={SIZES.icon} />}
-              </Touchable>
-            );
-          },
-        )}
+        {request.options.map(({ value, ...option }, index) => (
+          <OptionRow key={index} {...option} onPress={() => onClose(value)} />
+        ))}
       </ScrollView>
       <Button
         label={request.cancelLabel ?? t('common.cancel')}
@@ -67,11 +49,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: COLORS.well,
   },
-  option: {
-    minHeight: SIZES.largeControl,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-  },
-  label: { flex: 1 },
 });
