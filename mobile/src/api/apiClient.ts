@@ -1,5 +1,5 @@
 import type { Tokens } from '@fullspin/contract/auth';
-import axios, {
+import {
   type AxiosInstance,
   type AxiosRequestConfig,
   isAxiosError,
@@ -7,8 +7,7 @@ import axios, {
 
 import type { Device } from '../device/types';
 import { toApiError } from './apiError';
-
-const REQUEST_TIMEOUT_MS = 15_000;
+import { createHttp } from './http';
 
 export interface ApiClient {
   request<Data>(config: AxiosRequestConfig): Promise<Data>;
@@ -33,12 +32,7 @@ export const createApiClient = (
   { apiUrl, tokenStore }: Pick<Device, 'apiUrl' | 'tokenStore'>,
   onSessionExpired: () => void,
 ): ApiClient => {
-  const createHttp = (): AxiosInstance =>
-    axios.create({
-      baseURL: apiUrl,
-      timeout: REQUEST_TIMEOUT_MS,
-    });
-  const guestHttp = createHttp();
+  const guestHttp = createHttp(apiUrl);
   let currentSession: Session | null = null;
 
   const rotateTokens = async (session: Session): Promise<void> => {
@@ -71,7 +65,7 @@ export const createApiClient = (
   };
 
   const createSession = (tokens: Tokens): Session => {
-    const session: Session = { http: createHttp(), tokens };
+    const session: Session = { http: createHttp(apiUrl), tokens };
     session.http.interceptors.request.use(config => {
       config.headers.Authorization = getAuthorization(session);
       return config;
