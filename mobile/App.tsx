@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import LogSheetProvider from './src/components/log/LogSheetProvider';
 import DialogProvider from './src/components/overlays/DialogProvider';
 import ToastProvider from './src/components/overlays/ToastProvider';
 import StoreProvider from './src/components/StoreProvider';
@@ -30,7 +31,9 @@ const App = ({ device }: Props): ReactElement => (
               <DialogProvider>
                 <ToastProvider>
                   <Navigation>
-                    <RootStack />
+                    <LogSheetProvider>
+                      <RootStack />
+                    </LogSheetProvider>
                   </Navigation>
                 </ToastProvider>
               </DialogProvider>

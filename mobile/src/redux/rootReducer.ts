@@ -6,6 +6,8 @@ import {
 
 import { baseApi } from './api/baseApi';
 import { connectionSlice } from './connection';
+import { draftsSlice } from './drafts';
+import { likesSlice } from './likes';
 import { offlineCacheSlice } from './offlineCache';
 import { outboxSlice } from './outbox/outboxSlice';
 import { storageHealthSlice } from './persistence/storageHealth';
@@ -16,6 +18,8 @@ import { sessionSlice } from './session';
 const combinedReducer = combineSlices(
   baseApi,
   connectionSlice,
+  draftsSlice,
+  likesSlice,
   offlineCacheSlice,
   outboxSlice,
   preferencesSlice,
@@ -30,7 +34,11 @@ export type RootState = ReturnType<typeof combinedReducer>;
 export const DEVICE_SLICE_NAMES = ['session', 'preferences'] as const;
 
 /** Slices that are stored once per account and never evicted. */
-export const ACCOUNT_SLICE_NAMES = ['recentSearches', 'outbox'] as const;
+export const ACCOUNT_SLICE_NAMES = [
+  'drafts',
+  'recentSearches',
+  'outbox',
+] as const;
 
 /** Replaces all account state with the payload: a session and that account's stored slices. */
 export const accountSwitched =

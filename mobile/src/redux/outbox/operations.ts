@@ -6,6 +6,7 @@ import type {
   UpdateLogInput,
 } from '@fullspin/contract/logs';
 import type { Rating } from '@fullspin/contract/ratings';
+import type { Review } from '@fullspin/contract/reviews';
 import type { TagDescription } from '@reduxjs/toolkit/query';
 import type { AxiosRequestConfig } from 'axios';
 
@@ -30,6 +31,13 @@ export type Operation =
     }
   | { type: 'deleteLog'; log: Log; ratingChange?: RatingChange }
   | { type: 'setRating'; ratingChange: RatingChange }
+  | {
+      type: 'updateReview';
+      album: Album;
+      review: Review;
+      previousReview: Review;
+    }
+  | { type: 'deleteReview'; album: Album; review: Review }
   | { type: 'saveListenLater'; item: ListenLaterItem }
   | { type: 'setListenLaterNote'; item: ListenLaterItem }
   | { type: 'removeListenLater'; item: ListenLaterItem };
@@ -38,9 +46,24 @@ export const getOperationAlbum = (operation: Operation): Album => {
   if ('log' in operation) {
     return operation.log.album;
   }
+  if ('review' in operation) {
+    return operation.album;
+  }
   return 'item' in operation
     ? operation.item.album
     : operation.ratingChange.album;
+};
+
+/** Returns a key that is equal for operations that write the same record. */
+export const getRecordKey = (operation: Operation): string => {
+  if ('log' in operation) {
+    return `log/${operation.log.id}`;
+  }
+  if ('review' in operation) {
+    return `review/${operation.review.id}`;
+  }
+  const recordType = 'item' in operation ? 'listenLater' : 'rating';
+  return `${recordType}/${getOperationAlbum(operation).id}`;
 };
 
 const toCreateLogInput = ({
@@ -59,6 +82,15 @@ const toCreateLogInput = ({
   review: review && { body: review.body, hasSpoilers: review.hasSpoilers },
 });
 
+/** Adding a review uses its own route, which refuses to overwrite one written on another device. */
+const getUpdateLogRequest = (
+  { id: logId, review }: Log,
+  changes: UpdateLogInput,
+): AxiosRequestConfig =>
+  !review && changes.review && Object.keys(changes).length === 1
+    ? { method: 'POST', url: '/reviews', data: { logId, ...changes.review } }
+    : { method: 'PATCH', url: `/logs/${logId}`, data: changes };
+
 /** Every request is idempotent, so that a retry after a lost response changes nothing. */
 export const getOperationRequest = (
   operation: Operation,
@@ -72,11 +104,7 @@ export const getOperationRequest = (
         data: toCreateLogInput(operation.log),
       };
     case 'updateLog':
-      return {
-        method: 'PATCH',
-        url: `/logs/${operation.log.id}`,
-        data: operation.changes,
-      };
+      return getUpdateLogRequest(operation.previousLog, operation.changes);
     case 'deleteLog':
       return { method: 'DELETE', url: `/logs/${operation.log.id}` };
     case 'setRating': {
@@ -86,6 +114,16 @@ export const getOperationRequest = (
         ? { method: 'PUT', url, data: { stars: rating.stars } }
         : { method: 'DELETE', url };
     }
+    case 'updateReview': {
+      const { id, body, hasSpoilers } = operation.review;
+      return {
+        method: 'PATCH',
+        url: `/reviews/${id}`,
+        data: { body, hasSpoilers },
+      };
+    }
+    case 'deleteReview':
+      return { method: 'DELETE', url: `/reviews/${operation.review.id}` };
     case 'saveListenLater':
     case 'setListenLaterNote': {
       const { note, addedAt } = operation.item;
@@ -107,7 +145,13 @@ export const getOperationTags = (
   operation: Operation,
 ): TagDescription<TagType>[] => {
   const id = getOperationAlbum(operation).id;
-  return 'item' in operation
-    ? []
-    : [{ type: 'Album', id }, { type: 'Reviews', id }, 'Logs', 'Ratings'];
+  if ('item' in operation) {
+    return [];
+  }
+  const tags: TagDescription<TagType>[] = [
+    { type: 'Album', id },
+    { type: 'Reviews', id },
+    'Ratings',
+  ];
+  return operation.type === 'setRating' ? tags : [...tags, 'Logs'];
 };

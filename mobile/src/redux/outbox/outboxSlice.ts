@@ -1,4 +1,9 @@
-import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  nanoid,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import type { ApiError } from '../../api/apiError';
 import type { Operation } from './operations';
@@ -13,7 +18,7 @@ export interface Write {
   error?: ApiError;
 }
 
-interface OutboxState {
+export interface OutboxState {
   /** Pending and rejected writes, oldest first. */
   queue: Write[];
   /** The latest synced writes, oldest first. They are applied to responses that predate them. */
@@ -83,6 +88,10 @@ export const {
   writeDiscarded,
 } = outboxSlice.actions;
 export const { selectQueuedWrites } = outboxSlice.selectors;
+
+export const selectRejectedWrites = createSelector(selectQueuedWrites, writes =>
+  writes.filter(({ status }) => status === 'rejected'),
+);
 
 /** Returns, oldest first, the writes that may be missing from a response requested at `syncedCount`. */
 export const getWritesSince = (

@@ -1,0 +1,73 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
+import { addDays } from '../../utils/dates';
+import Chip from '../Chip';
+import ErrorText from '../ErrorText';
+import Calendar from './Calendar';
+
+interface Props {
+  value: string;
+  error: string | undefined;
+  onChange: (date: string) => void;
+}
+
+const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const today = useToday();
+  const yesterday = addDays(today, -1);
+  const pickedDate =
+    value === today || value === yesterday ? undefined : formatShortDate(value);
+
+  const selectDate = (date: string): void => {
+    setIsCalendarOpen(false);
+    onChange(date);
+  };
+  const toggleCalendar = (): void => {
+    Keyboard.dismiss();
+    setIsCalendarOpen(!isCalendarOpen);
+  };
+
+  return (
+    <View>
+      <View role="group" aria-label={t('log.listenDate')} style={styles.chips}>
+        <Chip
+          role="radio"
+          label={t('log.today')}
+          isSelected={value === today}
+          onPress={() => selectDate(today)}
+        />
+        <Chip
+          role="radio"
+          label={t('log.yesterday')}
+          isSelected={value === yesterday}
+          onPress={() => selectDate(yesterday)}
+        />
+        <Chip
+          icon={CalendarIcon}
+          label={pickedDate ?? t('log.pickDate')}
+          accessibilityLabel={
+            pickedDate && `${t('log.pickDate')}: ${pickedDate}`
+          }
+          isSelected={pickedDate !== undefined}
+          onPress={toggleCalendar}
+        />
+      </View>
+      <ErrorText message={error} />
+      {isCalendarOpen && <Calendar value={value} onChange={selectDate} />}
+    </View>
+  );
+};
+
+export default ListenDateField;
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

@@ -1,0 +1,22 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import IconButton from '../IconButton';
+
+const LogPickerButton = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requireMember = useRequireMember();
+  return (
+    <IconButton
+      icon={Plus}
+      label={t('log.logAnAlbum')}
+      onPress={() => requireMember(() => navigation.navigate('LogPicker'))}
+    />
+  );
+};
+
+export default LogPickerButton;

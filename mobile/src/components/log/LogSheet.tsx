@@ -1,0 +1,63 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LogSheetRequest } from '../../hooks/useLogSheet';
+import { useToast } from '../../hooks/useToast';
+import LogForm from './LogForm';
+import LogSheetHeader from './LogSheetHeader';
+import ModalSheet from './ModalSheet';
+
+const LOG_SHEET_HEIGHT = 660;
+const REVIEW_SHEET_HEIGHT = 460;
+
+interface Props {
+  request: LogSheetRequest;
+  /** `writeId` is set if the sheet queued a write. */
+  onClosed: (writeId: string | undefined) => void;
+}
+
+const LogSheet = ({ request, onClosed }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [isOpen, setIsOpen] = useState(true);
+  const [savedWriteId, setSavedWriteId] = useState<string>();
+  const { album, type } = request.subject;
+  const { title } = album;
+
+  const closeSheet = useCallback(() => setIsOpen(false), []);
+  const renderHeader = useCallback(
+    () => <LogSheetHeader album={album} onClose={closeSheet} />,
+    [album, closeSheet],
+  );
+
+  const handleSaved = (writeId: string | undefined): void => {
+    setSavedWriteId(writeId);
+    closeSheet();
+    if (writeId) {
+      showToast(
+        type === 'newLog' ? t('log.logged', { title }) : t('log.changesSaved'),
+      );
+    }
+  };
+
+  return (
+    <ModalSheet
+      label={t(type === 'newLog' ? 'log.logTitle' : 'log.editTitle', { title })}
+      preferredHeight={
+        type === 'review' ? REVIEW_SHEET_HEIGHT : LOG_SHEET_HEIGHT
+      }
+      renderHeader={renderHeader}
+      isOpen={isOpen}
+      onRequestClose={closeSheet}
+      onClosed={() => onClosed(savedWriteId)}
+    >
+      <LogForm
+        request={request}
+        onSaved={handleSaved}
+        onDiscarded={closeSheet}
+      />
+    </ModalSheet>
+  );
+};
+
+export default LogSheet;

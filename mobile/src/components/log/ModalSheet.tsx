@@ -1,0 +1,162 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import { COLORS, RADII, SPACING } from '../../constants/theme';
+import DialogProvider from '../overlays/DialogProvider';
+
+const ANIMATION = { duration: 200 };
+
+const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
+  <View aria-hidden style={StyleSheet.absoluteFill}>
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityRole="none"
+      style={styles.backdrop}
+    />
+  </View>
+);
+
+// The default background is announced as an adjustable control, in English.
+const renderBackground = ({
+  style,
+}: BottomSheetBackgroundProps): ReactElement => (
+  <View style={[style, styles.background]} />
+);
+
+interface Props {
+  label: string;
+  /** The sheet is shorter if the screen is. */
+  preferredHeight: number;
+  /** The area that drags the sheet. It remounts whenever this function changes. */
+  renderHeader: () => ReactElement;
+  isOpen: boolean;
+  /** Called on Back, Escape, a swipe down or a tap outside. */
+  onRequestClose: () => void;
+  /** Called once the sheet has left the screen and another modal can be presented. */
+  onClosed: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet in a modal, which handles Back and Escape and confines keyboard and screen-reader focus. */
+const ModalSheet = ({
+  label,
+  preferredHeight,
+  renderHeader,
+  isOpen,
+  onRequestClose,
+  onClosed,
+  children,
+}: Props): ReactElement => {
+  const sheetRef = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const [availableHeight, setAvailableHeight] = useState(
+    useSafeAreaFrame().height,
+  );
+  const [isModalVisible, setIsModalVisible] = useState(true);
+  const topInset = insets.top + SPACING.sm;
+
+  // iOS cannot present another modal until this one is dismissed.
+  const dismissModal = useEffectEvent(() =>
+    Platform.OS === 'ios' ? setIsModalVisible(false) : onClosed(),
+  );
+
+  useEffect(() => {
+    if (isOpen) {
+      return;
+    }
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose();
+    // The sheet does not call `onClose` if it is closed before its first layout.
+    const timer = setTimeout(dismissModal, ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      visible={isModalVisible}
+      onRequestClose={onRequestClose}
+      onDismiss={onClosed}
+    >
+      {/* An edge-to-edge Android window does not resize for the keyboard. On iOS the sheet moves itself. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        style={styles.fill}
+      >
+        <GestureHandlerRootView
+          onAccessibilityEscape={onRequestClose}
+          onLayout={event =>
+            setAvailableHeight(event.nativeEvent.layout.height)
+          }
+          style={styles.fill}
+        >
+          {/* On iOS, a dialog over a modal must be presented from inside it. */}
+          <DialogProvider>
+            <BottomSheet
+              ref={sheetRef}
+              snapPoints={[
+                Math.min(
+                  preferredHeight + insets.bottom,
+                  availableHeight - topInset,
+                ),
+              ]}
+              topInset={topInset}
+              animationConfigs={ANIMATION}
+              enableDynamicSizing={false}
+              enableContentPanningGesture={false}
+              enablePanDownToClose
+              keyboardBlurBehavior="restore"
+              android_keyboardInputMode="adjustResize"
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              handleComponent={renderHeader}
+              backdropComponent={renderBackdrop}
+              backgroundComponent={renderBackground}
+              onClose={onRequestClose}
+            >
+              {children}
+            </BottomSheet>
+          </DialogProvider>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+export default ModalSheet;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: COLORS.backdrop },
+  background: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: COLORS.well,
+  },
+});

@@ -1,0 +1,133 @@
+import { type FormikErrors, useFormik } from 'formik';
+import { useMemo, useRef, useState } from 'react';
+
+import type { AlbumHistory } from '../redux/albumHistory';
+import {
+  type Draft,
+  draftChanged,
+  draftCleared,
+  getDraftKey,
+} from '../redux/drafts';
+import { saveLogForm } from '../redux/saveLogForm';
+import { getToday } from '../utils/dates';
+import {
+  logFormSchema,
+  type LogFormValues,
+  type LogSubject,
+  toLogFormValues,
+} from '../utils/logForm';
+import { useAlbumHistory } from './useAlbumHistory';
+import { useAppSelector, useAppStore } from './useAppStore';
+import { useFormValidator } from './useFormValidator';
+import type { LogSheetRequest } from './useLogSheet';
+
+interface LogForm {
+  subject: LogSubject;
+  history: AlbumHistory;
+  values: LogFormValues;
+  errors: FormikErrors<LogFormValues>;
+  isValid: boolean;
+  hasDraft: boolean;
+  changeValues(changes: Draft): void;
+  discardDraft(): void;
+  submitForm(): void;
+}
+
+/** The row that opened the sheet may hold an older copy of the log than `history` does. */
+const refreshSubject = (
+  subject: LogSubject,
+  { logs }: AlbumHistory,
+): LogSubject =>
+  subject.type === 'log'
+    ? {
+        ...subject,
+        log: logs.find(({ id }) => id === subject.log.id) ?? subject.log,
+      }
+    : subject;
+
+const getBaseValues = (
+  subject: LogSubject,
+  { logs, rating }: AlbumHistory,
+  openedOn: string,
+): LogFormValues => {
+  if (subject.type === 'log') {
+    return toLogFormValues(subject.log);
+  }
+  const review = subject.type === 'review' ? subject.review : null;
+  return {
+    listenedOn: openedOn,
+    stars: null,
+    isRelisten: rating !== null || logs.length > 0,
+    body: review?.body ?? '',
+    hasSpoilers: review?.hasSpoilers ?? false,
+  };
+};
+
+/** The Log sheet's form. Every change is stored as a draft; untouched fields follow the album's history. */
+export const useLogForm = (
+  { subject: requestedSubject, rejection }: LogSheetRequest,
+  onSaved: (writeId: string | undefined) => void,
+): LogForm => {
+  const { dispatch, getState } = useAppStore();
+  const history = useAlbumHistory(requestedSubject.album.id);
+  const subject = useMemo(
+    () => refreshSubject(requestedSubject, history),
+    [requestedSubject, history],
+  );
+  const draftKey = getDraftKey(subject);
+  const hasDraft = useAppSelector(state => draftKey in state.drafts);
+  const [openedOn] = useState(getToday);
+  // Set synchronously, so that a second tap on Save or a late keystroke does nothing.
+  const savedValues = useRef<LogFormValues>(null);
+
+  const initialValues = useMemo(
+    () =>
+      savedValues.current ?? {
+        ...getBaseValues(subject, history, openedOn),
+        ...rejection?.values,
+        ...getState().drafts[draftKey],
+      },
+    [subject, history, openedOn, rejection, getState, draftKey],
+  );
+
+  const { values, errors, isValid, setValues, submitForm } = useFormik({
+    initialValues,
+    enableReinitialize: true,
+    validateOnMount: true,
+    validate: useFormValidator(logFormSchema),
+    onSubmit: submittedValues => {
+      if (!savedValues.current) {
+        savedValues.current = submittedValues;
+        onSaved(
+          dispatch(saveLogForm(subject, submittedValues, rejection?.write.id)),
+        );
+      }
+    },
+  });
+
+  const changeValues = (changes: Draft): void => {
+    if (savedValues.current) {
+      return;
+    }
+    void setValues({ ...values, ...changes });
+    // A new log's draft keeps its date, so that finishing it tomorrow does not move the listen.
+    const pinnedDate = subject.type === 'newLog' && {
+      listenedOn: values.listenedOn,
+    };
+    dispatch(
+      draftChanged({ draftKey, changes: { ...pinnedDate, ...changes } }),
+    );
+  };
+
+  return {
+    subject,
+    history,
+    values,
+    errors,
+    isValid,
+    hasDraft,
+    changeValues,
+    discardDraft: () => dispatch(draftCleared(draftKey)),
+    submitForm,
+  };
+};

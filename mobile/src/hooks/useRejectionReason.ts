@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Write } from '../redux/outbox/outboxSlice';
+import { useErrorMessage } from './useErrorMessage';
+
+/** Returns the reason that the server rejected `write`, in the user's language. */
+export const useRejectionReason = (
+  write: Write | undefined,
+): string | undefined => {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  // The form accepts a date that the server rejects only if the device's clock is ahead.
+  return write?.error?.fields?.listenedOn
+    ? t('log.dateRejected')
+    : write && getErrorMessage(write.error);
+};

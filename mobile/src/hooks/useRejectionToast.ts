@@ -1,0 +1,27 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+
+import { getOperationAlbum } from '../redux/outbox/operations';
+import { selectRejectedWrites } from '../redux/outbox/outboxSlice';
+import { useAppSelector } from './useAppStore';
+import { useToast } from './useToast';
+
+/** Announces each rejected write, since the user may be on a screen that does not list it. */
+export const useRejectionToast = (): void => {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const writes = useAppSelector(selectRejectedWrites, shallowEqual);
+  const announcedWrites = useRef(writes);
+
+  useEffect(() => {
+    const operation = writes.find(
+      write => !announcedWrites.current.includes(write),
+    )?.operation;
+    announcedWrites.current = writes;
+    if (operation) {
+      const { title } = getOperationAlbum(operation);
+      showToast(t('log.rejectionNotice', { title }));
+    }
+  }, [showToast, t, writes]);
+};

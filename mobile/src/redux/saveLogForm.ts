@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { LogFormValues, LogSubject } from '../utils/logForm';
+import { type AlbumHistory, selectAlbumHistory } from './albumHistory';
+import { draftCleared, getDraftKey } from './drafts';
+import {
+  buildCreateLog,
+  buildOverwriteLog,
+  buildUpdateLog,
+  buildUpdateReview,
+} from './outbox/operationBuilders';
+import type { Operation } from './outbox/operations';
+import { writeDiscarded, writeQueued } from './outbox/outboxSlice';
+import type { AppThunk } from './types';
+
+const buildOperations = (
+  history: AlbumHistory,
+  subject: LogSubject,
+  values: LogFormValues,
+): (Operation | null)[] => {
+  switch (subject.type) {
+    case 'newLog': {
+      const { album, rejectedLogId } = subject;
+      const creation = buildCreateLog(
+        history,
+        album,
+        rejectedLogId ?? randomUUID(),
+        values,
+      );
+      // An attempt before the rejection may have been stored. The server then ignores the creation.
+      return rejectedLogId
+        ? [creation, buildOverwriteLog(creation.log)]
+        : [creation];
+    }
+    case 'log':
+      return [buildUpdateLog(history, subject.log, values)];
+    case 'review':
+      return [buildUpdateReview(subject.album, subject.review, values)];
+  }
+};
+
+/**
+ * Queues the form's write, then clears its draft and the rejected write that it replaces.
+ * Returns the new write's id, or undefined if `values` changes nothing.
+ */
+export const saveLogForm =
+  (
+    subject: LogSubject,
+    values: LogFormValues,
+    rejectedWriteId?: string,
+  ): AppThunk<string | undefined> =>
+  (dispatch, getState) => {
+    const history = selectAlbumHistory(getState(), subject.album.id);
+    const [writeId] = buildOperations(history, subject, values)
+      .filter(operation => operation !== null)
+      .map(operation => dispatch(writeQueued(operation)).payload.id);
+    dispatch(draftCleared(getDraftKey(subject)));
+    if (rejectedWriteId) {
+      dispatch(writeDiscarded(rejectedWriteId));
+    }
+    return writeId;
+  };
