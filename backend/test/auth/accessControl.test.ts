@@ -26,6 +26,8 @@ const PUBLIC_OPERATIONS = [
 const GUEST_READS = [
   'GET /catalogue/albums/{id}',
   'GET /catalogue/albums/{id}/reviews',
+  'GET /catalogue/artists/{id}',
+  'GET /catalogue/artists/{id}/albums',
   'GET /catalogue/search',
   'GET /rankings/{id}',
   'GET /tierlists/{id}',

@@ -131,6 +131,7 @@ describe('listing', () => {
       user_id: author.id,
       album_id: album.id,
       body: 'Same',
+      search_text: '',
       has_spoilers: false,
     };
     const insertedRows = await api.db

@@ -22,6 +22,7 @@ export default `
     user_id uuid not null references profiles on delete cascade,
     album_id bigint not null references albums,
     body text not null check (char_length(body) between 1 and 5000),
+    search_text text collate "C" not null,
     has_spoilers boolean not null,
     like_count integer not null default 0 check (like_count >= 0),
     visibility text not null default 'public' check (visibility in ('public', 'hidden')),

@@ -20,6 +20,8 @@ export interface LogTables {
     user_id: string;
     album_id: string;
     body: string;
+    /** `buildSearchText(body)`. */
+    search_text: string;
     has_spoilers: boolean;
     like_count: Generated<number>;
     visibility: Generated<'public' | 'hidden'>;

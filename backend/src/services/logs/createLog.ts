@@ -1,5 +1,6 @@
 import type { CreateLogInput, Log } from '@fullspin/contract/logs';
 import { applyLogStars } from '@fullspin/contract/ratings';
+import { buildSearchText } from '@fullspin/contract/searchText';
 import { sql } from 'kysely';
 
 import { AppError } from '../../core/errors';
@@ -42,9 +43,17 @@ const insertLog = (
     .with('new_review', query =>
       query
         .insertInto('reviews')
-        .columns(['log_id', 'user_id', 'album_id', 'body', 'has_spoilers'])
+        .columns([
+          'log_id',
+          'user_id',
+          'album_id',
+          'body',
+          'search_text',
+          'has_spoilers',
+        ])
         .expression(
-          sql`select id, user_id, album_id, ${input.review?.body ?? null}, ${input.review?.hasSpoilers ?? false}
+          sql`select id, user_id, album_id, ${input.review?.body ?? null},
+                ${buildSearchText(input.review?.body ?? '')}, ${input.review?.hasSpoilers ?? false}
               from new_log where ${Boolean(input.review)}`,
         )
         .returningAll(),

@@ -4,6 +4,7 @@ import type {
   Review,
   UpdateReviewInput,
 } from '@fullspin/contract/reviews';
+import { buildSearchText } from '@fullspin/contract/searchText';
 import { sql } from 'kysely';
 
 import { AppError, createNotFoundError } from '../../core/errors';
@@ -31,6 +32,7 @@ const insertReview = async (
         user_id: userId,
         album_id: log.album.id,
         body,
+        search_text: buildSearchText(body),
         has_spoilers: hasSpoilers,
       })
       .returning(REVIEW_COLUMNS)
@@ -66,6 +68,7 @@ export const updateReview = async (
       .updateTable('reviews')
       .set({
         body,
+        search_text: body && buildSearchText(body),
         has_spoilers: hasSpoilers,
         edited_at: sql`case when body <> ${body ?? null} then now() else edited_at end`,
       })
