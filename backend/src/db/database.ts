@@ -34,6 +34,8 @@ export const connectDatabase = (
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: POOL_SIZE,
     types,
+    // JIT compilation of an overestimated plan takes far longer than running it.
+    onConnect: client => client.query('set jit = off'),
   });
   pool.on('error', error =>
     logger.warn({ err: error }, 'Idle database connection failed'),

@@ -31,11 +31,15 @@ const GUEST_READS = [
   'GET /catalogue/search',
   'GET /rankings/{id}',
   'GET /tierlists/{id}',
+  'GET /users/{id}',
+  'GET /users/{id}/followers',
+  'GET /users/{id}/following',
+  'GET /users/{id}/logs',
   'GET /users/{id}/rankings',
   'GET /users/{id}/tierlists',
 ];
 
-const SUSPENDED_WRITES = ['DELETE /account'];
+const SUSPENDED_WRITES = ['DELETE /account', 'POST /blocks'];
 
 /** Calls every operation and returns the names of those that do not fail with `errorCode`. */
 const findOperationsWithoutError = async (client, errorCode) => {

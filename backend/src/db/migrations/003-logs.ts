@@ -49,7 +49,7 @@ export default `
     source_log_id uuid,
     direct_stars stars,
     direct_given_at timestamptz(3),
-    primary key (user_id, album_id),
+    primary key (user_id, album_id) include (stars),
     check ((direct_stars is null) = (direct_given_at is null)),
     check (source_log_id is not null or direct_stars is not null)
   );

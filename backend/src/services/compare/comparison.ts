@@ -39,7 +39,7 @@ const selectSharedRatings = (
     from ratings
     where user_id in (${viewerId}, ${userId})
     group by album_id
-    having count(*) = 2
+    having bool_or(user_id = ${viewerId}) and bool_or(user_id = ${userId})
   )`.as('shared');
 
 const calculateAgreement = (
