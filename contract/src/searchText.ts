@@ -22,30 +22,50 @@ const APOSTROPHES = /['`´‘’ʻʼ]/g;
 const ACCENTS_AND_FORMAT_CHARACTERS = /[\u0300-\u036f\p{Cf}]/gu;
 const DOLLAR_AS_LETTER = /\$(?=\$*[a-z])|(?<=[a-z]\$*)\$/g;
 const INITIAL_WITH_DOT = /\b([a-z])\.(?=[a-z]\b)/g;
+const PLAIN_WORD = /^[A-Za-z0-9]+$/;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
-const foldText = (text: string): string =>
+const foldToPlainLetters = (text: string): string =>
   text
-    .replace(APOSTROPHES, '')
     .normalize('NFKD')
     .replace(ACCENTS_AND_FORMAT_CHARACTERS, '')
     .normalize('NFC')
     .toLowerCase()
-    .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? letter);
+
+/** Returns the words of each whitespace-delimited chunk. A symbol-only chunk, such as "!!!", is one word. */
+const splitChunks = (text: string): string[][] => {
+  const foldedText = foldToPlainLetters(text.replace(APOSTROPHES, ''))
     .replace(DOLLAR_AS_LETTER, 's')
     .replace(INITIAL_WITH_DOT, '$1')
     .replace(/&/g, ' and ');
-
-/** Returns the words of each whitespace-delimited chunk. A symbol-only chunk, such as "!!!", is one word. */
-const splitChunks = (text: string): string[][] =>
-  (foldText(text).match(/\S+/g) ?? []).map(
+  return (foldedText.match(/\S+/g) ?? []).map(
     chunk => chunk.match(WORD) ?? [chunk],
   );
+};
+
+const listWords = (text: string, includeJoinedForms: boolean): string[] => {
+  const words: string[] = [];
+  for (const part of text.split(' ')) {
+    // Most words need no folding, which would dominate the time of a catalogue import.
+    if (PLAIN_WORD.test(part)) {
+      words.push(part.toLowerCase());
+    } else if (part) {
+      for (const chunkWords of splitChunks(part)) {
+        words.push(...chunkWords);
+        if (includeJoinedForms) {
+          words.push(chunkWords.join(''));
+        }
+      }
+    }
+  }
+  return words;
+};
 
 /** Returns the lower-case, unaccented words of `text`: "Ágætis byrjun" gives `agaetis`, `byrjun`. */
 export const splitSearchWords = (text: string): string[] =>
-  splitChunks(text).flat();
+  listWords(text, false);
 
 /** Drops "the", "and" and symbol-only words, unless that leaves none ("The The", "!!!"). */
 export const selectSignificantWords = (words: string[]): string[] => {
@@ -71,14 +91,8 @@ export const createNameKey = (name: string): string =>
   joinNameKey(splitSearchWords(name));
 
 /** Returns the distinct words of `names`, space-separated, with joined forms: "AC/DC" gives `ac dc acdc`. */
-export const buildSearchText = (...names: string[]): string => {
-  const words = new Set<string>();
-  for (const chunkWords of splitChunks(names.join(' '))) {
-    chunkWords.forEach(word => words.add(word));
-    words.add(chunkWords.join(''));
-  }
-  return Array.from(words).join(' ');
-};
+export const buildSearchText = (...names: string[]): string =>
+  Array.from(new Set(listWords(names.join(' '), true))).join(' ');
 
 /** Returns the words of `query` that a match must contain. */
 export const getQueryWords = (query: string): string[] =>

@@ -7,9 +7,9 @@ import { promisify } from 'node:util';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 
+import { resolveRepositoryPath } from '../paths';
 import { writeArtwork } from './artwork';
 
-const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const ALBUMS_PATH = path.join(import.meta.dirname, 'albums.csv');
 const ARTWORK_COUNT = 36;
 
@@ -64,7 +64,7 @@ export const loadSampleCatalogue = async ({
       process.execPath,
       ['--import', 'tsx', 'backend/src/commands/importCatalogue.ts', filePath],
       {
-        cwd: ROOT_DIRECTORY,
+        cwd: resolveRepositoryPath(),
         env: {
           ...process.env,
           DATABASE_URL: databaseUrl,

@@ -1,7 +1,13 @@
+import { indexQueuedEntries } from '../services/search/searchQueue';
 import { refreshSearchRanks } from '../services/search/searchRanks';
 import type { JobDefinition } from './types';
 
 export const CATALOGUE_JOBS: JobDefinition[] = [
+  {
+    name: 'index_queued_search_entries',
+    schedule: '*/5 * * * *',
+    run: ({ db }) => indexQueuedEntries(db),
+  },
   {
     name: 'refresh_search_ranks',
     schedule: '40 * * * *',

@@ -75,6 +75,12 @@ export default `
 
   create table search_words (word text collate "C" primary key);
 
+  create table search_queue (
+    id bigint primary key generated always as identity,
+    table_name text not null check (table_name in ('album_search', 'artist_search')),
+    entries json not null
+  );
+
   alter table profiles
     add column handle_tokens tsvector not null default '',
     add column display_name_tokens tsvector not null default '';

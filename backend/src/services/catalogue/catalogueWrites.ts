@@ -1,9 +1,10 @@
 import { buildSearchText, createNameKey } from '@fullspin/contract/searchText';
 import { type Selectable, sql } from 'kysely';
 
+import { acquireLock } from '../../db/advisoryLock';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import type { CatalogueTables } from '../../db/tables/catalogue';
-import { saveSearchEntries } from '../search/searchIndex';
+import { saveSearchEntries, type SearchIndexer } from '../search/searchIndex';
 
 export type StoredArtist = Selectable<CatalogueTables['artists']>;
 export type StoredAlbum = Selectable<CatalogueTables['albums']>;
@@ -16,13 +17,9 @@ export type AlbumNameColumns = Pick<
 export type WithAliases<Row> = Row & { aliases?: string[] };
 
 /** Serializes the transactions that match and create albums, so that no two create the same one. */
-export const lockCatalogue = async (
+export const lockCatalogue = (
   transaction: DatabaseTransaction,
-): Promise<void> => {
-  await sql`select pg_advisory_xact_lock(hashtext('fullspin_catalogue'))`.execute(
-    transaction,
-  );
-};
+): Promise<void> => acquireLock(transaction, 'catalogue');
 
 export const buildAlbumNameColumns = (
   artistName: string,
@@ -54,6 +51,7 @@ const assignIds = async (
 export const saveArtists = async (
   db: Database,
   artists: WithAliases<StoredArtist>[],
+  indexEntries: SearchIndexer = saveSearchEntries,
 ): Promise<void> => {
   if (artists.length === 0) {
     return;
@@ -67,7 +65,7 @@ export const saveArtists = async (
       name_key = excluded.name_key,
       is_member_added = excluded.is_member_added
   `.execute(db);
-  await saveSearchEntries(
+  await indexEntries(
     db,
     'artist_search',
     artists.map(({ id, name, aliases = [], is_member_added }) => ({
@@ -83,6 +81,7 @@ export const saveArtists = async (
 export const saveAlbums = async (
   db: Database,
   albums: WithAliases<StoredAlbum>[],
+  indexEntries: SearchIndexer = saveSearchEntries,
 ): Promise<void> => {
   if (albums.length === 0) {
     return;
@@ -105,7 +104,7 @@ export const saveAlbums = async (
       title_key = excluded.title_key,
       search_text = excluded.search_text
   `.execute(db);
-  await saveSearchEntries(
+  await indexEntries(
     db,
     'album_search',
     albums.map(album => ({

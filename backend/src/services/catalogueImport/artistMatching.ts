@@ -8,6 +8,7 @@ import {
   UNSAVED_ID,
   type WithAliases,
 } from '../catalogue/catalogueWrites';
+import { queueSearchEntries } from '../search/searchQueue';
 import type { ArtistRecord } from './catalogueRecord';
 import { type IdentityIndex, loadIdentityIndex } from './identityIndex';
 
@@ -89,7 +90,7 @@ export const saveArtistRecords = async (
     return artist;
   });
 
-  await saveArtists(db, [...changedArtists]);
+  await saveArtists(db, [...changedArtists], queueSearchEntries);
   await index.saveLinks();
   const distinctArtists = [...new Set(artists)];
   const idsWithNewAlias = await saveAliases(db, distinctArtists);
@@ -98,6 +99,7 @@ export const saveArtistRecords = async (
     distinctArtists.filter(
       artist => idsWithNewAlias.has(artist.id) && !changedArtists.has(artist),
     ),
+    queueSearchEntries,
   );
   return artists.map(artist => artist.id);
 };

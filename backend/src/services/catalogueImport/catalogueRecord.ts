@@ -85,7 +85,10 @@ export const assertAlbumType = (type: string): void => {
 
 /** Returns `text` with its whitespace collapsed. Throws if it is empty, too long or not storable. */
 export const parseName = (fieldName: string, text: string = ''): string => {
-  const name = text.replace(/\s+/g, ' ').trim().normalize();
+  const name = text
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim()
+    .normalize();
   if (!name) {
     throw new SkippedRowError(`${fieldName} is empty`);
   }

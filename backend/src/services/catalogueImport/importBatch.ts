@@ -9,6 +9,7 @@ import {
   type WithAliases,
 } from '../catalogue/catalogueWrites';
 import { getNamesakeKey, selectNamesakeIds } from '../catalogue/namesakes';
+import { queueSearchEntries } from '../search/searchQueue';
 import { findMatchingAlbum } from './albumMatching';
 import { mergeAlbum } from './albumMerging';
 import { saveArtistRecords } from './artistMatching';
@@ -26,11 +27,17 @@ export interface ImportedRow {
   record: CatalogueRecord;
   album: WithAliases<StoredAlbum>;
   outcome: 'added' | 'updated' | 'unchanged';
-  /** True if the record's facts, its artist included, replaced the album's. */
-  overwrite: boolean;
+  /** True if the album is new, adopted from a member, or now credited to another name. */
+  shouldSetArtist: boolean;
 }
 
-const buildDraft = (record: CatalogueRecord): StoredAlbum => ({
+export interface BatchEntry {
+  record: CatalogueRecord;
+  /** The album that `record` adds if it matches none. */
+  draft: StoredAlbum;
+}
+
+export const buildDraft = (record: CatalogueRecord): StoredAlbum => ({
   id: UNSAVED_ID,
   artist_id: UNSAVED_ID,
   release_date: record.releaseDate,
@@ -63,39 +70,29 @@ const saveRows = async (
   const changedAlbums = new Set<StoredAlbum>();
   for (const [index, row] of rows.entries()) {
     const { album, record } = row;
-    const artistId = artistIds[index]!;
-    // A name alone may resolve to a namesake, so only an id moves an album to another artist.
-    const canSetArtist =
-      album.artist_id === UNSAVED_ID ||
-      (row.overwrite && record.artist.externalId);
-    if (canSetArtist && album.artist_id !== artistId) {
-      album.artist_id = artistId;
-      row.outcome = row.outcome === 'added' ? 'added' : 'updated';
+    if (row.shouldSetArtist) {
+      album.artist_id = artistIds[index]!;
     }
     if (row.outcome !== 'unchanged') {
       album.aliases = [...(album.aliases ?? []), ...listAlbumAliases(record)];
       changedAlbums.add(album);
     }
   }
-  await saveAlbums(transaction, [...changedAlbums]);
+  await saveAlbums(transaction, [...changedAlbums], queueSearchEntries);
 };
 
-/** Adds or merges `records`. Returns one result per record, in order. */
+/** Adds or merges `entries`. Returns one result per entry, in order. */
 export const importBatch = async (
   transaction: DatabaseTransaction,
-  records: CatalogueRecord[],
+  entries: BatchEntry[],
 ): Promise<(ImportedRow | SkippedRow)[]> => {
-  const entries = records.map(record => ({
-    record,
-    draft: buildDraft(record),
-  }));
   const drafts = entries.map(entry => entry.draft);
   const draftsByKey = groupBy(drafts, getNamesakeKey);
 
   await lockCatalogue(transaction);
   const index = await loadIdentityIndex<StoredAlbum>(transaction, {
     entity: 'album',
-    externalIds: records.map(record => record.externalId),
+    externalIds: entries.map(entry => entry.record.externalId),
     namesakeIdsQuery: selectNamesakeIds(drafts),
     getNameKey: getNamesakeKey,
   });
@@ -125,13 +122,16 @@ export const importBatch = async (
     }
     if (album === draft) {
       index.addRow(album);
-      return { record, album, overwrite, outcome: 'added' };
+      return { record, album, shouldSetArtist: true, outcome: 'added' };
     }
+    const shouldSetArtist =
+      album.is_member_added ||
+      (overwrite && album.artist_key !== draft.artist_key);
     const isChanged = mergeAlbum(album, draft, { overwrite, isEdition });
     return {
       record,
       album,
-      overwrite,
+      shouldSetArtist,
       outcome: isChanged || isNewLink ? 'updated' : 'unchanged',
     };
   };

@@ -1,16 +1,24 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import { indexQueuedEntries } from '../search/searchQueue';
 import { refreshSearchRanks } from '../search/searchRanks';
 import {
-  type CatalogueRecord,
   isSkippedRow,
   type SkippedRow,
   type SourceRow,
 } from './catalogueRecord';
-import { importBatch, type ImportedRow } from './importBatch';
+import {
+  type BatchEntry,
+  buildDraft,
+  importBatch,
+  type ImportedRow,
+} from './importBatch';
 
 const BATCH_SIZE = 1000;
+const EVENT_LOOP_YIELD_INTERVAL = 20;
 
 export interface ImportListener {
   onSkippedRow(row: SkippedRow): void;
@@ -18,28 +26,34 @@ export interface ImportListener {
   onImportedRows(rows: ImportedRow[]): Promise<void>;
 }
 
-/** Imports `rows` in batches of one transaction each. The next batch is read while one is written. */
+/** Imports `rows` in batches of one transaction each. While one is written, the next is read and the previous is indexed. */
 export const importRows = async (
   db: Database,
   rows: AsyncIterable<SourceRow>,
   listener: ImportListener,
 ): Promise<void> => {
-  async function* readBatches(): AsyncGenerator<CatalogueRecord[], void> {
-    const records: CatalogueRecord[] = [];
+  async function* readBatches(): AsyncGenerator<BatchEntry[], void> {
+    const entries: BatchEntry[] = [];
     for await (const row of rows) {
       if (isSkippedRow(row)) {
         listener.onSkippedRow(row);
-      } else if (records.push(row) === BATCH_SIZE) {
-        yield records.splice(0);
+        continue;
+      }
+      entries.push({ record: row, draft: buildDraft(row) });
+      if (entries.length === BATCH_SIZE) {
+        yield entries.splice(0);
+      } else if (entries.length % EVENT_LOOP_YIELD_INTERVAL === 0) {
+        // Lets the batch that is being written send its next statement.
+        await setImmediate();
       }
     }
-    yield records;
+    yield entries;
   }
 
-  const writeBatch = async (records: CatalogueRecord[]): Promise<void> => {
+  const writeBatch = async (entries: BatchEntry[]): Promise<void> => {
     const results = await db
       .transaction()
-      .execute(transaction => importBatch(transaction, records));
+      .execute(transaction => importBatch(transaction, entries));
     results.filter(isSkippedRow).forEach(listener.onSkippedRow);
     await listener.onImportedRows(
       results.filter((row): row is ImportedRow => !isSkippedRow(row)),
@@ -49,8 +63,13 @@ export const importRows = async (
   const batches = readBatches();
   let batch = await batches.next();
   while (!batch.done) {
-    [batch] = await Promise.all([batches.next(), writeBatch(batch.value)]);
+    [batch] = await Promise.all([
+      batches.next(),
+      writeBatch(batch.value),
+      indexQueuedEntries(db),
+    ]);
   }
+  await indexQueuedEntries(db);
 };
 
 /** Updates planner statistics and search ranks. Call it once, after the last file. */

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { acquireLock } from '../../db/advisoryLock';
 import type { Database } from '../../db/database';
 import { buildTokenVector } from './tokens';
 
@@ -25,12 +26,23 @@ const getInitialTier = ({ id, isMemberAdded }: SearchEntry): number =>
     ? MEMBER_ADDED_TIER
     : TIER_MAX_RANKS.filter(maxRank => Number(id) > maxRank).length;
 
-/** Indexes `entries`, whose ids are distinct. An indexed entry also keeps its earlier tokens. */
-export const saveSearchEntries = async (
+/** Serializes the writers of the search tables, which would otherwise deadlock on shared rows. */
+export const lockSearchIndex = (db: Database): Promise<void> =>
+  acquireLock(db, 'search_index');
+
+/** `entries` must have distinct ids. */
+export type SearchIndexer = (
   db: Database,
   tableName: SearchTableName,
   entries: SearchEntry[],
-): Promise<void> => {
+) => Promise<void>;
+
+/** An entry that is already indexed also keeps its earlier tokens. */
+export const saveSearchEntries: SearchIndexer = async (
+  db,
+  tableName,
+  entries,
+) => {
   const rows = entries.map(entry => ({
     id: entry.id,
     weight: entry.popularity,
@@ -41,9 +53,10 @@ export const saveSearchEntries = async (
     ...new Set(entries.flatMap(entry => entry.searchText.split(' '))),
   ].filter(word => DICTIONARY_WORD.test(word));
   const table = sql.table(tableName);
+  await lockSearchIndex(db);
   await sql`
     with added_words as (
-      insert into search_words select unnest(${words}::text[]) collate "C" order by 1
+      insert into search_words select string_to_table(${words.join(' ')}, ' ') collate "C" order by 1
       on conflict do nothing
     )
     insert into ${table} as entry

@@ -2,9 +2,9 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { forEachRowBatch } from '../../db/rowBatches';
-import { lockCatalogue } from '../catalogue/catalogueWrites';
 import {
   CATALOGUE_TIERS,
+  lockSearchIndex,
   MEMBER_ADDED_TIER,
   type SearchTableName,
   TIER_MAX_RANKS,
@@ -40,7 +40,7 @@ const refreshTable = async (
   `;
   await forEachRowBatch(db, changesQuery, UPDATE_BATCH_SIZE, changes =>
     db.transaction().execute(async transaction => {
-      await lockCatalogue(transaction);
+      await lockSearchIndex(transaction);
       await sql`
         update ${table} as entry set weight = changes.weight, tier = changes.tier
         from json_populate_recordset(null::${table}, ${JSON.stringify(changes)}) as changes

@@ -1,8 +1,10 @@
 // Tokens are cast straight to tsvector and tsquery, because PostgreSQL's own
 // parser depends on the locale and drops names such as "!!!".
 
-/** Prefixes up to this length are tokens, because a GIN prefix scan for them would read most of the index. */
-const INDEXED_PREFIX_MAX_LENGTH = 4;
+/** Prefixes of these lengths are tokens, because a GIN prefix scan for them would read most of the index. */
+const INDEXED_PREFIX_LENGTHS = [1, 2, 3, 4];
+const INDEXED_PREFIX_MAX_LENGTH = Math.max(...INDEXED_PREFIX_LENGTHS);
+const ASCII_WORD = /^[a-z0-9]+$/;
 const TOKEN_MAX_LENGTH = 40;
 
 // Scripts that are written without spaces. The capture group makes `split` keep each run.
@@ -23,31 +25,40 @@ const splitSegments = (word: string): Segment[] =>
     }))
     .filter(({ characters }) => characters.length > 0);
 
+const listPrefixLengths = (wordLength: number): number[] =>
+  wordLength > INDEXED_PREFIX_MAX_LENGTH
+    ? [...INDEXED_PREFIX_LENGTHS, Math.min(wordLength, TOKEN_MAX_LENGTH)]
+    : INDEXED_PREFIX_LENGTHS.slice(0, wordLength);
+
 const listBigrams = (characters: string[]): string[] =>
   characters.slice(1).map((character, index) => characters[index] + character);
 
 const quoteToken = (token: string): string =>
   `'${token.replace(/['\\]/g, '$&$&')}'`;
 
+const buildSegmentVector = ({ characters, isUnspaced }: Segment): string => {
+  const tokens = isUnspaced
+    ? [...characters, ...listBigrams(characters)]
+    : listPrefixLengths(characters.length).map(length =>
+        characters.slice(0, length).join(''),
+      );
+  return tokens.map(quoteToken).join(' ');
+};
+
 /** Builds the tsvector literal of `searchText`, which comes from `buildSearchText`. */
 export const buildTokenVector = (searchText: string): string => {
-  const tokens = new Set<string>();
+  const parts: string[] = [];
   for (const word of searchText.split(' ')) {
-    for (const { characters, isUnspaced } of splitSegments(word)) {
-      if (isUnspaced) {
-        characters.forEach(character => tokens.add(character));
-        listBigrams(characters).forEach(bigram => tokens.add(bigram));
-        continue;
+    // An ASCII word needs neither segmenting nor quoting.
+    if (ASCII_WORD.test(word)) {
+      for (const length of listPrefixLengths(word.length)) {
+        parts.push(word.slice(0, length));
       }
-      let prefix = '';
-      for (const character of characters.slice(0, INDEXED_PREFIX_MAX_LENGTH)) {
-        prefix += character;
-        tokens.add(prefix);
-      }
-      tokens.add(characters.join(''));
+    } else {
+      parts.push(...splitSegments(word).map(buildSegmentVector));
     }
   }
-  return Array.from(tokens, quoteToken).join(' ');
+  return parts.join(' ');
 };
 
 export const joinWithAnd = (tokenQueries: string[]): string =>

@@ -1,0 +1,224 @@
+import { expect, test } from 'vitest';
+
+import { readCsvRecords } from '../../src/services/catalogueImport/csvRecords';
+import { importRows } from '../../src/services/catalogueImport/importRows';
+import { createMember, postLog } from '../support/factories';
+import { createTestApi } from '../support/testApi';
+import { importCsv, runScript } from './importSupport';
+import { searchIds, searchItems } from './searchClient';
+
+const api = await createTestApi();
+const member = await createMember(api);
+
+const findDetails = async query => {
+  const [albumId] = await searchIds(api.guest, query);
+  return (await api.guest.get(`/catalogue/albums/${albumId}`)).body;
+};
+
+test('the command loads a relative path, and reports counts and bad rows', async () => {
+  const csv = [
+    'Title,ARTIST,release_date,type',
+    'Homogenic,Björk,1997,Album',
+    'Jóga,Björk,1997,Single',
+    'Nameless,,1997,',
+    'Post,Björk,1995-02-30,',
+    'Vespertine,Björk,2001,',
+  ].join('\n');
+
+  const result = await runScript(api, 'catalogue:import', ['list.csv'], {
+    files: { 'list.csv': csv },
+  });
+
+  expect(result.exitCode).toBe(0);
+  expect(result.stdout).toBe(
+    'list.csv: 2 added, 0 updated, 0 unchanged, 3 skipped\n',
+  );
+  expect(result.stderr).toContain('line 4: artist is empty');
+  expect(result.stderr).toContain('line 5: release date "1995-02-30"');
+  expect(await searchIds(api.guest, 'bjork')).toHaveLength(2);
+});
+
+test('the command fails if standard input has no header', async () => {
+  const result = await runScript(api, 'catalogue:import', ['-'], {
+    input: 'a,b\n1,2',
+  });
+
+  expect(result.exitCode).toBe(1);
+  expect(result.stderr).toContain('columns artist and title');
+});
+
+test('a repeated import changes nothing, even with duplicate rows', async () => {
+  const lines = [
+    'artist,title,genres',
+    'Can,Tago Mago,Rock',
+    'CAN,Tago-Mago,Jazz',
+  ];
+  await importCsv(api, lines);
+
+  expect(await importCsv(api, lines)).toEqual(['unchanged', 'unchanged']);
+});
+
+test('repeating an interrupted import makes its albums searchable', async () => {
+  const lines = ['artist,title', 'Low,Secret Name'];
+  const sourceRows = readCsvRecords([Buffer.from(lines.join('\n'))], {
+    source: 'albums.csv',
+    onWarning: () => {},
+  });
+  await expect(
+    importRows(api.db, sourceRows, {
+      onSkippedRow: () => {},
+      onImportedRows: () => Promise.reject(new Error('Interrupted')),
+    }),
+  ).rejects.toThrow('Interrupted');
+
+  expect(await importCsv(api, lines)).toEqual(['unchanged']);
+  expect(await searchIds(api.guest, 'secr')).toHaveLength(1);
+});
+
+test('concurrent imports of several batches add each album once', async () => {
+  const rows = Array.from(
+    { length: 2500 },
+    (_value, index) => `Combo ${index % 70},Take ${index}`,
+  );
+  const lines = ['artist,title', ...rows];
+
+  const outcomes = await Promise.all([
+    importCsv(api, lines),
+    importCsv(api, lines),
+  ]);
+
+  expect(outcomes.flat().filter(outcome => outcome === 'added')).toHaveLength(
+    2500,
+  );
+});
+
+test('a second source fills gaps and overwrites nothing', async () => {
+  const header = 'artist,title,release_date,genres,track_count';
+  await importCsv(api, [header, 'The Band,Stage Fright,1970,Rock,']);
+
+  const outcomes = await importCsv(
+    api,
+    [header, 'Band,STAGE FRIGHT,1970-08-17,Folk,10'],
+    'other.csv',
+  );
+
+  expect(outcomes).toEqual(['updated']);
+  expect(await findDetails('stage fright')).toMatchObject({
+    title: 'Stage Fright',
+    releaseDate: '1970-08-17',
+    genre: 'rock',
+    trackCount: 10,
+  });
+});
+
+test('a source corrects its own album without changing the album id', async () => {
+  await importCsv(api, ['id,artist,title', '7,Slint,Spyderlandd']);
+  const [albumId] = await searchIds(api.guest, 'slint');
+
+  await importCsv(api, ['id,artist,title', '7,Slint,Spiderland']);
+
+  expect(await searchItems(api.guest, 'spiderl')).toMatchObject([
+    { id: albumId, title: 'Spiderland' },
+  ]);
+});
+
+test('a reused id does not turn an album into another one', async () => {
+  await importCsv(api, [
+    'id,artist,title,release_date',
+    '8,Wire,Pink Flag,1977',
+  ]);
+
+  const [outcome] = await importCsv(api, [
+    'id,artist,title,release_date',
+    '8,Wire,154,1979',
+  ]);
+
+  expect(outcome).toContain('id belongs to "Pink Flag"');
+});
+
+test('equal ids in two sources are different albums', async () => {
+  await importCsv(api, ['id,artist,title', '9,Neu!,Neu! 75']);
+
+  expect(
+    await importCsv(api, ['id,artist,title', '9,Neu!,Neu! 2'], 'other.csv'),
+  ).toEqual(['added']);
+});
+
+test('self-titled albums of different years stay apart, and an undated one is refused', async () => {
+  const outcomes = await importCsv(api, [
+    'artist,title,release_date',
+    'Weezer,Weezer,1994',
+    'Weezer,Weezer,2001',
+    'Weezer,Weezer,',
+  ]);
+
+  expect(outcomes).toEqual([
+    'added',
+    'added',
+    expect.stringContaining('several albums'),
+  ]);
+});
+
+test('namesake albums and artists with different ids stay apart', async () => {
+  await importCsv(api, [
+    'id,artist_id,artist,title,release_date',
+    '1,1,Kaleidoscope,Kaleidoscope,1969',
+    '2,2,Kaleidoscope,Kaleidoscope,1969',
+  ]);
+
+  expect(await searchIds(api.guest, 'kaleidoscope')).toHaveLength(2);
+  expect(await searchIds(api.guest, 'kaleidoscope', 'artist')).toHaveLength(2);
+});
+
+test('an artist first seen in a joint credit takes their own name', async () => {
+  await importCsv(api, [
+    'artist_id,artist,title',
+    '3,Cluster & Eno,Cluster & Eno',
+    '3,Cluster,Zuckerzeit',
+  ]);
+
+  expect(await searchItems(api.guest, 'cluster', 'artist')).toMatchObject([
+    { name: 'Cluster' },
+  ]);
+});
+
+test.each([
+  ['the same year', 'Duster', 1998],
+  ['no year', 'Bedhead', null],
+])(
+  'an import adopts a member-added album with %s',
+  async (_name, artistName, year) => {
+    const { body: album } = await member.post('/catalogue/albums', {
+      artistName: artistName.toLowerCase(),
+      title: 'demos',
+      year,
+    });
+    await postLog(member, album, { stars: 4 });
+
+    await importCsv(api, [
+      'artist,title,release_date',
+      `${artistName},Demos,1998`,
+    ]);
+
+    expect(await findDetails(`${artistName} dem`)).toMatchObject({
+      id: album.id,
+      title: 'Demos',
+      ratingSum: 4,
+    });
+    expect(
+      await searchItems(api.guest, artistName.slice(0, 4), 'artist'),
+    ).toMatchObject([{ id: album.artistId, name: artistName }]);
+  },
+);
+
+test('an undated member-added album is not adopted by one of several namesakes', async () => {
+  await member.post('/catalogue/albums', { artistName: 'Seal', title: 'Seal' });
+
+  expect(
+    await importCsv(api, [
+      'artist,title,release_date',
+      'Seal,Seal,1991',
+      'Seal,Seal,1994',
+    ]),
+  ).toEqual(['added', 'added']);
+});

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from 'vitest';
+
+import { createTestApi } from '../support/testApi';
+import { importMusicBrainz, runScript } from './importSupport';
+import { searchIds, searchItems } from './searchClient';
+
+const api = await createTestApi();
+
+const buildCredit = (name, artistFields = {}, joinphrase = '') => ({
+  name,
+  joinphrase,
+  artist: { id: randomUUID(), name, ...artistFields },
+});
+
+const buildReleaseGroup = (title, fields = {}) => ({
+  id: randomUUID(),
+  title,
+  'artist-credit': [buildCredit('Ensemble')],
+  'first-release-date': '1999-05',
+  'primary-type': 'Album',
+  ...fields,
+});
+
+const buildRelease = (releaseGroup, trackCounts, status = 'Official') => ({
+  'release-group': releaseGroup,
+  status,
+  media: trackCounts.map(trackCount => ({ 'track-count': trackCount })),
+});
+
+test('the command reads release groups from standard input', async () => {
+  const releaseGroup = buildReleaseGroup('Evening Star', {
+    'artist-credit': [buildCredit('Fripp', {}, ' & '), buildCredit('Eno')],
+    genres: [
+      { name: 'art rock', count: 1 },
+      { name: 'drone', count: 6 },
+    ],
+  });
+
+  await runScript(api, 'catalogue:import', ['--format', 'musicbrainz', '-'], {
+    input: JSON.stringify(releaseGroup),
+  });
+
+  expect(await searchItems(api.guest, 'eno evening')).toMatchObject([
+    { artistName: 'Fripp & Eno', releaseDate: '1999-05', genre: 'ambient' },
+  ]);
+});
+
+test('each line is loaded or skipped with its reason', async () => {
+  const outcomes = await importMusicBrainz(api, [
+    buildReleaseGroup('One', { 'primary-type': 'Single' }),
+    buildReleaseGroup('Two', { 'secondary-types': ['Audiobook'] }),
+    buildReleaseGroup('Three', { 'artist-credit': undefined }),
+    buildReleaseGroup('Fo\0ur'),
+    '{"title": "Fi',
+    buildReleaseGroup('Six', { 'primary-type': null }),
+  ]);
+
+  expect(outcomes).toEqual([
+    'type is single',
+    'type is audiobook',
+    'artist-credit is missing',
+    'title contains NUL or a lone surrogate',
+    'not valid JSON',
+    'added',
+  ]);
+});
+
+test('an artist and their album are found by an alias', async () => {
+  const credit = buildCredit('はっぴいえんど', {
+    aliases: [{ name: 'Happy End' }],
+  });
+
+  await importMusicBrainz(api, [
+    buildReleaseGroup('風街ろまん', {
+      'artist-credit': [credit],
+      aliases: [{ name: 'Kazemachi Roman' }],
+    }),
+  ]);
+
+  expect(await searchItems(api.guest, 'happy en', 'artist')).toMatchObject([
+    { name: 'はっぴいえんど' },
+  ]);
+  expect(await searchItems(api.guest, 'happy end kazemachi')).toMatchObject([
+    { title: '風街ろまん' },
+  ]);
+});
+
+test('an alias in a later dump is indexed', async () => {
+  const credit = buildCredit('Кино');
+  const releaseGroup = buildReleaseGroup('Ночь', { 'artist-credit': [credit] });
+  await importMusicBrainz(api, [releaseGroup]);
+
+  credit.artist.aliases = [{ name: 'Kino' }];
+  await importMusicBrainz(api, [releaseGroup]);
+
+  expect(await searchItems(api.guest, 'kin', 'artist')).toMatchObject([
+    { name: 'Кино' },
+  ]);
+});
+
+test('the track count is that of the shortest official release', async () => {
+  const releaseGroup = buildReleaseGroup('Counted');
+
+  await importMusicBrainz(api, [
+    releaseGroup,
+    buildRelease(releaseGroup, [10, 14]),
+    buildRelease(releaseGroup, [5, 5]),
+    buildRelease(releaseGroup, [3], 'Promotion'),
+  ]);
+
+  const [albumId] = await searchIds(api.guest, 'counted');
+  const { body } = await api.guest.get(`/catalogue/albums/${albumId}`);
+  expect(body.trackCount).toBe(10);
+});
