@@ -32,4 +32,5 @@ export const LIMITS = {
   historyFileMaxBytes: 20 * 1024 * 1024,
   historyUnpackedMaxBytes: 200 * 1024 * 1024,
   historyMaxRowCount: 200_000,
+  historyReviewMaxLength: 50_000,
 } as const;

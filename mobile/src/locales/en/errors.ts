@@ -6,6 +6,13 @@ export default {
   invalid_cursor: 'This list has changed. Refresh it.',
   invalid_image: "That picture can't be read. Choose a JPEG or PNG.",
   invalid_file: "That file can't be read.",
+  empty_file: 'That file has no rows to import.',
+  missing_columns:
+    'That file has no Artist and Album columns. Give those two columns these headings, save it as “CSV UTF-8”, and choose it again.',
+  invalid_export:
+    "That isn't a complete Fullspin export. If it's an Excel or Numbers file, save it as “CSV UTF-8” and choose that instead.",
+  unsupported_export_version:
+    "That export is from a newer version of Fullspin, which this server can't read yet.",
   confirmation_mismatch: "That isn't your handle.",
   reauthentication_failed: "That code or password isn't right.",
   unauthenticated: 'Sign in to continue.',

@@ -9,6 +9,13 @@ export default {
   invalid_cursor: 'Esta lista ha cambiado. Actualízala.',
   invalid_image: 'No se puede leer esa imagen. Elige un JPEG o un PNG.',
   invalid_file: 'No se puede leer ese archivo.',
+  empty_file: 'Ese archivo no tiene filas que importar.',
+  missing_columns:
+    'Ese archivo no tiene las columnas Artista y Álbum. Ponles esos encabezados, guárdalo como «CSV UTF-8» y vuelve a elegirlo.',
+  invalid_export:
+    'Eso no es una exportación completa de Fullspin. Si es un archivo de Excel o Numbers, guárdalo como «CSV UTF-8» y elige ese.',
+  unsupported_export_version:
+    'Esa exportación es de una versión más reciente de Fullspin, que este servidor aún no puede leer.',
   confirmation_mismatch: 'Ese no es tu nombre de usuario.',
   reauthentication_failed: 'El código o la contraseña no son correctos.',
   unauthenticated: 'Inicia sesión para continuar.',
