@@ -10,6 +10,7 @@ export const ACCOUNT_JOBS: JobDefinition[] = [
   {
     name: ACCOUNT_DELETION_JOB,
     schedule: '* * * * *',
+    runsAtStart: true,
     run: processAccountDeletions,
   },
   {

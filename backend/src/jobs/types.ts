@@ -5,6 +5,8 @@ export interface JobDefinition {
   name: string;
   /** A cron expression in UTC. Without it, the task runs only through `enqueueJob`. */
   schedule?: string;
+  /** Also runs the task when a worker starts, to continue work that a restart interrupted. */
+  runsAtStart?: boolean;
   /** `id` is the one passed to `enqueueJob`; a scheduled run has none. */
   run(context: AppContext, payload: { id: string }): Promise<void>;
 }

@@ -9,8 +9,8 @@ import { IMPORT_JOBS } from './importJobs';
 const JOBS = [...ACCOUNT_JOBS, ...CATALOGUE_JOBS, ...IMPORT_JOBS];
 const JOB_CONCURRENCY = 3;
 
-export const startWorker = (context: AppContext): Promise<Runner> =>
-  run({
+export const startWorker = async (context: AppContext): Promise<Runner> => {
+  const runner = await run({
     pgPool: context.pool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
@@ -30,3 +30,8 @@ export const startWorker = (context: AppContext): Promise<Runner> =>
       ),
     ),
   });
+  for (const { name } of JOBS.filter(job => job.runsAtStart)) {
+    await runner.addJob(name, {}, { jobKey: name, maxAttempts: 1 });
+  }
+  return runner;
+};
