@@ -42,6 +42,8 @@ interface Props<Item> extends Omit<
   /** Shown only after a successful load with no rows. */
   emptyState: ReactNode;
   errorTitle?: string;
+  /** Shown under the error if the first page fails to load. */
+  errorFooter?: ReactNode;
   /** Shown after the last page. */
   footer?: ReactNode;
 }
@@ -52,6 +54,7 @@ const PagedList = <Item,>({
   items = [],
   emptyState,
   errorTitle,
+  errorFooter,
   footer,
   ...listProps
 }: Props<Item>): ReactElement => {
@@ -76,7 +79,7 @@ const PagedList = <Item,>({
       resource.data === undefined ||
       (items.length === 0 && error && !isUnreachableError(error))
     ) {
-      return <ResourceFallback resource={resource} errorTitle={errorTitle} />;
+      return (<><ResourceFallback resource={resource} errorTitle={errorTitle} />{error && errorFooter}</>);
     }
     if (hasNextPage) {
       return (

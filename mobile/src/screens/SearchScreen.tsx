@@ -1,7 +1,60 @@
-import type { ReactElement } from 'react';
+import { SEARCH_TYPES, searchQuerySchema, type SearchType } from '@fullspin/contract/catalogue';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import DiscoverList from '../components/discover/DiscoverList';
 import Screen from '../components/Screen';
+import AlbumsTab from '../components/search/AlbumsTab';
+import ArtistsTab from '../components/search/ArtistsTab';
+import RecentSearches from '../components/search/RecentSearches';
+import UsersTab from '../components/search/UsersTab';
+import SearchField from '../components/SearchField';
+import TabStrip from '../components/TabStrip';
+import { useAppDispatch } from '../hooks/useAppStore';
+import { searchUsed } from '../redux/recentSearches';
 
-const SearchScreen = (): ReactElement => <Screen title="Search">{null}</Screen>;
+const TAB_COMPONENTS = { album: AlbumsTab, artist: ArtistsTab, user: UsersTab };
+
+const SearchScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [text, setText] = useState('');
+  const [searchType, setSearchType] = useState<SearchType>('album');
+  const Results = TAB_COMPONENTS[searchType];
+
+  // A search is remembered once it is submitted or its results are touched, not on each keystroke.
+  const rememberSearch = (): void => {
+    const query = searchQuerySchema.shape.q.safeParse(text).data;
+    if (query) {
+      dispatch(searchUsed(query));
+    }
+  };
+
+  const observeResultsTouch = (): boolean => {
+    rememberSearch();
+    return false;
+  };
+
+  return (
+    <Screen hasHeader={false}>
+      <SearchField label={t('search.label')} value={text} onChangeText={setText} onSubmit={rememberSearch} />
+      {text.trim() === '' ? (
+        <DiscoverList header={<RecentSearches onSelect={setText} />} />
+      ) : (
+        <>
+          <TabStrip tabs={SEARCH_TYPES.map(type => ({ value: type, label: t(`search.${type}Tab`) }))} value={searchType} onChange={setSearchType} />
+          <View onStartShouldSetResponderCapture={observeResultsTouch} style={styles.results}>
+            <Results text={text} />
+          </View>
+        </>
+      )}
+    </Screen>
+  );
+};
 
 export default SearchScreen;
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+});

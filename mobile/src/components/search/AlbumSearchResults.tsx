@@ -9,6 +9,7 @@ import type { AlbumSearch } from '../../hooks/useAlbumSearch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import Button from '../Button';
+import OfflineAlbumResults from './OfflineAlbumResults';
 import SearchResults from './SearchResults';
 
 interface Props {
@@ -28,6 +29,7 @@ const AlbumSearchResults = ({ search, renderRow }: Props): ReactElement => {
       resource={search}
       renderRow={renderRow}
       errorTitle={t('search.catalogueUnreachable')}
+      errorFooter={query !== undefined && <OfflineAlbumResults query={query} renderRow={renderRow} />}
       footer={
         <Button
           label={t('search.addMissingAlbum')}

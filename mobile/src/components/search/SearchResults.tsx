@@ -14,6 +14,7 @@ interface Props<Result> {
   resource: PagedResource<Page<Result>>;
   renderRow: (result: Result) => ReactElement;
   errorTitle?: string;
+  errorFooter?: ReactNode;
   footer?: ReactNode;
 }
 

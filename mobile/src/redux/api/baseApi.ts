@@ -42,6 +42,7 @@ export const CURSOR_PAGINATION = {
 const TAG_TYPES = [
   'Album',
   'Blocks',
+  'Catalogue',
   'Credentials',
   'Discover',
   'Feed',

@@ -20,7 +20,7 @@ export const catalogueApi = baseApi.injectEndpoints({
           url: '/catalogue/search',
           params: { q, type, cursor },
         }),
-        providesTags: type === 'user' ? ['Blocks'] : [],
+        providesTags: [type === 'user' ? 'Blocks' : 'Catalogue'],
         extraOptions: { offlineCache: 'none' },
       });
 
@@ -30,6 +30,7 @@ export const catalogueApi = baseApi.injectEndpoints({
       searchUsers: buildSearch<User>('user'),
       addAlbum: build.mutation<Album, AddAlbumInput>({
         query: data => ({ method: 'POST', url: '/catalogue/albums', data }),
+invalidatesTags: ['Catalogue'],
       }),
     };
   },
