@@ -4,7 +4,9 @@ import { readMailedCode } from './mail';
 export const signInWithCode = async (page, api, email) => {
   await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
   await page.getByRole('button', { name: 'Send me a code' }).tap();
-  await page.getByRole('textbox', { name: 'Code' }).fill(await readMailedCode(api, email));
+  await page
+    .getByRole('textbox', { name: 'Code' })
+    .fill(await readMailedCode(api, email));
   await page.getByRole('button', { name: 'Sign in' }).tap();
 };
 

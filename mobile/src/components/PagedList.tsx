@@ -79,7 +79,12 @@ const PagedList = <Item,>({
       resource.data === undefined ||
       (items.length === 0 && error && !isUnreachableError(error))
     ) {
-      return (<><ResourceFallback resource={resource} errorTitle={errorTitle} />{error && errorFooter}</>);
+      return (
+        <>
+          <ResourceFallback resource={resource} errorTitle={errorTitle} />
+          {error && errorFooter}
+        </>
+      );
     }
     if (hasNextPage) {
       return (

@@ -7,7 +7,7 @@ import { useAppStore } from './useAppStore';
 import { useDialog } from './useDialog';
 
 const countUnsentWork = (state: RootState): number =>
-  selectQueuedWrites(state).length;
+  selectQueuedWrites(state).length + Object.keys(state.drafts).length;
 
 /** Returns a function that signs out after a confirmation, which warns of unsent work. */
 export const useSignOut = (): (() => Promise<void>) => {

@@ -1,5 +1,8 @@
 import type { Album } from '@fullspin/contract/albums';
-import { addAlbumSchema, isValidReleaseYear } from '@fullspin/contract/catalogue';
+import {
+  addAlbumSchema,
+  isValidReleaseYear,
+} from '@fullspin/contract/catalogue';
 import { createFieldError } from '@fullspin/contract/errors';
 import { type Genre, GENRES } from '@fullspin/contract/genres';
 import type { ReactElement } from 'react';
@@ -24,16 +27,27 @@ const formSchema = addAlbumSchema.extend({
   year: z
     .string()
     .trim()
-    .refine(text => text === '' || isValidReleaseYear(Number(text)), createFieldError('invalid_year'))
+    .refine(
+      text => text === '' || isValidReleaseYear(Number(text)),
+      createFieldError('invalid_year'),
+    )
     .transform(text => (text === '' ? null : Number(text))),
 });
 
-const AddAlbumScreen = ({ navigation, route }: StackScreenProps<'AddAlbum'>): ReactElement => {
+const AddAlbumScreen = ({
+  navigation,
+  route,
+}: StackScreenProps<'AddAlbum'>): ReactElement => {
   const { t } = useTranslation();
   const [addAlbum] = useAddAlbumMutation();
   const form = useForm({
     schema: formSchema,
-    initialValues: { artistName: '', title: route.params?.query ?? '', year: '', genre: null as Genre | null },
+    initialValues: {
+      artistName: '',
+      title: route.params?.query ?? '',
+      year: '',
+      genre: null as Genre | null,
+    },
     onSubmit: async input => openAlbum(await addAlbum(input).unwrap()),
   });
   const allowLeaving = useUnsavedChangesGuard(form.dirty);
@@ -47,20 +61,47 @@ const AddAlbumScreen = ({ navigation, route }: StackScreenProps<'AddAlbum'>): Re
     <Screen title={t('search.addAlbumTitle')}>
       <ScrollContent>
         <AppText color="secondary">{t('search.addAlbumIntro')}</AppText>
-        <TextField label={t('search.artist')} autoCapitalize="words" autoCorrect={false} {...form.getTextFieldProps('artistName')} />
-        <TextField label={t('search.albumTitle')} autoCapitalize="words" autoCorrect={false} {...form.getTextFieldProps('title')} />
-        <LikelyMatches text={`${form.values.artistName} ${form.values.title}`} onSelect={openAlbum} />
-        <TextField label={t('search.year')} inputMode="numeric" {...form.getTextFieldProps('year')} />
+        <TextField
+          label={t('search.artist')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          {...form.getTextFieldProps('artistName')}
+        />
+        <TextField
+          label={t('search.albumTitle')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          {...form.getTextFieldProps('title')}
+        />
+        <LikelyMatches
+          text={`${form.values.artistName} ${form.values.title}`}
+          onSelect={openAlbum}
+        />
+        <TextField
+          label={t('search.year')}
+          inputMode="numeric"
+          {...form.getTextFieldProps('year')}
+        />
         <View style={styles.genre}>
           <MenuChip
             title={t('search.genre')}
-            options={[{ value: null, label: t('search.noGenre') }, ...GENRES.map(genre => ({ value: genre, label: t(`genres.${genre}`) }))]}
+            options={[
+              { value: null, label: t('search.noGenre') },
+              ...GENRES.map(genre => ({
+                value: genre,
+                label: t(`genres.${genre}`),
+              })),
+            ]}
             value={form.values.genre}
             onChange={genre => form.setFieldValue('genre', genre)}
           />
         </View>
         <ErrorText message={form.submitError} />
-        <Button label={t('search.addAlbum')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+        <Button
+          label={t('search.addAlbum')}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,4 +1,8 @@
-import { SEARCH_TYPES, searchQuerySchema, type SearchType } from '@fullspin/contract/catalogue';
+import {
+  SEARCH_TYPES,
+  searchQuerySchema,
+  type SearchType,
+} from '@fullspin/contract/catalogue';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,13 +42,28 @@ const SearchScreen = (): ReactElement => {
 
   return (
     <Screen hasHeader={false}>
-      <SearchField label={t('search.label')} value={text} onChangeText={setText} onSubmit={rememberSearch} />
+      <SearchField
+        label={t('search.label')}
+        value={text}
+        onChangeText={setText}
+        onSubmit={rememberSearch}
+      />
       {text.trim() === '' ? (
         <DiscoverList header={<RecentSearches onSelect={setText} />} />
       ) : (
         <>
-          <TabStrip tabs={SEARCH_TYPES.map(type => ({ value: type, label: t(`search.${type}Tab`) }))} value={searchType} onChange={setSearchType} />
-          <View onStartShouldSetResponderCapture={observeResultsTouch} style={styles.results}>
+          <TabStrip
+            tabs={SEARCH_TYPES.map(type => ({
+              value: type,
+              label: t(`search.${type}Tab`),
+            }))}
+            value={searchType}
+            onChange={setSearchType}
+          />
+          <View
+            onStartShouldSetResponderCapture={observeResultsTouch}
+            style={styles.results}
+          >
             <Results text={text} />
           </View>
         </>

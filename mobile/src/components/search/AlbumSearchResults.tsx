@@ -29,7 +29,11 @@ const AlbumSearchResults = ({ search, renderRow }: Props): ReactElement => {
       resource={search}
       renderRow={renderRow}
       errorTitle={t('search.catalogueUnreachable')}
-      errorFooter={query !== undefined && <OfflineAlbumResults query={query} renderRow={renderRow} />}
+      errorFooter={
+        query !== undefined && (
+          <OfflineAlbumResults query={query} renderRow={renderRow} />
+        )
+      }
       footer={
         <Button
           label={t('search.addMissingAlbum')}

@@ -10,7 +10,12 @@ interface Props {
 
 const AlbumsTab = ({ text }: Props): ReactElement => {
   const search = useAlbumSearch(text);
-  return <AlbumSearchResults search={search} renderRow={album => <AlbumResultRow album={album} />} />;
+  return (
+    <AlbumSearchResults
+      search={search}
+      renderRow={album => <AlbumResultRow album={album} />}
+    />
+  );
 };
 
 export default AlbumsTab;

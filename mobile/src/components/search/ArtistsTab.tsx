@@ -17,7 +17,10 @@ const ArtistsTab = ({ text }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { query, queryArg } = useSearchQuery(text);
-  const artists = usePagedResource(catalogueApi.endpoints.searchArtists, queryArg);
+  const artists = usePagedResource(
+    catalogueApi.endpoints.searchArtists,
+    queryArg,
+  );
 
   return (
     <SearchResults

@@ -26,7 +26,13 @@ const LikelyMatches = ({ text, onSelect }: Props): ReactElement | null => {
   return (
     <View style={styles.section}>
       <SectionTitle title={t('search.likelyMatches')} />
-      {albums.slice(0, MAX_MATCH_COUNT).map(album => <AlbumRow key={album.id} album={album} onPress={() => onSelect(album)} />)}
+      {albums.slice(0, MAX_MATCH_COUNT).map(album => (
+        <AlbumRow
+          key={album.id}
+          album={album}
+          onPress={() => onSelect(album)}
+        />
+      ))}
     </View>
   );
 };

@@ -1,6 +1,9 @@
 import type { AlbumResult } from '@fullspin/contract/catalogue';
 import { LIMITS } from '@fullspin/contract/limits';
-import { buildSearchText, matchesSearchText } from '@fullspin/contract/searchText';
+import {
+  buildSearchText,
+  matchesSearchText,
+} from '@fullspin/contract/searchText';
 import { Fragment, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,14 +17,23 @@ interface Props {
 }
 
 /** The albums stored on the device that match `query`. */
-const OfflineAlbumResults = ({ query, renderRow }: Props): ReactElement | null => {
+const OfflineAlbumResults = ({
+  query,
+  renderRow,
+}: Props): ReactElement | null => {
   const { t } = useTranslation();
   const knownAlbums = useAppSelector(selectKnownAlbums);
   const searchIndex = useMemo(
-    () => knownAlbums.map(album => ({ album, searchText: buildSearchText(album.title, album.artistName) })),
+    () =>
+      knownAlbums.map(album => ({
+        album,
+        searchText: buildSearchText(album.title, album.artistName),
+      })),
     [knownAlbums],
   );
-  const matches = searchIndex.filter(({ searchText }) => matchesSearchText(searchText, query)).slice(0, LIMITS.pageDefaultSize);
+  const matches = searchIndex
+    .filter(({ searchText }) => matchesSearchText(searchText, query))
+    .slice(0, LIMITS.pageDefaultSize);
   if (matches.length === 0) {
     return null;
   }
@@ -29,7 +41,11 @@ const OfflineAlbumResults = ({ query, renderRow }: Props): ReactElement | null =
   return (
     <>
       <SectionTitle title={t('search.onThisPhone')} />
-      {matches.map(({ album }) => <Fragment key={album.id}>{renderRow({ ...album, viewerStars: null })}</Fragment>)}
+      {matches.map(({ album }) => (
+        <Fragment key={album.id}>
+          {renderRow({ ...album, viewerStars: null })}
+        </Fragment>
+      ))}
     </>
   );
 };

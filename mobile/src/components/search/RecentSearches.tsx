@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { recentSearchesCleared, selectRecentSearches } from '../../redux/recentSearches';
+import {
+  recentSearchesCleared,
+  selectRecentSearches,
+} from '../../redux/recentSearches';
 import Button from '../Button';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
@@ -26,11 +29,24 @@ const RecentSearches = ({ onSelect }: Props): ReactElement | null => {
       <SectionTitle
         title={t('search.recent')}
         right={
-          <Button label={t('search.clearRecent')} accessibilityLabel={t('search.clearRecentLabel')} variant="link" size="small" onPress={() => dispatch(recentSearchesCleared())} />
+          <Button
+            label={t('search.clearRecent')}
+            accessibilityLabel={t('search.clearRecentLabel')}
+            variant="link"
+            size="small"
+            onPress={() => dispatch(recentSearchesCleared())}
+          />
         }
       />
       <ChipRow>
-        {queries.map(query => <Chip key={query} label={query} icon={Clock} onPress={() => onSelect(query)} />)}
+        {queries.map(query => (
+          <Chip
+            key={query}
+            label={query}
+            icon={Clock}
+            onPress={() => onSelect(query)}
+          />
+        ))}
       </ChipRow>
     </>
   );

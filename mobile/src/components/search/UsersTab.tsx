@@ -13,7 +13,13 @@ interface Props {
 const UsersTab = ({ text }: Props): ReactElement => {
   const { query, queryArg } = useSearchQuery(text);
   const users = usePagedResource(catalogueApi.endpoints.searchUsers, queryArg);
-  return <SearchResults query={query} resource={users} renderRow={user => <MemberRow user={user} />} />;
+  return (
+    <SearchResults
+      query={query}
+      resource={users}
+      renderRow={user => <MemberRow user={user} />}
+    />
+  );
 };
 
 export default UsersTab;

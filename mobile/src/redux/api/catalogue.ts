@@ -30,7 +30,7 @@ export const catalogueApi = baseApi.injectEndpoints({
       searchUsers: buildSearch<User>('user'),
       addAlbum: build.mutation<Album, AddAlbumInput>({
         query: data => ({ method: 'POST', url: '/catalogue/albums', data }),
-invalidatesTags: ['Catalogue'],
+        invalidatesTags: ['Catalogue'],
       }),
     };
   },
