@@ -1,7 +1,94 @@
-import type { ReactElement } from 'react';
+import Disc3 from 'lucide-react-native/icons/disc-3';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import ArtistAlbumRow from '../components/artist/ArtistAlbumRow';
+import ArtistHeader from '../components/artist/ArtistHeader';
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
+import PagedList from '../components/PagedList';
+import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
+import { usePagedResource } from '../hooks/usePagedResource';
+import { useRequireMember } from '../hooks/useRequireMember';
+import { useResource } from '../hooks/useResource';
+import { artistsApi } from '../redux/api/artists';
+import { projectArtistStars } from '../redux/outbox/ratingProjections';
+import type { StackScreenProps } from '../types/navigation';
 
-const ArtistScreen = (): ReactElement => <Screen title="Artist">{null}</Screen>;
+const ArtistScreen = ({
+  navigation,
+  route,
+}: StackScreenProps<'Artist'>): ReactElement => {
+  const { t } = useTranslation();
+  const { artistId } = route.params;
+  const requireMember = useRequireMember();
+  const details = useResource(artistsApi.endpoints.getArtist, artistId);
+  const albums = usePagedResource(
+    artistsApi.endpoints.getArtistAlbums,
+    artistId,
+  );
+  const [expandedAlbumId, setExpandedAlbumId] = useState<string | null>(null);
+
+  const toggleRow = useCallback(
+    (albumId: string) =>
+      setExpandedAlbumId(currentId => (currentId === albumId ? null : albumId)),
+    [],
+  );
+  const refetch = (): Promise<unknown> =>
+    Promise.all([details.refetch(), albums.refetch()]);
+
+  if (!details.data) {
+    return (
+      <Screen>
+        <ResourceFallback resource={{ error: details.error, refetch }} />
+      </Screen>
+    );
+  }
+
+  const { name, albumCount } = details.data;
+  const viewerStars = projectArtistStars(
+    artistId,
+    details.data.viewerStars,
+    details.localWrites,
+  );
+  return (
+    <Screen title={name}>
+      <PagedList
+        testID="artist-albums"
+        resource={{ ...albums, refetch }}
+        items={albums.data}
+        keyExtractor={album => album.id}
+        renderItem={({ item: album }) => (
+          <ArtistAlbumRow
+            album={album}
+            stars={viewerStars[album.id] ?? null}
+            isExpanded={album.id === expandedAlbumId}
+            onToggle={toggleRow}
+          />
+        )}
+        ListHeaderComponent={
+          albumCount > 0 ? (
+            <ArtistHeader artist={{ ...details.data, viewerStars }} />
+          ) : null
+        }
+        emptyState={
+          <EmptyState
+            icon={Disc3}
+            title={t('artist.emptyTitle')}
+            message={t('artist.emptyMessage')}
+          >
+            <Button
+              label={t('artist.addAlbum')}
+              onPress={() =>
+                requireMember(() => navigation.push('AddAlbum', {}))
+              }
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+};
 
 export default ArtistScreen;

@@ -1,7 +1,61 @@
-import type { ReactElement } from 'react';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import DiaryTabs, { type DiaryTab } from '../components/diary/DiaryTabs';
+import GuestPrompt from '../components/GuestPrompt';
+import IconButton from '../components/IconButton';
+import LogPickerButton from '../components/log/LogPickerButton';
 import Screen from '../components/Screen';
+import { useAppSelector } from '../hooks/useAppStore';
+import { selectUserId } from '../redux/session';
 
-const DiaryScreen = (): ReactElement => <Screen title="Diary">{null}</Screen>;
+const DiaryScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const isMember = useAppSelector(selectUserId) !== null;
+  const [tab, setTab] = useState<DiaryTab>('listens');
+  const [isSearching, setIsSearching] = useState(false);
+
+  const toggleSearch = (): void => {
+    setTab('listens');
+    setIsSearching(!isSearching);
+  };
+  const changeTab = (nextTab: DiaryTab): void => {
+    setTab(nextTab);
+    setIsSearching(false);
+  };
+
+  return (
+    <Screen
+      title={t('tabs.Diary')}
+      left={<LogPickerButton />}
+      right={
+        isMember && (
+          <IconButton
+            icon={isSearching ? X : Search}
+            label={t(isSearching ? 'diary.closeSearch' : 'diary.openSearch')}
+            onPress={toggleSearch}
+          />
+        )
+      }
+    >
+      {isMember ? (
+        <DiaryTabs
+          tab={tab}
+          onChangeTab={changeTab}
+          isSearching={isSearching}
+        />
+      ) : (
+        <GuestPrompt
+          icon={NotebookText}
+          title={t('diary.guestTitle')}
+          message={t('diary.guestMessage')}
+        />
+      )}
+    </Screen>
+  );
+};
 
 export default DiaryScreen;

@@ -1,3 +1,17 @@
 import type en from '../en/artist';
 
-export default {} satisfies typeof en;
+export default {
+  progress: 'Has valorado {{ratedCount, number}} de {{albumCount, number}}',
+  progressLabel: 'Álbumes valorados',
+  average: 'Tu media: {{average}}',
+  createTierList: 'Crear una tier list',
+  albums: 'Álbumes',
+  openAlbum: 'Abrir {{title}}',
+  notRated: 'Sin valorar',
+  rateHint: 'Muestra las estrellas para valorar este álbum',
+  ratingOf: 'Tu valoración de {{title}}',
+  emptyTitle: 'Aún no hay álbumes',
+  emptyMessage:
+    'El catálogo no tiene álbumes de este artista. Puedes añadir uno.',
+  addAlbum: 'Añadir un álbum',
+} satisfies typeof en;

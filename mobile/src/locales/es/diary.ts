@@ -1,3 +1,81 @@
 import type en from '../en/diary';
 
-export default {} satisfies typeof en;
+export default {
+  tabs: { listens: 'Escuchas', ratings: 'Valoraciones', stats: 'Estadísticas' },
+  guestTitle: 'Lleva un diario de escuchas',
+  guestMessage:
+    'Inicia sesión para registrar los álbumes que escuchas y repasar tu año.',
+  emptyTitle: 'Tu diario empieza aquí',
+  emptyYearTitle: 'No hay escuchas en {{year}}',
+  emptyMessage:
+    'Registra el último álbum que escuchaste o trae tu historial de otra app.',
+  logListen: 'Registrar una escucha',
+  importHistory: 'Importar tu historial',
+  year: 'Año',
+  allYears: 'Todo',
+  openSearch: 'Buscar en tu diario',
+  closeSearch: 'Cerrar la búsqueda',
+  searchLabel: 'Álbumes, artistas, tus reseñas',
+  noMatchesTitle: 'Ninguna escucha coincide',
+  noMatchesMessage:
+    'Prueba con un álbum, un artista o una palabra de tus reseñas.',
+  noMatchesInYearMessage:
+    'Nada coincide en {{year}}. Elige Todo para buscar en todos los años.',
+  logOptions: 'Opciones de {{title}}',
+  reviewed: 'Con reseña',
+  listensLabel_one: 'escucha',
+  listensLabel_other: 'escuchas',
+  albumsLabel_one: 'álbum',
+  albumsLabel_other: 'álbumes',
+  averageLabel: 'media',
+  listenCount_one: '{{count, number}} escucha',
+  listenCount_other: '{{count, number}} escuchas',
+  albumCount_one: '{{count, number}} álbum',
+  albumCount_other: '{{count, number}} álbumes',
+  average: '{{average}} de media',
+  ratings: {
+    sortBy: 'Ordenar por',
+    sorts: {
+      lastRated: 'Últimos valorados',
+      firstRated: 'Primeros valorados',
+      mostStars: 'Más estrellas',
+      fewestStars: 'Menos estrellas',
+      newestRelease: 'Lanzamiento más reciente',
+      oldestRelease: 'Lanzamiento más antiguo',
+      artist: 'Artista A–Z',
+    },
+    stars: 'Estrellas',
+    anyStars: 'Todas las valoraciones',
+    showGrid: 'Ver en cuadrícula',
+    showList: 'Ver en lista',
+    emptyTitle: 'Aún no hay valoraciones',
+    emptyMessage: 'Aquí se reúnen todos los álbumes a los que das estrellas.',
+    noMatchesTitle: 'Ninguna valoración coincide con estos filtros',
+    clearFilters: 'Quitar los filtros',
+  },
+  stats: {
+    emptyTitle: 'Aún no hay estadísticas',
+    emptyMessage:
+      'Registra o valora algunos álbumes para ver tus escuchas en gráficos.',
+    allTimeNote:
+      'Todos los álbumes que has registrado o valorado, con su valoración actual.',
+    unsentNote_one:
+      '{{count, number}} cambio está pendiente de sincronizar y aún no cuenta.',
+    unsentNote_other:
+      '{{count, number}} cambios están pendientes de sincronizar y aún no cuentan.',
+    listensByYear: 'Escuchas por año',
+    listensByMonth: 'Escuchas por mes',
+    firstListensAndRelistens: 'Primeras escuchas y reescuchas',
+    firstListenCount_one: '{{count, number}} primera escucha',
+    firstListenCount_other: '{{count, number}} primeras escuchas',
+    relistenCount_one: '{{count, number}} reescucha',
+    relistenCount_other: '{{count, number}} reescuchas',
+    stars: 'Tus estrellas',
+    topArtists: 'Artistas principales',
+    topGenres: 'Géneros principales',
+    decades: 'Décadas de lanzamiento',
+    shortDecade: '{{decade}}',
+    highestRated: 'Mejor valorados',
+    units: { listenCount: 'escuchas', albumCount: 'álbumes' },
+  },
+} satisfies typeof en;

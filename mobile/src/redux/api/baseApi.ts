@@ -44,6 +44,7 @@ const TAG_TYPES = [
   'Blocks',
   'Catalogue',
   'Credentials',
+  'Diary',
   'Discover',
   'Feed',
   'Follows',

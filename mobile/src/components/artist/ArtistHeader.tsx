@@ -1,0 +1,54 @@
+import type { ArtistDetails } from '@fullspin/contract/artists';
+import Rows3 from 'lucide-react-native/icons/rows-3';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import Button from '../Button';
+import SectionTitle from '../SectionTitle';
+import DiscographyProgress from './DiscographyProgress';
+
+interface Props {
+  artist: ArtistDetails;
+}
+
+const ArtistHeader = ({ artist }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requireMember = useRequireMember();
+  const createTierList = (): void =>
+    requireMember(() =>
+      navigation.push('TierListEditor', { artistId: artist.id }),
+    );
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <DiscographyProgress
+          albumCount={artist.albumCount}
+          starValues={Object.values(artist.viewerStars)}
+        />
+        <Button
+          label={t('artist.createTierList')}
+          icon={Rows3}
+          variant="secondary"
+          onPress={createTierList}
+        />
+      </View>
+      <SectionTitle title={t('artist.albums')} />
+    </>
+  );
+};
+
+export default ArtistHeader;
+
+const styles = StyleSheet.create({
+  summary: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+});

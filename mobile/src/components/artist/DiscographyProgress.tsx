@@ -1,0 +1,83 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { sumBy } from '../../utils/sumBy';
+import AppText from '../AppText';
+import ProportionBar from '../ProportionBar';
+
+interface Props {
+  albumCount: number;
+  /** One entry per rated album. */
+  starValues: number[];
+}
+
+const DiscographyProgress = ({
+  albumCount,
+  starValues,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { formatAverage } = useFormatters();
+  const ratedCount = starValues.length;
+  const progressText = t('artist.progress', { ratedCount, albumCount });
+  const average = formatAverage(
+    sumBy(starValues, stars => stars),
+    ratedCount,
+  );
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.labels}>
+        <AppText isBold>{progressText}</AppText>
+        {ratedCount > 0 && (
+          <View style={styles.average}>
+            <AppText variant="secondary" color="secondary">
+              {t('artist.average', { average })}
+            </AppText>
+            <Star
+              color={COLORS.star}
+              fill={COLORS.star}
+              size={SIZES.smallIcon}
+            />
+          </View>
+        )}
+      </View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('artist.progressLabel')}
+        aria-valuemin={0}
+        aria-valuemax={albumCount}
+        aria-valuenow={ratedCount}
+      >
+        <ProportionBar
+          fraction={ratedCount / albumCount}
+          height={SPACING.sm}
+          color={ratedCount >= albumCount ? 'star' : 'accent'}
+        />
+      </View>
+    </View>
+  );
+};
+
+export default DiscographyProgress;
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.row,
+    padding: SPACING.lg,
+    borderRadius: RADII.xl,
+    backgroundColor: COLORS.well,
+  },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  average: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

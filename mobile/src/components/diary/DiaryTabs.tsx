@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDiaryTotals } from '../../hooks/useDiaryTotals';
+import type { RatingFilter } from '../../redux/api/diary';
+import StatsTab from '../stats/StatsTab';
+import TabStrip from '../TabStrip';
+import ListenList from './ListenList';
+import ListenSearch from './ListenSearch';
+import RatingsTab from './RatingsTab';
+import YearChips from './YearChips';
+
+const TABS = ['listens', 'ratings', 'stats'] as const;
+export type DiaryTab = (typeof TABS)[number];
+
+const INITIAL_RATING_FILTER: RatingFilter = {
+  sort: 'lastRated',
+  stars: null,
+  genre: null,
+  decade: null,
+};
+
+interface Props {
+  tab: DiaryTab;
+  onChangeTab: (tab: DiaryTab) => void;
+  isSearching: boolean;
+}
+
+/** Only the selected tab is mounted, so the filters of all three are held here. */
+const DiaryTabs = ({ tab, onChangeTab, isSearching }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const totals = useDiaryTotals();
+  const [year, setYear] = useState<number | null>(null);
+  const [ratingFilter, setRatingFilter] = useState(INITIAL_RATING_FILTER);
+  const [isGrid, setIsGrid] = useState(false);
+  const years = totals.data?.years.map(yearTotals => yearTotals.year) ?? [];
+
+  return (
+    <>
+      <TabStrip
+        tabs={TABS.map(value => ({ value, label: t(`diary.tabs.${value}`) }))}
+        value={tab}
+        onChange={onChangeTab}
+      />
+      {tab !== 'ratings' && (
+        <YearChips years={years} value={year} onChange={setYear} />
+      )}
+      {isSearching && <ListenSearch year={year} totals={totals} />}
+      {tab === 'listens' && !isSearching && (
+        <ListenList year={year} query="" totals={totals} />
+      )}
+      {tab === 'ratings' && (
+        <RatingsTab
+          filter={ratingFilter}
+          onChangeFilter={setRatingFilter}
+          isGrid={isGrid}
+          onToggleGrid={() => setIsGrid(!isGrid)}
+        />
+      )}
+      {tab === 'stats' && <StatsTab year={year} />}
+    </>
+  );
+};
+
+export default DiaryTabs;

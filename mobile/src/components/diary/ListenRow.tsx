@@ -1,0 +1,65 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '../../constants/theme';
+import { useLogMenu } from '../../hooks/useLogMenu';
+import type { LocalLog } from '../../redux/outbox/projections';
+import { getMatchExcerpt } from '../../utils/diarySearch';
+import AlbumRow from '../AlbumRow';
+import AppText from '../AppText';
+import Cover from '../Cover';
+import IconButton from '../IconButton';
+import ListenDay from './ListenDay';
+import ListenMarks from './ListenMarks';
+
+const MENU_ICON_SIZE = 20;
+
+interface Props {
+  log: LocalLog;
+  searchTerms: string[];
+}
+
+const ListenRow = ({ log, searchTerms }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const openLogMenu = useLogMenu();
+  const excerpt = getMatchExcerpt(log, searchTerms);
+
+  return (
+    <AlbumRow
+      album={log.album}
+      leading={
+        <>
+          <ListenDay date={log.listenedOn} />
+          <Cover album={log.album} size={SIZES.rowCover} />
+        </>
+      }
+      trailing={
+        <View style={styles.menu}>
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('diary.logOptions', { title: log.album.title })}
+            color="secondary"
+            size={MENU_ICON_SIZE}
+            onPress={() => openLogMenu(log)}
+          />
+        </View>
+      }
+    >
+      <ListenMarks log={log} />
+      {excerpt !== null && (
+        <AppText variant="label" numberOfLines={2}>
+          {excerpt}
+        </AppText>
+      )}
+    </AlbumRow>
+  );
+};
+
+export default memo(ListenRow);
+
+const styles = StyleSheet.create({
+  // The touch target extends into the row's edge padding.
+  menu: { marginRight: -SPACING.md },
+});

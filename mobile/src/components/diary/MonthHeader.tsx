@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import AppText from '../AppText';
+
+interface Props {
+  /** `YYYY-MM` */
+  month: string;
+  listenCount: number | undefined;
+  /** The list draws its pinned header as a second copy, which screen readers skip. */
+  isStickyCopy: boolean;
+}
+
+const MonthHeader = ({
+  month,
+  listenCount,
+  isStickyCopy,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { formatMonthAndYear } = useFormatters();
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-hidden={isStickyCopy}
+      style={styles.header}
+    >
+      <AppText variant="label" isBold style={styles.month}>
+        {formatMonthAndYear(`${month}-01`)}
+      </AppText>
+      {listenCount !== undefined && (
+        <AppText variant="label" color="secondary">
+          {t('diary.listenCount', { count: listenCount })}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+export default MonthHeader;
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    backgroundColor: COLORS.well,
+  },
+  month: { flex: 1 },
+});

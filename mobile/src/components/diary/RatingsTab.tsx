@@ -1,0 +1,102 @@
+import type { RatedAlbum } from '@fullspin/contract/ratedAlbums';
+import type { ListRenderItem } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRatedAlbums } from '../../hooks/useRatedAlbums';
+import type { RatingFilter } from '../../redux/api/diary';
+import { matchesRatingFilter } from '../../redux/outbox/ratingProjections';
+import Button from '../Button';
+import CoverTile, { GRID_COLUMN_COUNT } from '../CoverTile';
+import EmptyState from '../EmptyState';
+import PagedList from '../PagedList';
+import DiaryEmptyState from './DiaryEmptyState';
+import RatedAlbumRow from './RatedAlbumRow';
+import RatingFilterChips from './RatingFilterChips';
+import RatingsHeader from './RatingsHeader';
+
+const getRatingKey = ({ album }: RatedAlbum): string => album.id;
+const renderRow: ListRenderItem<RatedAlbum> = ({ item }) => (
+  <RatedAlbumRow rating={item} />
+);
+const renderTile: ListRenderItem<RatedAlbum> = ({ item }) => (
+  <CoverTile album={item.album} stars={item.stars} />
+);
+
+interface Props {
+  filter: RatingFilter;
+  onChangeFilter: (filter: RatingFilter) => void;
+  isGrid: boolean;
+  onToggleGrid: () => void;
+}
+
+const RatingsTab = ({
+  filter,
+  onChangeFilter,
+  isGrid,
+  onToggleGrid,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { resource, ratings, groups } = useRatedAlbums(filter);
+  const isFiltered =
+    filter.stars !== null || filter.genre !== null || filter.decade !== null;
+  const hasNoRatings =
+    !isFiltered && ratings.length === 0 && groups?.length === 0;
+  const clearFilters = (): void =>
+    onChangeFilter({ ...filter, stars: null, genre: null, decade: null });
+
+  return (
+    <>
+      {!hasNoRatings && (
+        <RatingFilterChips
+          filter={filter}
+          onChange={onChangeFilter}
+          groups={groups ?? []}
+        />
+      )}
+      <PagedList
+        key={JSON.stringify([filter, isGrid])}
+        resource={resource}
+        items={ratings}
+        keyExtractor={getRatingKey}
+        renderItem={isGrid ? renderTile : renderRow}
+        numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
+        ListHeaderComponent={
+          ratings.length > 0 ? (
+            <RatingsHeader
+              groups={groups?.filter(group =>
+                matchesRatingFilter(group, filter),
+              )}
+              isGrid={isGrid}
+              onToggleGrid={onToggleGrid}
+            />
+          ) : null
+        }
+        emptyState={
+          isFiltered ? (
+            <EmptyState
+              icon={SearchX}
+              title={t('diary.ratings.noMatchesTitle')}
+            >
+              <Button
+                label={t('diary.ratings.clearFilters')}
+                variant="secondary"
+                onPress={clearFilters}
+              />
+            </EmptyState>
+          ) : (
+            <DiaryEmptyState
+              icon={Star}
+              title={t('diary.ratings.emptyTitle')}
+              message={t('diary.ratings.emptyMessage')}
+            />
+          )
+        }
+      />
+    </>
+  );
+};
+
+export default RatingsTab;

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import Chip from '../Chip';
+import ChipRow from '../ChipRow';
+
+interface Props {
+  years: number[];
+  /** Null selects all years. */
+  value: number | null;
+  onChange: (year: number | null) => void;
+}
+
+const YearChips = ({ years, value, onChange }: Props): ReactElement | null => {
+  const { t } = useTranslation();
+  // The selected year keeps its chip after its last log is deleted.
+  const shownYears =
+    value === null || years.includes(value)
+      ? years
+      : [...years, value].sort((a, b) => b - a);
+  if (shownYears.length === 0) {
+    return null;
+  }
+
+  return (
+    <View role="radiogroup" aria-label={t('diary.year')} style={styles.group}>
+      <ChipRow>
+        {[null, ...shownYears].map(year => (
+          <Chip
+            key={String(year)}
+            role="radio"
+            label={year === null ? t('diary.allYears') : String(year)}
+            isSelected={year === value}
+            onPress={() => onChange(year)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+};
+
+export default YearChips;
+
+const styles = StyleSheet.create({
+  group: { paddingTop: SPACING.xs },
+});

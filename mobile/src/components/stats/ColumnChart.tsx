@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import {
+  type ColorName,
+  COLORS,
+  SPACING,
+  TYPOGRAPHY,
+} from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import AppText from '../AppText';
+import type { CountField } from './RankedBar';
+
+const MAX_BAR_HEIGHT = 96;
+const MIN_BAR_HEIGHT = 2;
+const CHARACTER_WIDTH = TYPOGRAPHY.time.fontSize * 0.6;
+
+interface Column {
+  /** Unique in the chart, and read by screen readers. */
+  name: string;
+  /** The short form of `name` under the column. */
+  label: string;
+  value: number;
+}
+
+interface Props {
+  columns: Column[];
+  countField: CountField;
+  /** The colour of the tallest column. */
+  peakColor?: ColorName;
+}
+
+/** Columns share the width equally, and scroll sideways if their labels do not fit. */
+const ColumnChart = ({
+  columns,
+  countField,
+  peakColor = 'accent',
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const maxValue = Math.max(1, ...columns.map(({ value }) => value));
+  const maxTextLength = Math.max(
+    formatNumber(maxValue).length,
+    ...columns.map(({ label }) => label.length),
+  );
+  const minWidth = maxTextLength * CHARACTER_WIDTH * fontScale;
+
+  return (
+    <ScrollView
+      horizontal
+      indicatorStyle="white"
+      contentContainerStyle={styles.plot}
+    >
+      {columns.map(({ name, label, value }) => {
+        const isPeak = value === maxValue;
+        const height = Math.max(
+          MIN_BAR_HEIGHT,
+          (value / maxValue) * MAX_BAR_HEIGHT,
+        );
+        const backgroundColor = COLORS[isPeak ? peakColor : 'starOutline'];
+        return (
+          <View
+            key={name}
+            accessible
+            role="img"
+            aria-label={`${name}: ${t(`diary.${countField}`, { count: value })}`}
+            style={[styles.column, { minWidth }]}
+          >
+            {value > 0 && (
+              <AppText
+                variant="time"
+                color={isPeak ? 'text' : 'secondary'}
+                isCentered
+              >
+                {formatNumber(value)}
+              </AppText>
+            )}
+            <View
+              style={[
+                styles.bar,
+                { height, backgroundColor },
+                value === 0 && styles.emptyBar,
+              ]}
+            />
+            <AppText variant="time" color="secondary" isCentered>
+              {label}
+            </AppText>
+          </View>
+        );
+      })}
+    </ScrollView>
+  );
+};
+
+export default ColumnChart;
+
+const styles = StyleSheet.create({
+  plot: { flexGrow: 1 },
+  column: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.xs },
+  bar: { marginHorizontal: SPACING.xxs, borderRadius: SPACING.xs },
+  emptyBar: { backgroundColor: COLORS.control },
+});

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+
+import { diaryApi } from '../redux/api/diary';
+import {
+  type DiaryTotals,
+  projectDiaryTotals,
+} from '../redux/outbox/diaryProjections';
+import { type Resource, useResource } from './useResource';
+
+/** The user's listen totals, local writes included. */
+export const useDiaryTotals = (): Resource<DiaryTotals> => {
+  const summary = useResource(diaryApi.endpoints.getDiarySummary, undefined);
+  const { data, localWrites } = summary;
+  return {
+    ...summary,
+    data: useMemo(
+      () => data && projectDiaryTotals(data, localWrites),
+      [data, localWrites],
+    ),
+  };
+};

@@ -1,0 +1,41 @@
+import type { Page } from '@fullspin/contract/pages';
+import type { RatedAlbum, RatingGroup } from '@fullspin/contract/ratedAlbums';
+import { useMemo } from 'react';
+
+import { diaryApi, type RatingFilter } from '../redux/api/diary';
+import {
+  projectRatedAlbums,
+  projectRatingGroups,
+} from '../redux/outbox/ratingProjections';
+import { type PagedResource, usePagedResource } from './usePagedResource';
+import { useRefetchAfterManyWrites } from './useRefetchAfterManyWrites';
+import { useResource } from './useResource';
+
+interface RatedAlbums {
+  resource: PagedResource<Page<RatedAlbum>>;
+  ratings: RatedAlbum[];
+  /** The groups of all ratings, whatever the filter. Undefined until they have loaded. */
+  groups: RatingGroup[] | undefined;
+}
+
+/** The user's ratings that match `filter`, local writes included. */
+export const useRatedAlbums = (filter: RatingFilter): RatedAlbums => {
+  const list = usePagedResource(diaryApi.endpoints.getRatings, filter);
+  const summary = useResource(diaryApi.endpoints.getRatingsSummary, undefined);
+  useRefetchAfterManyWrites(list);
+
+  const { data, localWrites, hasNextPage } = list;
+  return {
+    resource: {
+      ...list,
+      refetch: () => Promise.all([list.refetch(), summary.refetch()]),
+    },
+    ratings: useMemo(
+      () => projectRatedAlbums(data ?? [], localWrites, filter, hasNextPage),
+      [data, localWrites, filter, hasNextPage],
+    ),
+    groups:
+      summary.data &&
+      projectRatingGroups(summary.data.groups, summary.localWrites),
+  };
+};
