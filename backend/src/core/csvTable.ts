@@ -1,10 +1,16 @@
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 
-import { type ByteChunks, readTextLines, type TextLine } from './textLines';
+import { AppError } from './errors';
+import {
+  type ByteChunks,
+  LINE_MAX_LENGTH,
+  readTextLines,
+  type TextLine,
+} from './textLines';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_MAX_LINE_NUMBER = 50;
-const RECORD_MAX_LINE_COUNT = 5000;
+const MULTILINE_RECORD_MAX_LENGTH = 250_000;
 
 export interface CsvRow {
   /** The line on which the row starts. */
@@ -40,17 +46,23 @@ const parseValues = (text: string, options: Options): string[] | null => {
   }
 };
 
-// csv-parse cannot combine `rtrim` with `relax_quotes`: it rejects text after a closing quote.
 const parseLine = (
-  { lineNumber, text }: TextLine,
+  { lineNumber, text, isTooLong }: TextLine,
   delimiter: string,
-): CsvRecord => ({
-  lineNumber,
-  values: text.includes('"')
+): CsvRecord => {
+  if (isTooLong) {
+    throw new AppError(
+      'payload_too_large',
+      `Line ${lineNumber} exceeds ${LINE_MAX_LENGTH} characters`,
+    );
+  }
+  // csv-parse cannot combine `rtrim` with `relax_quotes`: it rejects text after a closing quote.
+  const values = text.includes('"')
     ? (parseValues(text, { delimiter, rtrim: true }) ??
       parseValues(text, { delimiter, relax_quotes: true }))
-    : text.split(delimiter),
-});
+    : text.split(delimiter);
+  return { lineNumber, values };
+};
 
 const hasUnpairedQuote = (text: string): boolean =>
   text.split('"').length % 2 === 0;
@@ -61,25 +73,34 @@ async function* readRecords(
   delimiter: string,
 ): AsyncGenerator<CsvRecord, void> {
   const pendingLines: TextLine[] = [];
+  let pendingLength = 0;
+  const takePendingLines = (): TextLine[] => {
+    pendingLength = 0;
+    return pendingLines.splice(0);
+  };
   const flushPendingLines = (): CsvRecord[] =>
-    pendingLines.splice(0).map(line => parseLine(line, delimiter));
+    takePendingLines().map(line => parseLine(line, delimiter));
 
   for await (const line of lines) {
     const [firstLine] = pendingLines;
     const isUnpaired = hasUnpairedQuote(line.text);
+    if (!firstLine && !isUnpaired) {
+      yield parseLine(line, delimiter);
+      continue;
+    }
     if (firstLine && isUnpaired) {
       const text = [...pendingLines, line].map(each => each.text).join('\n');
       const values = parseValues(text, { delimiter, rtrim: true });
       if (values) {
-        pendingLines.length = 0;
+        takePendingLines();
         yield { lineNumber: firstLine.lineNumber, values };
         continue;
       }
       yield* flushPendingLines();
     }
     pendingLines.push(line);
-    const isQuoteOpen = isUnpaired || firstLine !== undefined;
-    if (!isQuoteOpen || pendingLines.length > RECORD_MAX_LINE_COUNT) {
+    pendingLength += line.text.length + 1;
+    if (pendingLength > MULTILINE_RECORD_MAX_LENGTH) {
       yield* flushPendingLines();
     }
   }

@@ -1,8 +1,7 @@
 import { AppError } from './errors';
 
-const LINE_MAX_LENGTH = 20_000_000;
-// A final CR stays in the remainder, because its LF may be in the next chunk.
-const LINE_BREAK = /\r\n|\n|\r(?!$)/;
+export const LINE_MAX_LENGTH = 8_000_000;
+const LINE_BREAK = /\r\n|\n|\r/;
 
 export type ByteChunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
@@ -10,6 +9,8 @@ export interface TextLine {
   /** Starts at 1. */
   lineNumber: number;
   text: string;
+  /** True if the line exceeds `LINE_MAX_LENGTH`. `text` is then incomplete. */
+  isTooLong: boolean;
 }
 
 /** Yields the lines of a UTF-8 file, without its byte-order mark. Throws `invalid_file` for any other bytes. */
@@ -30,23 +31,31 @@ export async function* readTextLines(
   };
 
   let lineNumber = 0;
-  let remainder = '';
+  let pendingText = '';
+  const takeLine = (): TextLine => {
+    const text = pendingText;
+    pendingText = '';
+    lineNumber += 1;
+    return { lineNumber, text, isTooLong: text.length > LINE_MAX_LENGTH };
+  };
+
+  let previousText = '';
   for await (const chunk of chunks) {
-    const texts = (remainder + decodeChunk(chunk)).split(LINE_BREAK);
-    remainder = texts.pop() ?? '';
-    for (const text of texts) {
-      lineNumber += 1;
-      yield { lineNumber, text };
-    }
-    if (remainder.length > LINE_MAX_LENGTH) {
-      throw new AppError(
-        'payload_too_large',
-        `Line ${lineNumber + 1} exceeds ${LINE_MAX_LENGTH} characters`,
-      );
+    const text = decodeChunk(chunk);
+    const isInsideCrLf = previousText.endsWith('\r') && text.startsWith('\n');
+    previousText = text;
+    const parts = text.slice(isInsideCrLf ? 1 : 0).split(LINE_BREAK);
+    for (const [index, part] of parts.entries()) {
+      if (index > 0) {
+        yield takeLine();
+      }
+      if (pendingText.length <= LINE_MAX_LENGTH) {
+        pendingText += part;
+      }
     }
   }
-  const text = (remainder + decodeChunk()).replace(/\r$/, '');
-  if (text) {
-    yield { lineNumber: lineNumber + 1, text };
+  pendingText += decodeChunk();
+  if (pendingText) {
+    yield takeLine();
   }
 }

@@ -54,6 +54,7 @@ test('each line is loaded or skipped with its reason', async () => {
     buildReleaseGroup('Three', { 'artist-credit': undefined }),
     buildReleaseGroup('Fo\0ur'),
     '{"title": "Fi',
+    'x'.repeat(8_000_001),
     buildReleaseGroup('Six', { 'primary-type': null }),
   ]);
 
@@ -63,6 +64,7 @@ test('each line is loaded or skipped with its reason', async () => {
     'artist-credit is missing',
     'title contains NUL or a lone surrogate',
     'not valid JSON',
+    'longer than 8000000 characters',
     'added',
   ]);
 });

@@ -17,7 +17,7 @@ import {
 import { getNamesakeKey, selectNamesakeIds } from './namesakes';
 
 /** An input without a year also matches a sole namesake of any year. */
-const findSameAlbum = (
+export const findSameAlbum = (
   namesakes: StoredAlbum[],
   year: number | null,
 ): StoredAlbum | undefined =>
@@ -67,6 +67,7 @@ export const findOrCreateMemberAlbums = async (
   transaction: DatabaseTransaction,
   userId: string,
   inputs: AddAlbumInput[],
+  findExistingAlbum: typeof findSameAlbum = findSameAlbum,
 ): Promise<Album[]> => {
   if (inputs.length === 0) {
     return [];
@@ -93,7 +94,7 @@ export const findOrCreateMemberAlbums = async (
   const newAlbums: StoredAlbum[] = [];
   const albums = drafts.map(draft => {
     const key = getNamesakeKey(draft);
-    const existingAlbum = findSameAlbum(
+    const existingAlbum = findExistingAlbum(
       namesakesByKey.get(key) ?? [],
       getReleaseYear(draft.release_date),
     );

@@ -10,7 +10,6 @@ export const GENERAL_TAGS: Record<string, Genre | null> = {
   classical: 'classical',
   latin: 'latin',
   reggae: 'reggae',
-  'hip hop': 'hip-hop',
   'funk soul': 'soul',
   'stage and screen': 'soundtrack',
   'folk world and country': null,

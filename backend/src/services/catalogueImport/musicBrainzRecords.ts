@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import {
   type ByteChunks,
+  LINE_MAX_LENGTH,
   readTextLines,
   type TextLine,
 } from '../../core/textLines';
@@ -157,7 +158,14 @@ const mapRelease = (lineNumber: number, release: Release): CatalogueRecord => {
   };
 };
 
-const parseLine = ({ lineNumber, text }: TextLine): CatalogueRecord => {
+const parseLine = ({
+  lineNumber,
+  text,
+  isTooLong,
+}: TextLine): CatalogueRecord => {
+  if (isTooLong) {
+    throw new SkippedRowError(`longer than ${LINE_MAX_LENGTH} characters`);
+  }
   let json: unknown;
   try {
     json = JSON.parse(text);
