@@ -34,6 +34,7 @@ export const startMetroServer = async (
   });
   await runServer(config, {
     host: LOOPBACK_HOST,
+    waitForBundler: true,
     unstable_extraMiddleware: [packager.middleware, devTools.middleware],
     websocketEndpoints: {
       ...packager.websocketEndpoints,
