@@ -1,18 +1,17 @@
 import { type AlbumHistory, selectAlbumHistory } from '../redux/albumHistory';
 import { albumsApi } from '../redux/api/albums';
+import { selectUserId } from '../redux/session';
 import { useAppSelector } from './useAppStore';
 
-const REFETCH_OPTIONS = {
-  refetchOnMountOrArgChange: true,
-  refetchOnReconnect: true,
-};
-
-/** Returns what the device knows at once, and the server's answer when it arrives. */
+/** Returns what the device knows at once, and the server's answer when it arrives. A guest's history is empty. */
 export const useAlbumHistory = (albumId: string): AlbumHistory => {
-  albumsApi.endpoints.getAlbum.useQuerySubscription(albumId, REFETCH_OPTIONS);
-  albumsApi.endpoints.getAlbumLogs.useQuerySubscription(
-    albumId,
-    REFETCH_OPTIONS,
-  );
+  const options = {
+    skip: useAppSelector(selectUserId) === null,
+    refetchOnMountOrArgChange: true,
+    refetchOnFocus: true,
+    refetchOnReconnect: true,
+  };
+  albumsApi.endpoints.getAlbum.useQuerySubscription(albumId, options);
+  albumsApi.endpoints.getAlbumLogs.useQuerySubscription(albumId, options);
   return useAppSelector(state => selectAlbumHistory(state, albumId));
 };

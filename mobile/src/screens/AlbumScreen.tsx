@@ -1,7 +1,84 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import AlbumHeaderButtons from '../components/album/AlbumHeaderButtons';
+import AlbumOverview from '../components/album/AlbumOverview';
+import ReviewSortButton from '../components/album/ReviewSortButton';
+import AppText from '../components/AppText';
+import PagedList from '../components/PagedList';
+import ResourceFallback from '../components/ResourceFallback';
+import ReviewCard from '../components/review/ReviewCard';
 import Screen from '../components/Screen';
+import SectionTitle from '../components/SectionTitle';
+import { SPACING } from '../constants/theme';
+import { useAlbum } from '../hooks/useAlbum';
+import { useAlbumReviews } from '../hooks/useAlbumReviews';
+import { useAppDispatch } from '../hooks/useAppStore';
+import { baseApi } from '../redux/api/baseApi';
+import type { ReviewSort } from '../redux/api/reviews';
+import type { StackScreenProps } from '../types/navigation';
 
-const AlbumScreen = (): ReactElement => <Screen title="Album">{null}</Screen>;
+const AlbumScreen = ({ route }: StackScreenProps<'Album'>): ReactElement => {
+  const { albumId } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [sort, setSort] = useState<ReviewSort>('popular');
+  const { album, ...details } = useAlbum(albumId);
+  const reviews = useAlbumReviews(albumId, sort);
+
+  if (!album) {
+    return (
+      <Screen>
+        <ResourceFallback resource={details} />
+      </Screen>
+    );
+  }
+
+  const refetch = (): Promise<unknown> => {
+    dispatch(baseApi.util.invalidateTags([{ type: 'Album', id: albumId }]));
+    return reviews.refetch();
+  };
+  // Until the totals have loaded, the list shows their spinner or error in place of the reviews.
+  const hasDetails = details.data !== undefined;
+
+  return (
+    <Screen right={<AlbumHeaderButtons album={album} />}>
+      <PagedList
+        resource={{ ...(hasDetails ? reviews : details), refetch }}
+        items={hasDetails ? reviews.data : undefined}
+        keyExtractor={({ id, logId }) => logId ?? id}
+        renderItem={({ item }) => <ReviewCard album={album} review={item} />}
+        errorTitle={t(
+          hasDetails ? 'album.reviewsLoadFailed' : 'album.ratingsLoadFailed',
+        )}
+        ListHeaderComponent={
+          <>
+            <AlbumOverview album={album} details={details.data} />
+            {hasDetails && (
+              <SectionTitle
+                title={t('album.reviews')}
+                right={
+                  reviews.data?.length !== 0 && (
+                    <ReviewSortButton value={sort} onChange={setSort} />
+                  )
+                }
+              />
+            )}
+          </>
+        }
+        emptyState={
+          <AppText color="secondary" style={styles.emptyText}>
+            {t('album.noReviews')}
+          </AppText>
+        }
+      />
+    </Screen>
+  );
+};
 
 export default AlbumScreen;
+
+const styles = StyleSheet.create({
+  emptyText: { paddingHorizontal: SPACING.lg },
+});

@@ -4,7 +4,7 @@ export default {
   trackCount_one: '{{count}} track',
   trackCount_other: '{{count, number}} tracks',
   yourRating: 'Your rating',
-  continueDraft: 'Continue draft',
+  continueDraft: 'Finish log',
   listenSummary_one: '{{count}} listen · on {{date}}',
   listenSummary_other: '{{count, number}} listens · last on {{date}}',
   ratingCount_one: '{{count}} rating',

@@ -5,8 +5,6 @@ export default {
   logAnAlbum: 'Log an album',
   searchAlbums: 'Search albums',
   recentAlbums: 'Recent',
-  listenLater: 'Listen Later',
-  draft: 'Draft',
   pickerEmptyTitle: 'What did you listen to?',
   pickerEmptyMessage:
     'Search by album or artist. Albums you open or save for later will show up here.',

@@ -6,7 +6,7 @@ export default {
   trackCount_one: '{{count}} pista',
   trackCount_other: '{{count, number}} pistas',
   yourRating: 'Tu puntuación',
-  continueDraft: 'Seguir el borrador',
+  continueDraft: 'Terminar',
   listenSummary_one: '{{count}} escucha · el {{date}}',
   listenSummary_other: '{{count, number}} escuchas · la última el {{date}}',
   ratingCount_one: '{{count}} puntuación',

@@ -7,8 +7,6 @@ export default {
   logAnAlbum: 'Registrar un álbum',
   searchAlbums: 'Buscar álbumes',
   recentAlbums: 'Recientes',
-  listenLater: 'Para escuchar',
-  draft: 'Borrador',
   pickerEmptyTitle: '¿Qué has escuchado?',
   pickerEmptyMessage:
     'Busca por álbum o artista. Aquí verás los álbumes que abras o guardes para más tarde.',

@@ -5,10 +5,14 @@ import type { Page } from '@fullspin/contract/pages';
 
 import { baseApi } from './baseApi';
 
+/** `albumId` can come from a link, so it is escaped. */
+export const getAlbumUrl = (albumId: string): string =>
+  `/catalogue/albums/${encodeURIComponent(albumId)}`;
+
 export const albumsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getAlbum: build.query<AlbumDetails, string>({
-      query: albumId => ({ url: `/catalogue/albums/${albumId}` }),
+      query: albumId => ({ url: getAlbumUrl(albumId) }),
       providesTags: (_album, _error, id) => [{ type: 'Album', id }],
     }),
     // Loads every page, because the rating rules need all of the user's logs of the album.
@@ -18,7 +22,7 @@ export const albumsApi = baseApi.injectEndpoints({
         let cursor: string | null = null;
         do {
           const { data, error } = await baseQuery({
-            url: `/catalogue/albums/${albumId}/logs`,
+            url: `${getAlbumUrl(albumId)}/logs`,
             params: { cursor, limit: LIMITS.pageMaxSize },
           });
           if (error) {

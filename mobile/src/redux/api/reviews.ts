@@ -4,6 +4,7 @@ import type {
   AlbumReviewsQuery,
 } from '@fullspin/contract/reviews';
 
+import { getAlbumUrl } from './albums';
 import { baseApi, CURSOR_PAGINATION } from './baseApi';
 
 export type ReviewSort = AlbumReviewsQuery['sort'];
@@ -17,7 +18,7 @@ export const reviewsApi = baseApi.injectEndpoints({
     >({
       infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({ queryArg: { albumId, sort }, pageParam: cursor }) => ({
-        url: `/catalogue/albums/${albumId}/reviews`,
+        url: `${getAlbumUrl(albumId)}/reviews`,
         params: { sort, cursor },
       }),
       providesTags: (_pages, _error, { albumId }) => [

@@ -1,8 +1,13 @@
-import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import {
+  createAction,
+  isAnyOf,
+  type ListenerEffectAPI,
+} from '@reduxjs/toolkit';
 
 import { type ApiError, isUnreachableError } from '../../api/apiError';
 import { getBackoffDelayMs } from '../../utils/backoff';
 import { baseApi } from '../api/baseApi';
+import { accountSwitched } from '../rootReducer';
 import { sendRequest } from '../sendRequest';
 import type {
   AppDispatch,
@@ -24,15 +29,24 @@ import {
   writeSynced,
 } from './outboxSlice';
 
-/** After this many 500 responses in a row a write is rejected, so that it cannot block the queue. */
+/** After this many internal errors in a row a write is rejected, so that it cannot block the queue. */
 const MAX_INTERNAL_ERROR_COUNT = 5;
 
+/** A long flush refetches at this interval, before the outbox drops the synced writes that screens apply. */
+const MAX_WRITE_COUNT_PER_REFETCH = 50;
+
 export const syncRequested = createAction('outbox/syncRequested');
+
+type Listener = ListenerEffectAPI<RootState, AppDispatch, Services>;
 
 const isSyncTrigger = isAnyOf(syncRequested, writeQueued, writeRetried);
 
 const selectNextWrite = (state: RootState): Write | undefined =>
   selectQueuedWrites(state).find(({ status }) => status === 'pending');
+
+/** `unknown` is a failure on the device, such as a locked keychain during a token refresh. */
+const isInternalError = ({ code }: ApiError): boolean =>
+  code === 'internal_error' || code === 'unknown';
 
 const isTransientError = (
   error: ApiError,
@@ -41,8 +55,7 @@ const isTransientError = (
   isUnreachableError(error) ||
   error.status === 401 ||
   error.code === 'rate_limited' ||
-  (error.code === 'internal_error' &&
-    internalErrorCount < MAX_INTERNAL_ERROR_COUNT);
+  (isInternalError(error) && internalErrorCount < MAX_INTERNAL_ERROR_COUNT);
 
 /** Returns the error, or undefined on success. A deletion that finds nothing has succeeded. */
 const sendOperation = async (
@@ -57,49 +70,79 @@ const sendOperation = async (
     : error;
 };
 
+const refetchAffectedQueries = async (
+  dispatch: AppDispatch,
+  operations: Operation[],
+): Promise<void> => {
+  const tags = operations.flatMap(getOperationTags);
+  if (tags.length > 0) {
+    // RTK Query does not refetch a query that is in flight, and its response may predate the writes.
+    await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
+    dispatch(baseApi.util.invalidateTags(tags));
+  }
+};
+
+const waitBeforeRetry = (
+  listener: Listener,
+  { retryAfterSeconds }: ApiError,
+  retryIndex: number,
+): Promise<unknown> =>
+  // A rate limit applies to one account, and no new write or reconnection lifts it.
+  retryAfterSeconds
+    ? listener.condition(accountSwitched.match, retryAfterSeconds * 1000)
+    : listener.condition(isSyncTrigger, getBackoffDelayMs(retryIndex));
+
 /** Sends pending writes one at a time, in order, retrying transient failures with backoff. */
+const flushOutbox = async (listener: Listener): Promise<void> => {
+  const { dispatch, extra, getState } = listener;
+  const syncedOperations: Operation[] = [];
+  let retryIndex = 0;
+  let internalErrorCount = 0;
+
+  // Unsubscribing keeps a second instance of this loop from starting.
+  listener.unsubscribe();
+  try {
+    for (
+      let write = selectNextWrite(getState());
+      write;
+      write = selectNextWrite(getState())
+    ) {
+      const error = await sendOperation(extra, dispatch, write.operation);
+      internalErrorCount =
+        error && isInternalError(error) ? internalErrorCount + 1 : 0;
+      const shouldRetry =
+        error !== undefined && isTransientError(error, internalErrorCount);
+      if (error) {
+        dispatch(
+          writeFailed({ writeId: write.id, error, isFinal: !shouldRetry }),
+        );
+      } else {
+        dispatch(writeSynced(write.id));
+        syncedOperations.push(write.operation);
+      }
+
+      if (
+        shouldRetry ||
+        !selectNextWrite(getState()) ||
+        syncedOperations.length === MAX_WRITE_COUNT_PER_REFETCH
+      ) {
+        void refetchAffectedQueries(dispatch, syncedOperations.splice(0));
+      }
+      if (shouldRetry) {
+        await waitBeforeRetry(listener, error, retryIndex++);
+      } else {
+        retryIndex = 0;
+        internalErrorCount = 0;
+      }
+    }
+  } finally {
+    listener.subscribe();
+  }
+};
+
 export const startOutboxSender = (startListening: StartListening): void => {
   startListening({
     matcher: isSyncTrigger,
-    effect: async (_action, listener) => {
-      const { dispatch, extra, getState } = listener;
-      let retryIndex = 0;
-      let internalErrorCount = 0;
-
-      // Unsubscribing keeps a second instance of this loop from starting.
-      listener.unsubscribe();
-      for (
-        let write = selectNextWrite(getState());
-        write;
-        write = selectNextWrite(getState())
-      ) {
-        const error = await sendOperation(extra, dispatch, write.operation);
-        internalErrorCount =
-          error?.code === 'internal_error' ? internalErrorCount + 1 : 0;
-
-        if (error && isTransientError(error, internalErrorCount)) {
-          dispatch(writeFailed({ writeId: write.id, error, isFinal: false }));
-          await (error.retryAfterSeconds
-            ? listener.delay(error.retryAfterSeconds * 1000)
-            : listener.condition(
-                isSyncTrigger,
-                getBackoffDelayMs(retryIndex++),
-              ));
-          continue;
-        }
-
-        retryIndex = 0;
-        internalErrorCount = 0;
-        if (error) {
-          dispatch(writeFailed({ writeId: write.id, error, isFinal: true }));
-        } else {
-          dispatch(writeSynced(write.id));
-          dispatch(
-            baseApi.util.invalidateTags(getOperationTags(write.operation)),
-          );
-        }
-      }
-      listener.subscribe();
-    },
+    effect: (_action, listener) => flushOutbox(listener),
   });
 };

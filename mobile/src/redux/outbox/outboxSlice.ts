@@ -1,14 +1,18 @@
 import {
   createSelector,
   createSlice,
+  current,
   nanoid,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
 import type { ApiError } from '../../api/apiError';
+import { isSupersededBy, resolveDependentWrites } from './dependentWrites';
 import type { Operation } from './operations';
 
 const MAX_SYNCED_WRITE_COUNT = 200;
+/** In UTF-16 code units. The slice is stored as one value on each change, so it must stay small. */
+const MAX_SYNCED_WRITES_SIZE = 500_000;
 
 export interface Write {
   id: string;
@@ -18,16 +22,30 @@ export interface Write {
   error?: ApiError;
 }
 
+interface SyncedWrite extends Write {
+  /** The serialized length of `operation`. */
+  size: number;
+}
+
 export interface OutboxState {
   /** Pending and rejected writes, oldest first. */
   queue: Write[];
   /** The latest synced writes, oldest first. They are applied to responses that predate them. */
-  synced: Write[];
+  synced: SyncedWrite[];
   /** The number of writes ever synced. */
   syncedCount: number;
 }
 
 const initialState: OutboxState = { queue: [], synced: [], syncedCount: 0 };
+
+const trimSyncedWrites = (writes: SyncedWrite[]): SyncedWrite[] => {
+  const retained = writes.slice(-MAX_SYNCED_WRITE_COUNT);
+  let totalSize = retained.reduce((sum, { size }) => sum + size, 0);
+  while (totalSize > MAX_SYNCED_WRITES_SIZE) {
+    totalSize -= retained.shift()?.size ?? totalSize;
+  }
+  return retained;
+};
 
 export const outboxSlice = createSlice({
   name: 'outbox',
@@ -38,19 +56,24 @@ export const outboxSlice = createSlice({
         payload: { id: nanoid(), operation, status: 'pending' as const },
       }),
       reducer: (state, { payload }: PayloadAction<Write>) => {
-        state.queue.push(payload);
+        // Retrying a superseded write would undo the newer one.
+        const retained = current(state).queue.filter(
+          write =>
+            write.status === 'pending' || !isSupersededBy(write, payload),
+        );
+        state.queue = [...retained, payload];
       },
     },
     writeSynced: (state, { payload: writeId }: PayloadAction<string>) => {
-      const write = state.queue.find(({ id }) => id === writeId);
-      if (write) {
-        state.queue = state.queue.filter(({ id }) => id !== writeId);
-        state.synced.push({
-          id: writeId,
-          operation: write.operation,
-          status: 'synced',
-        });
-        state.synced = state.synced.slice(-MAX_SYNCED_WRITE_COUNT);
+      const { queue, synced } = current(state);
+      const operation = queue.find(({ id }) => id === writeId)?.operation;
+      if (operation) {
+        const size = JSON.stringify(operation).length;
+        state.queue = queue.filter(({ id }) => id !== writeId);
+        state.synced = trimSyncedWrites([
+          ...synced,
+          { id: writeId, operation, status: 'synced', size },
+        ]);
         state.syncedCount += 1;
       }
     },
@@ -64,6 +87,9 @@ export const outboxSlice = createSlice({
       if (write) {
         write.error = payload.error;
         write.status = payload.isFinal ? 'rejected' : 'pending';
+      }
+      if (write?.status === 'rejected') {
+        state.queue = resolveDependentWrites(state.queue, write);
       }
     },
     writeRetried: (state, { payload: writeId }: PayloadAction<string>) => {

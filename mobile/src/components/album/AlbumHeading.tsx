@@ -1,0 +1,77 @@
+import { type Album, getReleaseYear } from '@fullspin/contract/albums';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { joinDetails } from '../../utils/albums';
+import AppText from '../AppText';
+import Cover from '../Cover';
+import Touchable from '../Touchable';
+
+const COVER_WIDTH_RATIO = 0.4;
+/** A longer title is set smaller and under the cover, where it has the full width. */
+const SHORT_TITLE_MAX_LENGTH = 48;
+
+interface Props {
+  album: Album;
+  trackCount: number | null | undefined;
+}
+
+const AlbumHeading = ({ album, trackCount }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { width } = useSafeAreaFrame();
+  const isTitleShort = album.title.length <= SHORT_TITLE_MAX_LENGTH;
+
+  return (
+    <View style={[styles.heading, isTitleShort && styles.row]}>
+      <Cover
+        album={album}
+        size={Math.round(width * COVER_WIDTH_RATIO)}
+        radius={RADII.lg}
+      />
+      <View style={isTitleShort && styles.text}>
+        <AppText role="heading" variant={isTitleShort ? 'figure' : 'title'}>
+          {album.title}
+        </AppText>
+        <Touchable
+          role="link"
+          onPress={() =>
+            navigation.push('Artist', { artistId: album.artistId })
+          }
+          style={styles.artist}
+        >
+          <AppText color="link" isBold>
+            {album.artistName}
+          </AppText>
+        </Touchable>
+        <AppText variant="secondary" color="secondary">
+          {joinDetails([
+            getReleaseYear(album.releaseDate),
+            album.genre && t(`genres.${album.genre}`),
+            trackCount && t('album.trackCount', { count: trackCount }),
+          ])}
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+export default AlbumHeading;
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  text: { flex: 1 },
+  // The touch target overlaps the lines around it, so that they stay close together.
+  artist: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    marginVertical: -SPACING.sm,
+    paddingVertical: SPACING.row,
+    zIndex: 1,
+  },
+});

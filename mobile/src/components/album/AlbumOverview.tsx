@@ -1,0 +1,41 @@
+import type { AlbumDetails } from '@fullspin/contract/albumDetails';
+import type { Album } from '@fullspin/contract/albums';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import RejectedWrites from '../log/RejectedWrites';
+import AlbumActions from './AlbumActions';
+import AlbumHeading from './AlbumHeading';
+import FollowedRatings from './FollowedRatings';
+import OwnRatingCard from './OwnRatingCard';
+import RatingSummary from './RatingSummary';
+
+interface Props {
+  album: Album;
+  details: AlbumDetails | undefined;
+}
+
+/** Everything on the Album screen above the reviews. */
+const AlbumOverview = ({ album, details }: Props): ReactElement => (
+  <>
+    <RejectedWrites albumId={album.id} />
+    <View style={styles.sections}>
+      <AlbumHeading album={album} trackCount={details?.trackCount} />
+      <AlbumActions album={album} />
+      <OwnRatingCard album={album} />
+      {details && <RatingSummary album={details} />}
+    </View>
+    <FollowedRatings albumId={album.id} />
+  </>
+);
+
+export default AlbumOverview;
+
+const styles = StyleSheet.create({
+  sections: {
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+});

@@ -1,0 +1,34 @@
+import type { Page } from '@fullspin/contract/pages';
+import { useMemo } from 'react';
+
+import { reviewsApi, type ReviewSort } from '../redux/api/reviews';
+import {
+  type LocalReview,
+  projectReviews,
+} from '../redux/outbox/albumProjections';
+import { selectProfile } from '../redux/session';
+import { useAppSelector } from './useAppStore';
+import { type PagedResource, usePagedResource } from './usePagedResource';
+
+/** An album's reviews, with the user's unsynced additions, edits and deletions. */
+export const useAlbumReviews = (
+  albumId: string,
+  sort: ReviewSort,
+): PagedResource<Page<LocalReview>> => {
+  const author = useAppSelector(selectProfile);
+  const resource = usePagedResource(reviewsApi.endpoints.getAlbumReviews, {
+    albumId,
+    sort,
+  });
+  const { data, localWrites } = resource;
+  return {
+    ...resource,
+    data: useMemo(
+      () =>
+        data && author
+          ? projectReviews(data, localWrites, { albumId, author })
+          : data,
+      [albumId, author, data, localWrites],
+    ),
+  };
+};
