@@ -22,7 +22,7 @@ const ALBUM_TARGET: SearchTarget<AlbumSearchRow, AlbumResult> = {
   selectExactIds: ({ key, albumKeys }) => sql`
     ${selectNamesakeIds(albumKeys)}
     union all
-    (select id from albums where title_key = ${key} order by popularity desc, id limit ${EXACT_MATCH_LIMIT})
+    (select id from albums where title_key = (select ${key}) order by popularity desc, id limit ${EXACT_MATCH_LIMIT})
     union all
     (
       select album.id from (${selectArtistIdsByName(key)}) as artist, lateral (

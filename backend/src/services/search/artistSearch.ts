@@ -18,9 +18,9 @@ interface ArtistSearchRow extends AlbumRow, Candidate {
 export const selectArtistIdsByName = (
   nameKey: string,
 ): RawBuilder<unknown> => sql`
-  select id from artists where name_key = ${nameKey}
+  select id from artists where name_key = (select ${nameKey})
   union all
-  select artist_id from artist_aliases where name_key = ${nameKey}
+  select artist_id from artist_aliases where name_key = (select ${nameKey})
 `;
 
 const ARTIST_TARGET: SearchTarget<ArtistSearchRow, ArtistResult> = {

@@ -24,6 +24,9 @@ const RELAXED_MATCH_PENALTY = 4;
 const UNRANKED_SCORE = -100;
 const CONCLUSIVE_MATCH_COUNT = 5;
 
+// With a null viewer PostgreSQL would prefer a custom plan, and replan every search by a guest.
+const GUEST_ID = '00000000-0000-0000-0000-000000000000';
+
 const cursorSchema = z.tuple([z.number(), cursorBigintSchema]);
 
 export interface SearchTarget<Row extends Candidate, Item> {
@@ -72,7 +75,9 @@ const rankMatches = async <Row extends Candidate>(
       tokenQuery,
       exactIds,
     );
-    const { rows } = await target.selectRows(candidates, viewerId).execute(db);
+    const { rows } = await target
+      .selectRows(candidates, viewerId ?? GUEST_ID)
+      .execute(db);
     return rows.map(row => ({
       id: row.id,
       score: target.scoreRow(query, row) - penalty,
@@ -129,7 +134,9 @@ export const searchRanked = async <Row extends Candidate, Item>(
       score === UNRANKED_SCORE ? id : '0',
       limit + 1,
     );
-    const { rows } = await target.selectRows(candidates, viewerId).execute(db);
+    const { rows } = await target
+      .selectRows(candidates, viewerId ?? GUEST_ID)
+      .execute(db);
     pageMatches.push(
       ...rows
         .map(row => ({ id: row.id, score: UNRANKED_SCORE, row }))
