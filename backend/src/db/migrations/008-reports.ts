@@ -1,8 +1,10 @@
 export default `
+  create domain report_target_type as text check (value in ('review', 'message', 'profile', 'list'));
+
   create table reports (
     id uuid primary key default gen_random_uuid(),
     reporter_id uuid not null references profiles on delete cascade,
-    target_type text not null check (target_type in ('review', 'message', 'profile', 'list')),
+    target_type report_target_type not null,
     target_id uuid not null,
     target_user_id uuid not null references profiles on delete cascade,
     reason text not null check (reason in ('spam', 'abuse', 'other')),
@@ -13,4 +15,19 @@ export default `
   create index on reports (state, created_at, id);
   create index on reports (reporter_id);
   create index on reports (target_user_id);
+  create unique index on reports (target_id, target_type, reporter_id) where state = 'open';
+
+  -- Separate from reports, so that hiding can be undone after the reporter's account is purged.
+  create table hidden_targets (
+    id uuid primary key default gen_random_uuid(),
+    target_type report_target_type not null,
+    target_id uuid not null,
+    target_user_id uuid not null references profiles on delete cascade,
+    created_at timestamptz(3) not null default now(),
+    unique (target_id, target_type)
+  );
+  create index on hidden_targets (created_at, id);
+  create index on hidden_targets (target_user_id);
+
+  create index on profiles (handle) where status = 'suspended';
 `;

@@ -1,15 +1,24 @@
+import type { Report, TargetType } from '@fullspin/contract/reports';
 import type { Generated } from 'kysely';
 
+export interface TargetColumns {
+  target_type: TargetType;
+  target_id: string;
+  /** The author of the target. */
+  target_user_id: string;
+}
+
 export interface ReportTables {
-  reports: {
+  reports: TargetColumns & {
     id: Generated<string>;
     reporter_id: string;
-    target_type: 'review' | 'message' | 'profile' | 'list';
-    target_id: string;
-    target_user_id: string;
-    reason: 'spam' | 'abuse' | 'other';
+    reason: Report['reason'];
     note: string;
-    state: Generated<'open' | 'actioned' | 'dismissed'>;
+    state: Generated<Report['state']>;
+    created_at: Generated<string>;
+  };
+  hidden_targets: TargetColumns & {
+    id: Generated<string>;
     created_at: Generated<string>;
   };
 }
