@@ -8,7 +8,12 @@ import { createTextSchema } from './text';
 export const REPORT_REASONS = ['spam', 'abuse', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-export const targetTypeSchema = z.enum(['review', 'message', 'profile', 'list']);
+export const targetTypeSchema = z.enum([
+  'review',
+  'message',
+  'profile',
+  'list',
+]);
 export type TargetType = z.infer<typeof targetTypeSchema>;
 
 export const createReportSchema = z.object({

@@ -1,0 +1,70 @@
+import { once } from 'node:events';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import { REALTIME_CHANNEL } from '../../src/services/realtime';
+import { updateProfileRow } from '../support/factories';
+import {
+  createModerator,
+  createOpenReport,
+  postResolution,
+} from '../support/reportFactory';
+import { createTestApi } from '../support/testApi';
+
+const api = await createTestApi();
+const moderator = await createModerator(api);
+
+const createSuspendedMember = async () => {
+  const { author, report } = await createOpenReport(api, 'profile');
+  await postResolution(moderator, report, { suspendAuthor: true });
+  return author;
+};
+
+test("a suspended member's next write is refused", async () => {
+  const member = await createSuspendedMember();
+
+  const { status, body } = await member.patch('/profile', { bio: '' });
+
+  expect(status).toBe(403);
+  expect(body.error.status).toBe('suspended');
+});
+
+test('suspending publishes a disconnect for all sockets of the member', async () => {
+  const client = await api.context.pool.connect();
+  onTestFinished(() => client.release(true));
+  await client.query(`listen ${REALTIME_CHANNEL}`);
+  const notification = once(client, 'notification');
+
+  const member = await createSuspendedMember();
+
+  const [{ payload }] = await notification;
+  expect(JSON.parse(payload)).toEqual({
+    type: 'disconnect',
+    userId: member.id,
+  });
+});
+
+test('a suspended member is listed', async () => {
+  const member = await createSuspendedMember();
+
+  const { body } = await moderator.get('/moderation/suspensions');
+
+  expect(body.items.map(({ id }) => id)).toContain(member.id);
+});
+
+test('ending a suspension allows writes again', async () => {
+  const member = await createSuspendedMember();
+
+  await moderator.delete(`/moderation/suspensions/${member.id}`);
+
+  expect((await member.patch('/profile', { bio: '' })).status).toBe(200);
+});
+
+test('ending a suspension does not cancel a deletion', async () => {
+  const member = await createSuspendedMember();
+  await updateProfileRow(api, member, { status: 'deleting' });
+
+  await moderator.delete(`/moderation/suspensions/${member.id}`);
+
+  expect((await member.get('/profile')).body.error.status).toBe('deleting');
+});
