@@ -1,7 +1,108 @@
+import { LIMITS } from '@fullspin/contract/limits';
+import {
+  createReportSchema,
+  REPORT_REASONS,
+  type ReportReason,
+} from '@fullspin/contract/reports';
+import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import Chip from '../components/Chip';
+import ErrorText from '../components/ErrorText';
 import Screen from '../components/Screen';
+import ScrollContent from '../components/ScrollContent';
+import TextField from '../components/TextField';
+import { SPACING } from '../constants/theme';
+import { useErrorMessage } from '../hooks/useErrorMessage';
+import { useFormValidator } from '../hooks/useFormValidator';
+import { useToast } from '../hooks/useToast';
+import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
+import { useCreateReportMutation } from '../redux/api/moderation';
+import type { StackScreenProps } from '../types/navigation';
 
-const ReportScreen = (): ReactElement => <Screen title="Report">{null}</Screen>;
+const formSchema = createReportSchema.pick({ reason: true, note: true });
+
+interface FormValues {
+  reason: ReportReason | null;
+  note: string;
+}
+
+const ReportScreen = ({
+  navigation,
+  route: { params: target },
+}: StackScreenProps<'Report'>): ReactElement => {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [createReport, { error }] = useCreateReportMutation();
+
+  const form = useFormik<FormValues>({
+    initialValues: { reason: null, note: '' },
+    validate: useFormValidator(formSchema),
+    onSubmit: async values => {
+      const result = await createReport({
+        ...target,
+        ...formSchema.parse(values),
+      });
+      if (result.data) {
+        showToast(t('moderation.reportSent'));
+        allowLeaving();
+        navigation.goBack();
+      }
+    },
+  });
+  const allowLeaving = useUnsavedChangesGuard(form.values.note.trim() !== '');
+
+  return (
+    <Screen title={t('moderation.reportTitle')}>
+      <ScrollContent>
+        <AppText variant="title">
+          {t(`moderation.questions.${target.targetType}`)}
+        </AppText>
+        <View
+          role="radiogroup"
+          aria-label={t('moderation.reason')}
+          style={styles.reasons}
+        >
+          {REPORT_REASONS.map(reason => (
+            <Chip
+              key={reason}
+              role="radio"
+              label={t(`moderation.reasons.${reason}`)}
+              isSelected={reason === form.values.reason}
+              onPress={() => form.setFieldValue('reason', reason)}
+            />
+          ))}
+        </View>
+        <TextField
+          label={t('moderation.noteLabel')}
+          value={form.values.note}
+          onChangeText={form.handleChange('note')}
+          error={form.errors.note}
+          characterLimit={LIMITS.reportNoteMaxLength}
+          multiline
+        />
+        <ErrorText message={error && getErrorMessage(error)} />
+        <Button
+          label={t('moderation.sendReport')}
+          isDisabled={form.values.reason === null || !form.isValid}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+        <AppText variant="secondary" color="secondary">
+          {t('moderation.reportExplanation')}
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+};
 
 export default ReportScreen;
+
+const styles = StyleSheet.create({
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

@@ -1,1 +1,56 @@
-export default {};
+export default {
+  reportTitle: 'Report',
+  questions: {
+    review: "What's wrong with this review?",
+    message: "What's wrong with this message?",
+    profile: "What's wrong with this profile?",
+    list: "What's wrong with this list?",
+  },
+  reason: 'Reason',
+  reasons: { spam: 'Spam', abuse: 'Abuse', other: 'Something else' },
+  noteLabel: 'Note for the moderators (optional)',
+  sendReport: 'Send report',
+  reportExplanation:
+    "Moderators see what you report, your handle and your note. Its author isn't told who reported it.",
+  reportSent: 'Report sent. Thank you.',
+
+  title: 'Moderation',
+  tabs: { reports: 'Reports', hidden: 'Hidden', suspended: 'Suspended' },
+  targetTypes: {
+    review: 'Review',
+    message: 'Message',
+    profile: 'Profile photo and bio',
+    list: 'List',
+  },
+  hiddenLabel: 'Hidden',
+  removedLabel: 'Taken down by its author',
+  suspendedLabel: 'Suspended',
+  reportedBy: 'Reported by {{handle}}',
+  actions: {
+    hide: 'Hide content',
+    dismiss: 'Dismiss',
+    suspend: 'Suspend user',
+    suspendAndHide: 'Suspend and hide content',
+  },
+  outcomes: {
+    hide: 'Content hidden',
+    dismiss: 'Report dismissed',
+    suspend: 'User suspended',
+    suspendAndHide: 'User suspended and content hidden',
+  },
+  suspendTitle: 'Suspend {{handle}}?',
+  suspendMessage:
+    "They can still read, but can't post, rate or send messages until a moderator reinstates them.",
+  restore: 'Unhide',
+  restored: 'No longer hidden',
+  reinstate: 'Reinstate',
+  reinstateUser: 'Reinstate {{handle}}',
+  reinstated: 'Suspension ended',
+  noReportsTitle: 'No open reports',
+  noReportsMessage: 'New reports appear here, oldest first.',
+  noHiddenTitle: 'Nothing is hidden',
+  noHiddenMessage: 'Hidden content appears here, so you can unhide it.',
+  noSuspensionsTitle: 'Nobody is suspended',
+  noSuspensionsMessage:
+    'Suspended people appear here, so you can reinstate them.',
+};

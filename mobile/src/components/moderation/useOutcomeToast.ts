@@ -1,0 +1,17 @@
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useToast } from '../../hooks/useToast';
+
+type ShowOutcome = (
+  request: Promise<{ error?: unknown }>,
+  successMessage: string,
+) => Promise<void>;
+
+/** Returns a function that awaits a mutation, then shows `successMessage` or the error. */
+export const useOutcomeToast = (): ShowOutcome => {
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  return async (request, successMessage) => {
+    const { error } = await request;
+    showToast(error ? getErrorMessage(error) : successMessage);
+  };
+};
