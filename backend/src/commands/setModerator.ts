@@ -1,10 +1,8 @@
 import { parseArgs } from 'node:util';
 
-import { configSchema, parseConfig } from '../core/config';
-import { createLogger } from '../core/logger';
 import { runCommand } from '../core/runCommand';
-import { connectDatabase } from '../db/database';
 import { setUserRole } from '../services/moderation/roles';
+import { runWithDatabase } from './support/commandContext';
 
 await runCommand(async () => {
   const { values, positionals } = parseArgs({
@@ -16,13 +14,7 @@ await runCommand(async () => {
     throw new Error('Usage: npm run moderator -- HANDLE [--revoke]');
   }
 
-  const { DATABASE_URL } = parseConfig(
-    configSchema.pick({ DATABASE_URL: true }),
-    process.env,
-  );
-  const { db, pool } = connectDatabase(DATABASE_URL, createLogger('warn'));
   const role = values.revoke ? 'user' : 'moderator';
-  await setUserRole(db, handle, role);
-  await pool.end();
+  await runWithDatabase(db => setUserRole(db, handle, role));
   console.log(`${handle} now has the role "${role}"`);
 });

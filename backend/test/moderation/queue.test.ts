@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import { createMember, updateProfileRow } from '../support/factories';
+import { listOperations } from '../support/openapi';
 import {
   createModerator,
   createOpenReport,
@@ -104,15 +105,13 @@ test.each(['author', 'reporter'])(
 
 test('every moderation route refuses an ordinary member', async () => {
   const member = await createMember(api);
-  const { paths } = (await api.guest.get('/openapi.json')).body;
+  const operations = await listOperations(api);
 
   const responses = await Promise.all(
-    Object.keys(paths)
-      .filter(path => path.startsWith('/moderation/'))
-      .flatMap(path =>
-        Object.keys(paths[path]).map(method =>
-          member[method](path.replace(/\{\w+\}/, member.id)),
-        ),
+    operations
+      .filter(({ path }) => path.startsWith('/moderation/'))
+      .map(({ method, path }) =>
+        member[method](path.replace(/\{\w+\}/, member.id)),
       ),
   );
 

@@ -20,6 +20,8 @@ import FollowRequestsScreen from '../screens/FollowRequestsScreen';
 import FollowsScreen from '../screens/FollowsScreen';
 import HistoryImportScreen from '../screens/HistoryImportScreen';
 import LanguageScreen from '../screens/LanguageScreen';
+import ListenLaterNoteScreen from '../screens/ListenLaterNoteScreen';
+import ListenLaterPickerScreen from '../screens/ListenLaterPickerScreen';
 import LogPickerScreen from '../screens/LogPickerScreen';
 import ModerationScreen from '../screens/ModerationScreen';
 import NotificationSettingsScreen from '../screens/NotificationSettingsScreen';
@@ -62,6 +64,14 @@ const RootStack = (): ReactElement => {
         <>
           <Stack.Screen name="AlbumListens" component={AlbumListensScreen} />
           <Stack.Screen name="LogPicker" component={LogPickerScreen} />
+          <Stack.Screen
+            name="ListenLaterPicker"
+            component={ListenLaterPickerScreen}
+          />
+          <Stack.Screen
+            name="ListenLaterNote"
+            component={ListenLaterNoteScreen}
+          />
           <Stack.Screen name="AddAlbum" component={AddAlbumScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen

@@ -27,6 +27,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Language: 'settings/language',
       AlbumListens: 'albums/:albumId/listens',
       LogPicker: 'log',
+      ListenLaterPicker: 'listen-later/add',
       AddAlbum: 'add-album',
       EditProfile: 'settings/profile',
       FollowRequests: 'follow-requests',

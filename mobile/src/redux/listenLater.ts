@@ -1,6 +1,7 @@
 import type { ListenLaterItem } from '@fullspin/contract/listenLater';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { sortItems } from '../utils/listenLaterView';
 import { getQueryKey } from './api/baseApi';
 import { getListenLater } from './api/listenLater';
 import { getWritesSince, type Write } from './outbox/outboxSlice';
@@ -58,8 +59,5 @@ export const selectListenLaterItem = (
 /** Returns the whole list with the user's unsent changes, newest first. */
 export const selectListenLaterItems = createSelector(
   [selectItemsByAlbumId],
-  itemsByAlbumId =>
-    [...itemsByAlbumId.values()].sort(
-      (a, b) => Date.parse(b.addedAt) - Date.parse(a.addedAt),
-    ),
+  itemsByAlbumId => sortItems([...itemsByAlbumId.values()], 'newest'),
 );

@@ -1,9 +1,80 @@
-import type { ReactElement } from 'react';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import GuestPrompt from '../components/GuestPrompt';
+import IconButton from '../components/IconButton';
+import ListenLaterList from '../components/listenLater/ListenLaterList';
 import Screen from '../components/Screen';
+import SearchField from '../components/SearchField';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useAppSelector } from '../hooks/useAppStore';
+import { selectUserId } from '../redux/session';
+import { NO_FILTERS } from '../utils/listenLaterView';
 
-const ListenLaterScreen = (): ReactElement => (
-  <Screen title="ListenLater">{null}</Screen>
-);
+const ListenLaterScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isMember = useAppSelector(selectUserId) !== null;
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [filters, setFilters] = useState(NO_FILTERS);
+
+  const setQuery = (query: string): void => setFilters({ ...filters, query });
+  const toggleSearch = (): void => {
+    setIsSearchOpen(!isSearchOpen);
+    setQuery('');
+  };
+
+  if (!isMember) {
+    return (
+      <Screen title={t('tabs.ListenLater')} left={null}>
+        <GuestPrompt
+          icon={Bookmark}
+          title={t('listenLater.emptyTitle')}
+          message={t('listenLater.guestMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('tabs.ListenLater')}
+      left={
+        <IconButton
+          icon={Plus}
+          label={t('listenLater.addAlbums')}
+          onPress={() => navigation.navigate('ListenLaterPicker')}
+        />
+      }
+      right={
+        <IconButton
+          icon={isSearchOpen ? X : Search}
+          label={t(
+            isSearchOpen ? 'listenLater.closeSearch' : 'listenLater.searchList',
+          )}
+          onPress={toggleSearch}
+        />
+      }
+    >
+      {isSearchOpen && (
+        <SearchField
+          label={t('listenLater.searchList')}
+          value={filters.query}
+          onChangeText={setQuery}
+          autoFocus
+        />
+      )}
+      <ListenLaterList
+        filters={filters}
+        onChangeFilters={setFilters}
+        isSearchOpen={isSearchOpen}
+      />
+    </Screen>
+  );
+};
 
 export default ListenLaterScreen;

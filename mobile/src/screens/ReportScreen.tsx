@@ -4,7 +4,6 @@ import {
   REPORT_REASONS,
   type ReportReason,
 } from '@fullspin/contract/reports';
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,8 +16,7 @@ import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import TextField from '../components/TextField';
 import { SPACING } from '../constants/theme';
-import { useErrorMessage } from '../hooks/useErrorMessage';
-import { useFormValidator } from '../hooks/useFormValidator';
+import { useForm } from '../hooks/useForm';
 import { useToast } from '../hooks/useToast';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import { useCreateReportMutation } from '../redux/api/moderation';
@@ -26,33 +24,22 @@ import type { StackScreenProps } from '../types/navigation';
 
 const formSchema = createReportSchema.pick({ reason: true, note: true });
 
-interface FormValues {
-  reason: ReportReason | null;
-  note: string;
-}
-
 const ReportScreen = ({
   navigation,
   route: { params: target },
 }: StackScreenProps<'Report'>): ReactElement => {
   const { t } = useTranslation();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
-  const [createReport, { error }] = useCreateReportMutation();
+  const [createReport] = useCreateReportMutation();
 
-  const form = useFormik<FormValues>({
-    initialValues: { reason: null, note: '' },
-    validate: useFormValidator(formSchema),
-    onSubmit: async values => {
-      const result = await createReport({
-        ...target,
-        ...formSchema.parse(values),
-      });
-      if (result.data) {
-        showToast(t('moderation.reportSent'));
-        allowLeaving();
-        navigation.goBack();
-      }
+  const form = useForm({
+    schema: formSchema,
+    initialValues: { reason: null as ReportReason | null, note: '' },
+    onSubmit: async fields => {
+      await createReport({ ...target, ...fields }).unwrap();
+      showToast(t('moderation.reportSent'));
+      allowLeaving();
+      navigation.goBack();
     },
   });
   const allowLeaving = useUnsavedChangesGuard(form.values.note.trim() !== '');
@@ -80,16 +67,14 @@ const ReportScreen = ({
         </View>
         <TextField
           label={t('moderation.noteLabel')}
-          value={form.values.note}
-          onChangeText={form.handleChange('note')}
-          error={form.errors.note}
+          {...form.getTextFieldProps('note')}
           characterLimit={LIMITS.reportNoteMaxLength}
           multiline
         />
-        <ErrorText message={error && getErrorMessage(error)} />
+        <ErrorText message={form.submitError} />
         <Button
           label={t('moderation.sendReport')}
-          isDisabled={form.values.reason === null || !form.isValid}
+          isDisabled={form.values.reason === null}
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
         />

@@ -1,3 +1,5 @@
+import type { ListenLaterItem } from '@fullspin/contract/listenLater';
+import type { TargetType } from '@fullspin/contract/reports';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -19,6 +21,8 @@ export type RootStackParamList = {
   AlbumListens: { albumId: string };
   Artist: { artistId: string };
   LogPicker: undefined;
+  ListenLaterPicker: undefined;
+  ListenLaterNote: { item: ListenLaterItem };
   AddAlbum: { query?: string };
 
   User: { userId: string };
@@ -46,10 +50,7 @@ export type RootStackParamList = {
   PrivacyPromise: undefined;
   HistoryImport: undefined;
   DeleteAccount: undefined;
-  Report: {
-    targetType: 'review' | 'message' | 'profile' | 'list';
-    targetId: string;
-  };
+  Report: { targetType: TargetType; targetId: string };
   Moderation: undefined;
 };
 

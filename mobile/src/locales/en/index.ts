@@ -18,6 +18,7 @@ import log from './log';
 import moderation from './moderation';
 import notifications from './notifications';
 import profile from './profile';
+import promise from './promise';
 import search from './search';
 import settings from './settings';
 import story from './story';
@@ -44,6 +45,7 @@ export default {
   moderation,
   notifications,
   profile,
+  promise,
   search,
   settings,
   story,

@@ -10,6 +10,7 @@ export default {
   emptyMessage: 'Tap the bookmark on any album. Only you can see this list.',
   guestMessage: 'Sign in to keep a private list that also opens offline.',
   addAlbums: 'Add albums',
+  searchCatalogue: 'Album or artist',
   searchList: 'Search your list',
   closeSearch: 'Close search',
   waitingCount_one: '{{count, number}} album waiting',
@@ -20,7 +21,6 @@ export default {
   pickForMe: 'Pick for me',
   pickTitle: 'Play this next',
   another: 'Another',
-  log: 'Log',
   sort: 'Sort',
   sortOrders: {
     newest: 'Newest',

@@ -19,6 +19,7 @@ import log from './log';
 import moderation from './moderation';
 import notifications from './notifications';
 import profile from './profile';
+import promise from './promise';
 import search from './search';
 import settings from './settings';
 import story from './story';
@@ -46,6 +47,7 @@ export default {
   moderation,
   notifications,
   profile,
+  promise,
   search,
   settings,
   story,

@@ -13,6 +13,7 @@ export default {
   guestMessage:
     'Inicia sesión para tener una lista privada que también se abre sin conexión.',
   addAlbums: 'Añadir álbumes',
+  searchCatalogue: 'Álbum o artista',
   searchList: 'Buscar en tu lista',
   closeSearch: 'Cerrar la búsqueda',
   waitingCount_one: '{{count, number}} álbum pendiente',
@@ -23,7 +24,6 @@ export default {
   pickForMe: 'Elige por mí',
   pickTitle: 'Escucha este',
   another: 'Otro',
-  log: 'Registrar',
   sort: 'Ordenar',
   sortOrders: {
     newest: 'Más recientes',

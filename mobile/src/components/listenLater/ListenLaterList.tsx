@@ -1,0 +1,95 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useListenLater } from '../../hooks/useListenLater';
+import {
+  filterItems,
+  type ItemFilters,
+  NO_FILTERS,
+  sortItems,
+  type SortOrder,
+} from '../../utils/listenLaterView';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import PagedList from '../PagedList';
+import ListControls from './ListControls';
+import ListenLaterRow from './ListenLaterRow';
+import PickCard from './PickCard';
+
+interface Props {
+  filters: ItemFilters;
+  onChangeFilters: (filters: ItemFilters) => void;
+  isSearchOpen: boolean;
+}
+
+const ListenLaterList = ({
+  filters,
+  onChangeFilters,
+  isSearchOpen,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { items, ...resource } = useListenLater();
+  const [sortOrder, setSortOrder] = useState<SortOrder>('newest');
+  const matchingItems = useMemo(
+    () => sortItems(filterItems(items, filters), sortOrder),
+    [filters, items, sortOrder],
+  );
+
+  const header = (
+    <>
+      <PickCard items={matchingItems} totalCount={items.length} />
+      <ListControls
+        items={items}
+        sortOrder={sortOrder}
+        onChangeSortOrder={setSortOrder}
+        filters={filters}
+        onChangeFilters={onChangeFilters}
+      />
+    </>
+  );
+
+  const emptyState =
+    items.length === 0 ? (
+      <EmptyState
+        icon={Bookmark}
+        title={t('listenLater.emptyTitle')}
+        message={t('listenLater.emptyMessage')}
+      >
+        <Button
+          label={t('listenLater.addAlbums')}
+          onPress={() => navigation.navigate('ListenLaterPicker')}
+        />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon={SearchX}
+        title={t('listenLater.noMatchesTitle')}
+        message={t('listenLater.noMatchesMessage')}
+      >
+        <Button
+          label={t('listenLater.showAll')}
+          variant="secondary"
+          onPress={() => onChangeFilters(NO_FILTERS)}
+        />
+      </EmptyState>
+    );
+
+  return (
+    <PagedList
+      // The key resets the scroll position, so that search results start at the top.
+      key={String(isSearchOpen)}
+      resource={resource}
+      items={matchingItems}
+      keyExtractor={item => item.album.id}
+      renderItem={({ item }) => <ListenLaterRow item={item} />}
+      ListHeaderComponent={items.length > 0 ? header : null}
+      emptyState={emptyState}
+    />
+  );
+};
+
+export default ListenLaterList;

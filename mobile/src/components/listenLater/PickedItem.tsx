@@ -1,0 +1,75 @@
+import type { ListenLaterItem } from '@fullspin/contract/listenLater';
+import Plus from 'lucide-react-native/icons/plus';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLogSheet } from '../../hooks/useLogSheet';
+import Button from '../Button';
+import Touchable from '../Touchable';
+import AlbumSummary from './AlbumSummary';
+import ItemCaption from './ItemCaption';
+
+interface Props {
+  item: ListenLaterItem;
+  canPickAnother: boolean;
+  onPickAnother: () => void;
+}
+
+const PickedItem = ({
+  item,
+  canPickAnother,
+  onPickAnother,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { logAlbum } = useLogSheet();
+  const { album } = item;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(album.title);
+  }, [album.title]);
+
+  return (
+    <View
+      role="group"
+      aria-label={t('listenLater.pickTitle')}
+      style={styles.pick}
+    >
+      <Touchable
+        onPress={() => navigation.push('Album', { albumId: album.id })}
+      >
+        <AlbumSummary album={album}>
+          <ItemCaption item={item} />
+        </AlbumSummary>
+      </Touchable>
+      <View style={styles.buttons}>
+        <Button
+          label={t('listenLater.another')}
+          icon={Shuffle}
+          variant="secondary"
+          isDisabled={!canPickAnother}
+          onPress={onPickAnother}
+          style={styles.button}
+        />
+        <Button
+          label={t('log.log')}
+          icon={Plus}
+          onPress={() => logAlbum(album)}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+};
+
+export default PickedItem;
+
+const styles = StyleSheet.create({
+  pick: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xxs },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1 },
+});

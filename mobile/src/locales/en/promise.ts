@@ -1,0 +1,36 @@
+export default {
+  title: 'Our promise',
+  free: {
+    title: 'Every feature is free',
+    paragraphs: ['There is no subscription, no paid tier and nothing to buy.'],
+  },
+  noAds: {
+    title: 'No ads, no trackers',
+    paragraphs: [
+      "Fullspin shows no ads, reads no advertising identifier and has no trackers. The app talks only to Fullspin's own server.",
+    ],
+  },
+  storage: {
+    title: 'What we store',
+    paragraphs: [
+      "Your e-mail address, profile, settings and current sign-ins. If you set a password, we keep a scrambled form that can't be read back. If you allow push notifications, we keep the token that delivers them.",
+      'What you add: logs, ratings, reviews, likes, lists, Listen Later, follows, blocks, messages, reports, imported history, and albums you add or dismiss.',
+      "Your phone keeps your drafts, recent searches and a copy of what you've opened, so the app works offline. Signing out clears them.",
+    ],
+  },
+  visibility: {
+    title: 'Who sees it',
+    paragraphs: [
+      'Anyone, signed in or not, can see your profile, logs, ratings, reviews, published lists and follows. With a private account, only your followers see more than your profile. Your stars count in album averages either way.',
+      'Other members never see your e-mail address, drafts or Listen Later.',
+      'Messages are for you and the person you write to. Moderators see what gets reported. Nothing is end-to-end encrypted, so whoever runs the server can read what it stores.',
+    ],
+  },
+  ownership: {
+    title: 'Your data is yours',
+    paragraphs: [
+      'Export it from Settings at any time. Your diary, ratings and Listen Later open in a spreadsheet.',
+      'Delete your account from Settings at any time. What you posted is hidden at once and erased after 7 days. Albums you added stay in the catalogue, with no link to you.',
+    ],
+  },
+};
