@@ -1,0 +1,58 @@
+// These packages ship ES modules or untranspiled source.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@dr.pogodin',
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'expo',
+  'immer',
+  'lucide-react-native',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+const createProject = platform => {
+  const { watchPlugins, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  return {
+    ...preset,
+    testMatch: [`<rootDir>/test/**/*.test?(.${platform}).ts?(x)`],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/nativeMocks.ts'],
+    clearMocks: true,
+    transform: {
+      ...preset.transform,
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+      '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
+    ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // The worklets plugin cannot process the CommonJS builds of these two.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      // Jest has no XMLHttpRequest. The Node build of axios reaches the test API.
+      '^axios$': require.resolve('axios'),
+    },
+  };
+};
+
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  globalSetup: '<rootDir>/test/support/globalSetup.js',
+  globalTeardown: '<rootDir>/test/support/globalTeardown.js',
+  testTimeout: 120_000,
+};

@@ -1,0 +1,6 @@
+const { once } = require('node:events');
+
+module.exports = async () => {
+  global.apiProcess.disconnect();
+  await once(global.apiProcess, 'exit');
+};
