@@ -10,11 +10,7 @@ import { loadListSummaries } from './lists/listQueries';
 import { isLikedBy } from './reviews/likes';
 import { LOG_COLUMNS, type LogRow, mapLogRow } from './rows/logRow';
 import { mapUserRow, USER_COLUMNS, type UserRow } from './rows/userRow';
-import {
-  isListStateVisible,
-  isNotHidden,
-  selectFolloweeIds,
-} from './visibility';
+import { isListStateVisible, isNotHidden, selectFollowees } from './visibility';
 
 const MAX_BIGINT = '9223372036854775807';
 const feedCursorSchema = z.tuple([cursorBigintSchema]);
@@ -45,7 +41,7 @@ const selectActivityIds = (
     select latest.id
     from (
       select followee_id
-      from ${selectFolloweeIds(viewerId)} as followees, lateral (${latestIds} limit 1) as latest
+      from ${selectFollowees(viewerId)} as followees, lateral (${latestIds} limit 1) as latest
       order by latest.id desc limit ${count}
     ) as followees, lateral (${latestIds} limit ${count}) as latest
     order by latest.id desc limit ${count}

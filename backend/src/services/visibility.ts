@@ -33,11 +33,11 @@ export const isUserIdVisible = (
   and not ${isBlocked(viewerId, userIdColumn)}
 )`;
 
-/** A subquery of the viewer's approved followees, as `followee_id`. Their content is visible. */
-export const selectFolloweeIds = (
+/** A subquery of the viewer's approved followees. Their content is visible. */
+export const selectFollowees = (
   viewerId: string,
-): RawBuilder<{ followee_id: string }> => sql`(
-  select followee_id from follows
+): RawBuilder<{ followee_id: string; followed_at: string }> => sql`(
+  select followee_id, created_at as followed_at from follows
   where follower_id = ${viewerId} and state = 'active'
     and ${isUserIdVisible(viewerId, 'followee_id')}
 )`;

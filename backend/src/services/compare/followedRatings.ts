@@ -5,7 +5,7 @@ import { buildPage } from '../../core/cursors';
 import type { Database } from '../../db/database';
 import { isAfterUserCursor } from '../follows/userCursor';
 import { mapUserRow, USER_COLUMNS } from '../rows/userRow';
-import { selectFolloweeIds } from '../visibility';
+import { selectFollowees } from '../visibility';
 
 /** Pages the ratings that the viewer's followees gave `albumId`, latest first. */
 export const listFollowedRatings = async (
@@ -15,7 +15,7 @@ export const listFollowedRatings = async (
   { cursor, limit }: PageQuery,
 ): Promise<Page<FollowedRating>> => {
   const pageQuery = db
-    .selectFrom(selectFolloweeIds(viewerId).as('followees'))
+    .selectFrom(selectFollowees(viewerId).as('followees'))
     .innerJoin('ratings', 'ratings.user_id', 'followees.followee_id')
     .select(['user_id', 'stars', 'given_at'])
     .where('album_id', '=', albumId)

@@ -1,12 +1,21 @@
 import type { Genre } from '@fullspin/contract/genres';
 import { type RawBuilder, sql } from 'kysely';
 
-import { isAlbumListed, selectFolloweeIds } from '../visibility';
+import { selectFriendIds } from '../follows/friendIds';
+import { isAlbumListed } from '../visibility';
 
 export const RECOMMENDATION_LIMIT = sql.lit(30);
 const FRIEND_MIN_STARS = sql.lit(4);
 /** Bounds the scan for a rare genre. Past it, the catalogue's popularity supplies the candidates. */
 const MOST_RATED_SCAN_LIMIT = sql.lit(5000);
+
+const FRIEND_RATING_WEIGHT = sql.lit(2);
+const MAX_AVERAGE = sql.lit(5);
+
+/** Requires `friend_rating_count` and the columns of `album_totals`. */
+export const RECOMMENDATION_SCORE = sql`(
+  friend_rating_count * ${FRIEND_RATING_WEIGHT} + coalesce(rating_sum::numeric / nullif(rating_count, 0), 0)
+)`;
 
 /**
  * True if the album is in `genres` and the viewer has not logged, rated, saved or dismissed it.
@@ -28,18 +37,6 @@ const isRecommendable = (
   )
   from albums where id = ${sql.ref(albumIdColumn)} and genre is not null
 )`;
-
-/** Selects `album_id` and how many followees rated that album 4 or more. */
-const selectFriendRatingCounts = (viewerId: string): RawBuilder<unknown> => sql`
-  select album_id, count(*)::int as friend_rating_count
-  from (
-    select unnest(array(
-      select album_id from ratings
-      where user_id = followees.followee_id and stars >= ${FRIEND_MIN_STARS}
-    )) as album_id
-    from ${selectFolloweeIds(viewerId)} as followees
-  ) as friend_ratings
-  group by album_id`;
 
 /** Selects the `album_id` of the most popular albums: by rating count, then by the catalogue's popularity. */
 const selectPopularAlbumIds = (
@@ -69,26 +66,32 @@ const selectPopularAlbumIds = (
   limit ${RECOMMENDATION_LIMIT}`;
 
 /**
- * A subquery of every album that can be among the viewer's recommendations. A friend's
- * rating scores 2 and averages differ by less than 4, so an album whose count is two or
- * more below the 30th highest count cannot be among them and is not loaded.
+ * A subquery of the albums that can be among the viewer's recommendations. `leaders` are the
+ * 30 with the most friend ratings. An album with fewer is loaded only if a perfect average
+ * would let it reach the 30th best score.
  */
 export const selectCandidates = (
   viewerId: string,
   genres: Genre[],
 ): RawBuilder<{ album_id: string; friend_rating_count: number }> => sql`(
-  with counts as materialized (${selectFriendRatingCounts(viewerId)}),
-  cutoff as (
-    select min(friend_rating_count) - 1 as min_count from (
-      select friend_rating_count
-      from (select * from counts order by friend_rating_count desc) as sorted
-      where ${isRecommendable(viewerId, genres, 'sorted.album_id')}
-      order by friend_rating_count desc limit ${RECOMMENDATION_LIMIT}
-    ) as highest
+  with counts as (
+    select album_id, count(*)::int as friend_rating_count from ratings
+    where user_id = any(${selectFriendIds(viewerId)}) and stars >= ${FRIEND_MIN_STARS}
+    group by album_id
+  ), leaders as (
+    select * from (select * from counts order by friend_rating_count desc) as sorted
+    where ${isRecommendable(viewerId, genres, 'sorted.album_id')}
+    order by friend_rating_count desc fetch first ${RECOMMENDATION_LIMIT} rows with ties
+  ), cutoff as (
+    select (select ${RECOMMENDATION_SCORE} from album_totals where album_id = leaders.album_id) as score
+    from leaders order by score desc offset ${RECOMMENDATION_LIMIT} - 1 limit 1
   )
   select album_id, max(friend_rating_count) as friend_rating_count from (
-    select album_id, friend_rating_count from counts
-    where friend_rating_count >= (select min_count from cutoff)
+    select * from leaders
+    union all
+    select * from counts
+    where friend_rating_count < (select min(friend_rating_count) from leaders)
+      and friend_rating_count * ${FRIEND_RATING_WEIGHT} + ${MAX_AVERAGE} >= (select score from cutoff)
       and ${isRecommendable(viewerId, genres, 'counts.album_id')}
     union all
     select album_id, 0 from (${selectPopularAlbumIds(viewerId, genres)}) as popular

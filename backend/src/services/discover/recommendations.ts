@@ -5,8 +5,12 @@ import { type NotNull, sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { getFavouriteGenres } from '../profiles/userProfile';
 import { ALBUM_COLUMNS, mapAlbumRow } from '../rows/albumRow';
-import { selectFolloweeIds } from '../visibility';
-import { RECOMMENDATION_LIMIT, selectCandidates } from './candidates';
+import { selectFollowees } from '../visibility';
+import {
+  RECOMMENDATION_LIMIT,
+  RECOMMENDATION_SCORE,
+  selectCandidates,
+} from './candidates';
 
 /** Lists albums by score and then by popularity, or by popularity alone if the viewer follows nobody. */
 export const listRecommendations = async (
@@ -14,9 +18,7 @@ export const listRecommendations = async (
   viewerId: string,
 ): Promise<Page<Recommendation>> => {
   const genres = await getFavouriteGenres(db, viewerId);
-  const score = sql`case when exists ${selectFolloweeIds(viewerId)} then
-    friend_rating_count * 2 + coalesce(rating_sum::numeric / nullif(rating_count, 0), 0)
-  end`;
+  const score = sql`case when exists ${selectFollowees(viewerId)} then ${RECOMMENDATION_SCORE} end`;
   const rows = await db
     .selectFrom(selectCandidates(viewerId, genres).as('candidates'))
     .innerJoin('albums', 'albums.id', 'candidates.album_id')

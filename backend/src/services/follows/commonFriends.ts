@@ -7,7 +7,7 @@ import {
   FOLLOW_LIST_USER_COLUMNS,
   mapFollowListUserRow,
 } from '../rows/followListUserRow';
-import { selectFolloweeIds } from '../visibility';
+import { selectFriendIds } from './friendIds';
 import { isSuggestible, SUGGESTION_COUNT } from './suggestions';
 
 const MIN_COMMON_FRIEND_COUNT = 2;
@@ -17,21 +17,12 @@ export const listCommonFriends = async (
   db: Database,
   viewerId: string,
 ): Promise<Page<CommonFriend>> => {
-  // The array subquery forces one index scan per followee, whatever their estimated number.
   const candidates = sql<{ id: string; common_friend_count: number }>`(
-    select id, common_friend_count from (
-      select id, count(*)::int as common_friend_count
-      from (
-        select unnest(array(
-          select followee_id from follows
-          where follower_id = friends.followee_id and state = 'active'
-        )) as id
-        from ${selectFolloweeIds(viewerId)} as friends
-      ) as friend_follows
-      group by id
-      having count(*) >= ${sql.lit(MIN_COMMON_FRIEND_COUNT)}
-    ) as counts
-    where ${isSuggestible(viewerId, 'counts.id')}
+    select followee_id as id, count(*)::int as common_friend_count
+    from follows
+    where follower_id = any(${selectFriendIds(viewerId)}) and state = 'active'
+    group by followee_id
+    having count(*) >= ${sql.lit(MIN_COMMON_FRIEND_COUNT)} and ${isSuggestible(viewerId, 'followee_id')}
     order by common_friend_count desc, id
     limit ${sql.lit(SUGGESTION_COUNT)}
   )`;

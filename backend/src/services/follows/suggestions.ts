@@ -11,7 +11,7 @@ import {
 import { isUserIdVisible } from '../visibility';
 
 export const SUGGESTION_COUNT = 20;
-const RECENT_ACTIVITY_COUNT = 300;
+const RECENT_ACTIVITY_COUNT = 200;
 
 /** True for a visible user other than the viewer, whom the viewer has neither followed nor requested. */
 export const isSuggestible = (
@@ -35,24 +35,23 @@ export const listSuggestedUsers = async (
     and ${isSuggestible(viewerId, 'profiles.id')}
   )`;
   // Each branch is bounded, so the sort below never covers every profile.
-  const candidates = sql<{ id: string; latest_activity_id: string }>`(
-    select id, max(activity_id) as latest_activity_id from (
-      (select actor_id, id from activities where followee_id is null
-        order by id desc limit ${sql.lit(RECENT_ACTIVITY_COUNT)})
-      union all
-      (select id, 0 from profiles where ${isEligible} and ${sharesGenre} limit ${sql.lit(SUGGESTION_COUNT)})
-      union all
-      (select id, 0 from profiles where ${isEligible} limit ${sql.lit(SUGGESTION_COUNT)})
-    ) as sources (id, activity_id)
-    group by id
+  const candidateIds = sql`array(
+    (select actor_id from activities order by id desc limit ${sql.lit(RECENT_ACTIVITY_COUNT)})
+    union all
+    (select id from profiles where ${isEligible} and ${sharesGenre} limit ${sql.lit(SUGGESTION_COUNT)})
+    union all
+    (select id from profiles where ${isEligible} limit ${sql.lit(SUGGESTION_COUNT)})
   )`;
+  const latestActivityId = sql`coalesce((
+    select max(id) from activities where actor_id = profiles.id and followee_id is null
+  ), 0)`;
   const rows = await db
-    .selectFrom(candidates.as('candidates'))
-    .innerJoin('profiles', 'profiles.id', 'candidates.id')
+    .selectFrom('profiles')
     .select([...FOLLOW_LIST_USER_COLUMNS, 'favourite_genres'])
+    .where(sql<boolean>`id = any(${candidateIds})`)
     .where(isEligible)
     .orderBy(sharesGenre, 'desc')
-    .orderBy('latest_activity_id', 'desc')
+    .orderBy(latestActivityId, 'desc')
     .orderBy('handle')
     .limit(SUGGESTION_COUNT)
     .execute();
