@@ -1,7 +1,37 @@
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import FeedList from '../components/feed/FeedList';
+import GuestPrompt from '../components/GuestPrompt';
+import LogPickerButton from '../components/log/LogPickerButton';
 import Screen from '../components/Screen';
+import { useAppSelector } from '../hooks/useAppStore';
+import { useOwnProfilePrefetch } from '../hooks/useOwnProfilePrefetch';
+import { selectUserId } from '../redux/session';
 
-const FeedScreen = (): ReactElement => <Screen title="Feed">{null}</Screen>;
+const FeedScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const isMember = useAppSelector(selectUserId) !== null;
+  useOwnProfilePrefetch();
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      titleVariant="figure"
+      left={<LogPickerButton />}
+    >
+      {isMember ? (
+        <FeedList />
+      ) : (
+        <GuestPrompt
+          icon={Users}
+          title={t('feed.guestTitle')}
+          message={t('feed.guestMessage')}
+        />
+      )}
+    </Screen>
+  );
+};
 
 export default FeedScreen;

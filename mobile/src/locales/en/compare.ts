@@ -1,6 +1,6 @@
 export default {
   title: 'Compare',
-  pickerTitle: 'Compare with a friend',
+  pickerTitle: 'Choose a friend',
   peopleYouFollow: 'People you follow',
   you: 'You',
   percentage: '{{value}}%',
@@ -9,7 +9,7 @@ export default {
   notEnough: 'Not enough in common',
   notEnoughMessage:
     'You get a score once you have both rated {{limit}} of the same albums.',
-  viewProfile: "See {{handle}}'s albums",
+  pair: 'You and {{handle}}',
   notRated: 'Not rated',
   noFriendsTitle: 'Nobody to compare with yet',
   noFriendsMessage: 'Follow people to see how their stars line up with yours.',

@@ -2,7 +2,7 @@ import type en from '../en/compare';
 
 export default {
   title: 'Comparar',
-  pickerTitle: 'Comparar con alguien',
+  pickerTitle: 'Elige a alguien',
   peopleYouFollow: 'Gente a la que sigues',
   you: 'Tú',
   percentage: '{{value}} %',
@@ -11,7 +11,7 @@ export default {
   notEnough: 'No hay suficiente en común',
   notEnoughMessage:
     'Habrá una puntuación cuando ambos hayáis valorado {{limit}} álbumes iguales.',
-  viewProfile: 'Ver los álbumes de {{handle}}',
+  pair: '{{handle}} y tú',
   notRated: 'Sin valorar',
   noFriendsTitle: 'Aún no hay con quién comparar',
   noFriendsMessage:

@@ -6,6 +6,9 @@ export default {
   followers_one: 'seguidor',
   followers_other: 'seguidores',
   following: 'siguiendo',
+  guestTitle: 'Empieza tu diario',
+  guestMessage:
+    'Inicia sesión para tener un perfil con los álbumes que has escuchado. Es gratis y no tiene anuncios.',
   openSettings: 'Ajustes',
   followsYou: 'Te sigue',
   hidden:
@@ -47,7 +50,8 @@ export default {
   followingTab: 'Siguiendo',
   followersEmpty: 'Aún no hay seguidores',
   followingEmpty: 'Aún no hay nadie en esta lista',
-  removeFollower: 'Quitar a {{handle}} de tus seguidores',
+  removeFollower: 'Quitar',
+  removeFollowerUser: 'Quitar a {{handle}} de tus seguidores',
   removeFollowerTitle: '¿Quitar a {{handle}}?',
   removeFollowerMessage: 'Dejará de seguirte y no recibirá ningún aviso.',
   requests: 'Solicitudes',

@@ -1,0 +1,66 @@
+import type { FeedItem } from '@fullspin/contract/feed';
+import Ban from 'lucide-react-native/icons/ban';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBlockUser } from '../../hooks/useBlockUser';
+import { useDialog } from '../../hooks/useDialog';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import type { RootStackParamList } from '../../types/navigation';
+import IconButton from '../IconButton';
+
+const ICON_SIZE = 20;
+
+/** A log without a review has no text of its own, so the report is of its author. */
+const getReportTarget = (item: FeedItem): RootStackParamList['Report'] => {
+  if ('list' in item) {
+    return { targetType: 'list', targetId: item.list.id };
+  }
+  return item.log.review
+    ? { targetType: 'review', targetId: item.log.review.id }
+    : { targetType: 'profile', targetId: item.actor.id };
+};
+
+interface Props {
+  item: FeedItem;
+}
+
+const ActivityMenuButton = ({ item }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requireMember = useRequireMember();
+  const blockUser = useBlockUser();
+  const { showMenu } = useDialog();
+  const { handle } = item.actor;
+
+  const openMenu = async (): Promise<void> => {
+    const choice = await showMenu(handle, [
+      { value: 'report', label: t('feed.report'), icon: Flag },
+      {
+        value: 'block',
+        label: t('profile.blockUser', { handle }),
+        icon: Ban,
+        isDestructive: true,
+      },
+    ]);
+    if (choice === 'report') {
+      requireMember(() => navigation.navigate('Report', getReportTarget(item)));
+    } else if (choice === 'block') {
+      blockUser(item.actor);
+    }
+  };
+
+  return (
+    <IconButton
+      icon={EllipsisVertical}
+      label={t('feed.postOptions', { handle })}
+      size={ICON_SIZE}
+      onPress={openMenu}
+    />
+  );
+};
+
+export default ActivityMenuButton;

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import Button from '../Button';
+
+const FindPeopleButton = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      label={t('feed.findPeople')}
+      variant="secondary"
+      onPress={() =>
+        navigation.navigate('Tabs', { screen: 'Search' }, { pop: true })
+      }
+    />
+  );
+};
+
+export default FindPeopleButton;

@@ -1,0 +1,99 @@
+import type { FollowDirection } from '@fullspin/contract/follows';
+import type { UserProfile } from '@fullspin/contract/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatters } from '../../hooks/useFormatters';
+import AppText from '../AppText';
+import Avatar from '../Avatar';
+import Chip from '../Chip';
+import Figure from '../Figure';
+
+interface Props {
+  user: UserProfile;
+}
+
+const ProfileSummary = ({ user }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatNumber } = useFormatters();
+
+  const createListOpener = (
+    direction: FollowDirection,
+  ): (() => void) | undefined =>
+    user.isContentVisible
+      ? () => navigation.push('Follows', { userId: user.id, direction })
+      : undefined;
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.figures}>
+        <View style={styles.avatar}>
+          <Avatar user={user} size={SIZES.profileAvatar} />
+        </View>
+        <Figure
+          value={formatNumber(user.albumCount)}
+          label={t('profile.albums', { count: user.albumCount })}
+        />
+        <Figure
+          value={formatNumber(user.followerCount)}
+          label={t('profile.followers', { count: user.followerCount })}
+          onPress={createListOpener('followers')}
+        />
+        <Figure
+          value={formatNumber(user.followingCount)}
+          label={t('profile.following')}
+          onPress={createListOpener('following')}
+        />
+      </View>
+      <View style={styles.wrappingRow}>
+        <AppText isBold style={styles.name}>
+          {user.displayName}
+        </AppText>
+        {user.followsViewer && (
+          <AppText variant="label" color="secondary">
+            {t('profile.followsYou')}
+          </AppText>
+        )}
+      </View>
+      {user.bio !== '' && <AppText>{user.bio}</AppText>}
+      {user.isHidden && (
+        <AppText variant="label" color="danger">
+          {t('profile.hidden')}
+        </AppText>
+      )}
+      <View style={[styles.wrappingRow, styles.genres]}>
+        {user.favouriteGenres.map(genre => (
+          <Chip key={genre} label={t(`genres.${genre}`)} />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+export default ProfileSummary;
+
+const styles = StyleSheet.create({
+  summary: {
+    gap: SPACING.xxs,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
+  figures: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.row,
+  },
+  avatar: { marginRight: SPACING.sm },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  name: { flexShrink: 1 },
+  genres: { marginTop: SPACING.xs },
+});
