@@ -1,5 +1,6 @@
 import type { SampleStep } from '../types';
 import { addDiaries } from './diaries';
+import { addFollows } from './follows';
 import { addReviews } from './reviews';
 
-export const SAMPLE_STEPS: SampleStep[] = [addDiaries, addReviews];
+export const SAMPLE_STEPS: SampleStep[] = [addDiaries, addReviews, addFollows];
