@@ -5,6 +5,7 @@ import { connectivity } from './connectivity';
 import { filePicker } from './filePicker';
 import { photoLibrary } from './photoLibrary';
 import { shareSheet } from './shareSheet';
+import { loadStoryFonts } from './storyFonts';
 import { tokenStore } from './tokenStore';
 
 export const browserDevice: Device = {
@@ -14,6 +15,7 @@ export const browserDevice: Device = {
   photoLibrary,
   filePicker,
   shareSheet,
+  loadStoryFonts,
   // BottomSheetTextInput throws on blur under react-native-web.
   SheetTextInput: TextInput,
   // Otherwise a covered screen is `display: none`, and its FlashList mounts every row.

@@ -1,0 +1,99 @@
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useDevice } from '../../hooks/useDevice';
+import { useToast } from '../../hooks/useToast';
+import { renderStoryPng, type Story } from '../../utils/story/renderStory';
+import type { StoryAssets } from '../../utils/story/types';
+import Button from '../Button';
+import ErrorText from '../ErrorText';
+
+type StoryAction = 'save' | 'share';
+
+interface Props {
+  story: Story;
+  /** Undefined while loading. */
+  assets: StoryAssets | undefined;
+  isValid: boolean;
+  onExported: () => void;
+}
+
+const StoryActions = ({
+  story,
+  assets,
+  isValid,
+  onExported,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { photoLibrary, shareSheet } = useDevice();
+  const showToast = useToast();
+  const [pendingAction, setPendingAction] = useState<StoryAction>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  const exportImage = async (action: StoryAction): Promise<void> => {
+    if (!assets) {
+      return;
+    }
+    Keyboard.dismiss();
+    setErrorMessage(undefined);
+    setPendingAction(action);
+    // Rendering blocks the JavaScript thread, so the spinner is committed first.
+    await new Promise(requestAnimationFrame);
+    try {
+      const image = {
+        fileName: 'fullspin-story.png',
+        base64: renderStoryPng(story, assets),
+      };
+      if (action === 'share') {
+        await shareSheet.shareImage(image);
+        onExported();
+      } else if ((await photoLibrary.saveImage(image)) === 'saved') {
+        showToast(t('story.saved'));
+        onExported();
+      } else {
+        setErrorMessage(t('story.accessDenied'));
+      }
+    } catch {
+      setErrorMessage(t(`story.${action}Failed`));
+    }
+    setPendingAction(undefined);
+  };
+
+  const isDisabled = !assets || !isValid || pendingAction !== undefined;
+  return (
+    <View style={styles.actions}>
+      <ErrorText message={errorMessage} />
+      <View style={styles.buttons}>
+        <Button
+          label={t('story.save')}
+          icon={Download}
+          variant="secondary"
+          isDisabled={isDisabled}
+          isLoading={pendingAction === 'save'}
+          onPress={() => exportImage('save')}
+          style={styles.button}
+        />
+        <Button
+          label={t('story.share')}
+          icon={Share}
+          isDisabled={isDisabled}
+          isLoading={pendingAction === 'share'}
+          onPress={() => exportImage('share')}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+};
+
+export default StoryActions;
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.sm, marginTop: 'auto' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});
