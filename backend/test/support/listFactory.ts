@@ -1,5 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
+import { createAlbum } from './albumFactory';
+
+/** Creates an album for each of `titles`, in order, all by one artist. */
+export const createDiscography = async (
+  api,
+  titles,
+  artistName = `Artist ${randomUUID()}`,
+) => {
+  const albums = [];
+  for (const title of titles) {
+    albums.push(await createAlbum(api, { title, artistName }));
+  }
+  return albums;
+};
+
 const getIds = albums => albums.map(album => album.id);
 
 /** `albumsByLabel` maps each tier's label to its albums, which share one artist. */

@@ -1,9 +1,29 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import RankingForm from '../components/lists/RankingForm';
+import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
+import { useList } from '../hooks/useList';
+import type { StackScreenProps } from '../types/navigation';
 
-const RankingEditorScreen = (): ReactElement => (
-  <Screen title="RankingEditor">{null}</Screen>
-);
+const RankingEditorScreen = ({
+  route,
+}: StackScreenProps<'RankingEditor'>): ReactElement => {
+  const { t } = useTranslation();
+  // A link without a query has no params.
+  const rankingId = route.params?.rankingId;
+  const ranking = useList('ranking', rankingId);
+
+  return (
+    <Screen title={t(rankingId ? 'lists.editRanking' : 'lists.newRanking')}>
+      {rankingId && !ranking.data ? (
+        <ResourceFallback resource={ranking} />
+      ) : (
+        <RankingForm key={rankingId} list={ranking.data} />
+      )}
+    </Screen>
+  );
+};
 
 export default RankingEditorScreen;

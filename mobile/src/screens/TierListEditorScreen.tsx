@@ -1,9 +1,39 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import TierListForm from '../components/lists/TierListForm';
+import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
+import { useList } from '../hooks/useList';
+import { useResource } from '../hooks/useResource';
+import { artistsApi } from '../redux/api/artists';
+import type { StackScreenProps } from '../types/navigation';
 
-const TierListEditorScreen = (): ReactElement => (
-  <Screen title="TierListEditor">{null}</Screen>
-);
+const TierListEditorScreen = ({
+  route,
+}: StackScreenProps<'TierListEditor'>): ReactElement => {
+  const { artistId, tierListId } = route.params;
+  const { t } = useTranslation();
+  const tierList = useList('tierlist', tierListId);
+  const artist = useResource(
+    artistsApi.endpoints.getArtist,
+    tierListId ? skipToken : artistId,
+  );
+  const artistName = tierList.data?.artistName ?? artist.data?.name;
+
+  return artistName === undefined ? (
+    <Screen title={t(tierListId ? 'lists.editTierList' : 'lists.newTierList')}>
+      <ResourceFallback resource={tierListId ? tierList : artist} />
+    </Screen>
+  ) : (
+    <TierListForm
+      key={tierListId ?? artistId}
+      artistId={artistId}
+      artistName={artistName}
+      list={tierList.data}
+    />
+  );
+};
 
 export default TierListEditorScreen;

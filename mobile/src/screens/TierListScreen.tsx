@@ -1,9 +1,36 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import ListActions from '../components/lists/ListActions';
+import ListHeading from '../components/lists/ListHeading';
+import TierRow from '../components/lists/TierRow';
+import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
+import { useList } from '../hooks/useList';
+import type { StackScreenProps } from '../types/navigation';
 
-const TierListScreen = (): ReactElement => (
-  <Screen title="TierList">{null}</Screen>
-);
+const TierListScreen = ({
+  route,
+}: StackScreenProps<'TierList'>): ReactElement => {
+  const { t } = useTranslation();
+  const resource = useList('tierlist', route.params.tierListId);
+  const list = resource.data;
+
+  return (
+    <Screen
+      title={t('lists.tierList')}
+      right={list && <ListActions list={list} />}
+    >
+      <PagedList
+        resource={resource}
+        items={list?.tiers}
+        keyExtractor={tier => String(tier.index)}
+        renderItem={({ item }) => <TierRow tier={item} />}
+        ListHeaderComponent={list && <ListHeading list={list} />}
+        emptyState={null}
+      />
+    </Screen>
+  );
+};
 
 export default TierListScreen;

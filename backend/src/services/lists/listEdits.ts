@@ -82,12 +82,30 @@ const upsertList = (
     return list;
   });
 
+const getSavedTierAlbumIds = async (
+  db: Database,
+  userId: string,
+  { id, artistId }: SaveTierListInput,
+): Promise<Set<string>> => {
+  const row = await db
+    .selectFrom('lists')
+    .select('tiers')
+    .where('id', '=', id ?? null)
+    .where(eb => eb.and({ user_id: userId, artist_id: artistId }))
+    .executeTakeFirst();
+  return new Set(getTierAlbumIds(row?.tiers ?? []));
+};
+
 export const saveTierList = async (
   db: Database,
   userId: string,
-  { artistId, tiers, ...fields }: SaveTierListInput,
+  input: SaveTierListInput,
 ): Promise<List> => {
-  await validateAlbumIds(db, getTierAlbumIds(tiers), artistId);
+  const { artistId, tiers, ...fields } = input;
+  // A catalogue import can credit a saved album to another artist, which must not block edits.
+  const savedIds = await getSavedTierAlbumIds(db, userId, input);
+  const addedIds = getTierAlbumIds(tiers).filter(id => !savedIds.has(id));
+  await validateAlbumIds(db, addedIds, artistId);
   return upsertList(db, {
     ...fields,
     user_id: userId,

@@ -3,20 +3,22 @@ import {
   LIST_PATHS,
   type ListSummary,
   type ListType,
-  type Ranking,
   type SaveRankingInput,
   type SaveTierListInput,
-  type TierList,
 } from '@fullspin/contract/lists';
 import type { Page } from '@fullspin/contract/pages';
 
+import type { AppDispatch } from '../types';
 import { baseApi, CURSOR_PAGINATION } from './baseApi';
 
-export type SaveListArg =
-  | ({ type: 'tierlist' } & SaveTierListInput)
-  | ({ type: 'ranking' } & SaveRankingInput);
+export type SaveListInput = SaveTierListInput | SaveRankingInput;
 
 const SUMMARIES_TAG = { type: 'Lists', id: 'summaries' } as const;
+
+type ListKey = Pick<List, 'type' | 'id'>;
+
+const getListUrl = ({ type, id }: ListKey): string =>
+  `${LIST_PATHS[type]}/${encodeURIComponent(id)}`;
 
 export const listsApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -32,41 +34,51 @@ export const listsApi = baseApi.injectEndpoints({
       }),
       providesTags: [SUMMARIES_TAG],
     }),
-    getTierList: build.query<TierList, string>({
-      query: id => ({
-        url: `${LIST_PATHS.tierlist}/${encodeURIComponent(id)}`,
-      }),
+    getList: build.query<List, ListKey>({
+      query: key => ({ url: getListUrl(key) }),
       providesTags: ['Lists'],
     }),
-    getRanking: build.query<Ranking, string>({
-      query: id => ({ url: `${LIST_PATHS.ranking}/${encodeURIComponent(id)}` }),
-      providesTags: ['Lists'],
-    }),
-    saveList: build.mutation<List, SaveListArg>({
-      query: ({ type, ...data }) => ({
+    saveList: build.mutation<List, SaveListInput>({
+      query: data => ({
         method: 'POST',
-        url: LIST_PATHS[type],
+        url: 'tiers' in data ? LIST_PATHS.tierlist : LIST_PATHS.ranking,
         data,
       }),
+      onQueryStarted: (_input, lifecycle) => cacheSavedList(lifecycle),
       invalidatesTags: ['Lists'],
     }),
-    setListState: build.mutation<List, Pick<List, 'type' | 'id' | 'state'>>({
-      query: ({ type, id, state }) => ({
+    setListState: build.mutation<List, ListKey & Pick<List, 'state'>>({
+      query: ({ state, ...key }) => ({
         method: 'PATCH',
-        url: `${LIST_PATHS[type]}/${id}`,
+        url: getListUrl(key),
         data: { state },
       }),
+      onQueryStarted: (_input, lifecycle) => cacheSavedList(lifecycle),
       invalidatesTags: ['Lists'],
     }),
-    deleteList: build.mutation<void, Pick<List, 'type' | 'id'>>({
-      query: ({ type, id }) => ({
-        method: 'DELETE',
-        url: `${LIST_PATHS[type]}/${id}`,
-      }),
+    deleteList: build.mutation<void, ListKey>({
+      query: key => ({ method: 'DELETE', url: getListUrl(key) }),
       invalidatesTags: [SUMMARIES_TAG],
     }),
   }),
 });
+
+/** Shows a saved list before its refetch, so that the editor never reopens on the previous version. */
+const cacheSavedList = ({
+  dispatch,
+  queryFulfilled,
+}: {
+  dispatch: AppDispatch;
+  queryFulfilled: Promise<{ data: List }>;
+}): Promise<void> =>
+  queryFulfilled.then(
+    ({ data }) => {
+      const key = { type: data.type, id: data.id };
+      dispatch(listsApi.util.updateQueryData('getList', key, () => data));
+    },
+    // The caller of the mutation shows the error.
+    () => {},
+  );
 
 export const {
   useSaveListMutation,

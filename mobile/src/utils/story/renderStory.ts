@@ -8,6 +8,7 @@ import {
   STORY_TEXT,
 } from '../../constants/storyTheme';
 import type { StorySubject } from '../../types/story';
+import { getTierAlbums } from '../listEdits';
 import { createAlbumBlock } from './albumLayout';
 import { stackBlocks } from './blocks';
 import { drawBackground } from './drawBackground';
@@ -29,9 +30,7 @@ export interface Story {
 }
 
 export const getStoryAlbums = (subject: StorySubject): Album[] =>
-  subject.type === 'album'
-    ? [subject.album]
-    : subject.tiers.flatMap(tier => tier.albums);
+  subject.type === 'album' ? [subject.album] : getTierAlbums(subject.tiers);
 
 const drawStory = (
   context: DrawingContext,

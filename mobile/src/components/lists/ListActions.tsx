@@ -1,0 +1,42 @@
+import type { List } from '@fullspin/contract/lists';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import { selectUserId } from '../../redux/session';
+import IconButton from '../IconButton';
+import ListMenuButton from './ListMenuButton';
+import TierListStoryButton from './TierListStoryButton';
+
+interface Props {
+  list: List;
+}
+
+/** The header buttons of a list: the author's actions, or Report for anyone else. */
+const ListActions = ({ list }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requireMember = useRequireMember();
+  const isAuthor = useAppSelector(selectUserId) === list.author.id;
+
+  const openReport = (): void =>
+    navigation.navigate('Report', { targetType: 'list', targetId: list.id });
+
+  return isAuthor ? (
+    <>
+      {list.type === 'tierlist' && <TierListStoryButton list={list} />}
+      <ListMenuButton list={list} />
+    </>
+  ) : (
+    <IconButton
+      icon={Flag}
+      label={t('lists.report')}
+      onPress={() => requireMember(openReport)}
+    />
+  );
+};
+
+export default ListActions;
