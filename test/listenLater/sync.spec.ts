@@ -1,0 +1,110 @@
+import { createAlbum } from '../../backend/test/support/albumFactory';
+import { createMember } from '../../backend/test/support/factories';
+import { expect, test } from '../support/fixtures';
+import {
+  chooseOption,
+  createMemberWithList,
+  fetchItems,
+  fetchTitles,
+  getButton,
+  getRows,
+} from './support';
+
+const ADD_LABEL = 'Add Karma to Listen Later';
+const REMOVE_LABEL = 'Remove Karma from Listen Later';
+
+test.describe('on the Album screen', () => {
+  let member;
+  let album;
+
+  test.beforeEach(async ({ api, app, page }) => {
+    member = await createMember(api);
+    album = await createAlbum(api, { title: 'Karma' });
+    const listResponse = page.waitForResponse('**/api/listen-later?*');
+    await app.open(`/albums/${album.id}`, member);
+    await listResponse;
+    await expect(getButton(page, ADD_LABEL)).toBeVisible();
+  });
+
+  test('on, off, on over a slow link ends saved', async ({ page }) => {
+    const completedMethods = [];
+    let releaseRequests;
+    const releaseSignal = new Promise(resolve => (releaseRequests = resolve));
+    await page.route('**/api/listen-later/*', async route => {
+      await releaseSignal;
+      await route.fulfill({ response: await route.fetch() });
+      completedMethods.push(route.request().method());
+    });
+
+    await getButton(page, ADD_LABEL).tap();
+    await getButton(page, REMOVE_LABEL).tap();
+    await getButton(page, ADD_LABEL).tap();
+    releaseRequests();
+
+    await expect.poll(() => completedMethods).toEqual(['PUT', 'DELETE', 'PUT']);
+    await expect(getButton(page, REMOVE_LABEL)).toBeVisible();
+    expect(await fetchTitles(member)).toEqual(['Karma']);
+  });
+
+  test('an offline bookmark survives a restart and keeps its date', async ({
+    app,
+    page,
+  }) => {
+    await app.goOffline();
+    await getButton(page, ADD_LABEL).tap();
+    await getButton(page, 'Back').tap();
+    await page.getByRole('tab', { name: 'Listen Later' }).tap();
+    await expect(getRows(page)).toContainText('Karma');
+    const restartTime = Date.now();
+    await page.reload();
+    await expect(getRows(page)).toContainText('Karma');
+
+    await app.goOnline();
+
+    await expect.poll(() => fetchTitles(member)).toEqual(['Karma']);
+    const [{ addedAt }] = await fetchItems(member);
+    expect(Date.parse(addedAt)).toBeLessThan(restartTime);
+  });
+
+  test('a bookmark keeps a note that another device saved', async ({
+    page,
+  }) => {
+    const { body: item } = await member.put(`/listen-later/${album.id}`, {
+      note: 'for the train',
+    });
+    const saveResponse = page.waitForResponse('**/api/listen-later/*');
+
+    await getButton(page, ADD_LABEL).tap();
+
+    await saveResponse;
+    expect(await fetchItems(member)).toEqual([item]);
+  });
+});
+
+test('500 albums open offline although the tab was never visited', async ({
+  api,
+  app,
+  page,
+}) => {
+  test.slow();
+  const member = await createMemberWithList(
+    api,
+    Array.from({ length: 500 }, (_, index) => ({
+      title: `Volume ${index + 1}`,
+      artistName: 'Various',
+    })),
+  );
+  const [{ album }] = await fetchItems(member);
+  await app.open(`/albums/${album.id}`, member);
+  await expect(
+    getButton(page, 'Remove Volume 500 from Listen Later'),
+  ).toBeVisible();
+  await app.goOffline();
+
+  await app.open('/listen-later');
+  await chooseOption(page, 'Sort', 'Oldest');
+
+  await expect(page.getByText('500 albums waiting')).toBeVisible();
+  await expect(getButton(page, 'Log Volume 1')).toBeInViewport();
+  expect(await getRows(page).count()).toBeLessThan(40);
+});
