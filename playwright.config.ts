@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './test/support/chromium';
+import { CHROMIUM_ARGS, findChromium } from './test/support/chromium';
 
 export default defineConfig({
   testDir: 'test',
@@ -19,6 +19,6 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },
 });

@@ -48,13 +48,13 @@ test('an uncaught error is a violation', async ({ app, page }) => {
     .toEqual([expect.stringContaining('planted')]);
 });
 
-test('the API stays unreachable across a reload until goOnline', async ({
+test('the API stays unreachable across a restart until goOnline', async ({
   app,
   page,
 }) => {
   await app.open();
   await app.goOffline();
-  await page.reload();
+  await app.open();
   expect(await fetchStatus(page, '/api/health')).toBe('failed');
 
   await app.goOnline();

@@ -1,5 +1,6 @@
 import { createClientAddress } from '../../backend/test/support/isolatedApi';
 import { STORAGE_KEYS } from '../../dev/browser/storageKeys';
+import { waitForStorageWrites } from './storage';
 import { collectViolations } from './violations';
 
 const API_PATTERN = '**/api/**';
@@ -14,9 +15,11 @@ export const createAppDriver = async (page, appServer) => {
     'x-forwarded-for': createClientAddress(),
   });
 
+  const isOnAppOrigin = () => page.url().startsWith(appServer.url);
+
   /** Sets a localStorage item, or removes it if `value` is null. */
   const writeStorage = async (key, value) => {
-    if (!page.url().startsWith(appServer.url)) {
+    if (!isOnAppOrigin()) {
       await closeApp();
     }
     await page.evaluate(
@@ -50,6 +53,9 @@ export const createAppDriver = async (page, appServer) => {
 
     /** Starts the app at `path`. With `member`, that member's tokens replace the stored ones first. */
     open: async (path = '/', member) => {
+      if (isOnAppOrigin()) {
+        await waitForStorageWrites(page);
+      }
       if (member) {
         const { accessToken, refreshToken } = member;
         await closeApp();

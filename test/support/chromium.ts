@@ -2,6 +2,28 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Playwright's own --disable-features list is replaced by this one, so the entries it needs are repeated.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  // The address bar starts a renderer process for every browser context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+
+export const CHROMIUM_ARGS = [
+  '--disable-gpu',
+  `--disable-features=${DISABLED_FEATURES.join()}`,
+];
+
 /** Returns the path of CHROMIUM_PATH or, if that is unset, of the first Chromium on PATH. */
 export const findChromium = () => {
   const { CHROMIUM_PATH } = process.env;

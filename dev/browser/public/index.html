@@ -26,6 +26,11 @@
         /* Makes the body the containing block of fixed-position modals. */
         contain: layout;
       }
+      /* As on a phone, the caret alone shows which field has the focus. */
+      input,
+      textarea {
+        outline: none;
+      }
     </style>
   </head>
   <body>
