@@ -58,6 +58,9 @@ export const listSchema = z.discriminatedUnion('type', [
 ]);
 export type List = z.infer<typeof listSchema>;
 
+export const SUMMARY_TIER_COUNT = 3;
+export const SUMMARY_ALBUM_COUNT = 5;
+
 /** A list truncated to its first non-empty tiers and first albums. Its counts are of the whole list. */
 export const listSummarySchema = listSchema;
 export type ListSummary = List;

@@ -78,8 +78,16 @@ export const STORY_TEXT = {
     maxLineCount: 1,
     color: STORY_COLORS.secondary,
   },
+  tierGrade: {
+    fontSizes: [52],
+    weight: 800,
+    lineHeight: 1,
+    preferredLineCount: 1,
+    maxLineCount: 1,
+    color: COLORS.page,
+  },
   tierLabel: {
-    fontSizes: [56, 40, 32, 26, 22],
+    fontSizes: [30, 26, 22],
     weight: 800,
     lineHeight: 1,
     preferredLineCount: 1,

@@ -7,7 +7,10 @@ import TierRow from '../components/lists/TierRow';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import { useList } from '../hooks/useList';
+import { useTierLayout } from '../hooks/useTierLayout';
 import type { StackScreenProps } from '../types/navigation';
+
+const MAX_COLUMN_COUNT = 4;
 
 const TierListScreen = ({
   route,
@@ -15,6 +18,7 @@ const TierListScreen = ({
   const { t } = useTranslation();
   const resource = useList('tierlist', route.params.tierListId);
   const list = resource.data;
+  const layout = useTierLayout(list?.tiers ?? [], MAX_COLUMN_COUNT);
 
   return (
     <Screen
@@ -25,7 +29,7 @@ const TierListScreen = ({
         resource={resource}
         items={list?.tiers}
         keyExtractor={tier => String(tier.index)}
-        renderItem={({ item }) => <TierRow tier={item} />}
+        renderItem={({ item }) => <TierRow tier={item} layout={layout} />}
         ListHeaderComponent={list && <ListHeading list={list} />}
         emptyState={null}
       />

@@ -11,3 +11,7 @@ export const getTierColor = (tierIndex: number): string =>
 /** True for a grade such as "S" or "A+", which is drawn larger than a word. */
 export const isShortTierLabel = (label: string): boolean =>
   countCharacters(label) <= 2;
+
+/** True if a label would break inside a word on a square tile. */
+export const hasLongTierLabel = (tiers: { label: string }[]): boolean =>
+  tiers.some(({ label }) => countCharacters(label) > 5);

@@ -3,6 +3,8 @@ import {
   getTierAlbumIds,
   type List,
   type ListState,
+  SUMMARY_ALBUM_COUNT,
+  SUMMARY_TIER_COUNT,
   type TierInput,
 } from '@fullspin/contract/lists';
 
@@ -42,9 +44,6 @@ export type ListRow = UserRow & {
   );
 
 export type ListDetail = 'full' | 'summary';
-
-const SUMMARY_TIER_COUNT = 3;
-const SUMMARY_ALBUM_COUNT = 5;
 
 const selectAlbumIds = (albumIds: string[], detail: ListDetail): string[] =>
   detail === 'full' ? albumIds : albumIds.slice(0, SUMMARY_ALBUM_COUNT);

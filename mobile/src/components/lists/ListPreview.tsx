@@ -1,18 +1,19 @@
-import type { ListSummary } from '@fullspin/contract/lists';
+import {
+  type ListSummary,
+  SUMMARY_ALBUM_COUNT,
+} from '@fullspin/contract/lists';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTierLayout } from '../../hooks/useTierLayout';
 import { useTileSize } from '../../hooks/useTileSize';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 import CoverStrip from './CoverStrip';
 import ListStatus from './ListStatus';
 import TierLabel from './TierLabel';
-
-// A summary has five albums a line, and a tier's label takes one more column.
-const COLUMN_COUNTS = { tierlist: 6, ranking: 5 };
 
 interface Props {
   list: ListSummary;
@@ -21,7 +22,11 @@ interface Props {
 /** A full-width card, with its own padding, that opens the list. */
 const ListPreview = ({ list }: Props): ReactElement => {
   const navigation = useAppNavigation();
-  const tileSize = useTileSize(COLUMN_COUNTS[list.type]);
+  const rankingCoverSize = useTileSize(SUMMARY_ALBUM_COUNT);
+  const { labelWidth, coverSize, columnCount } = useTierLayout(
+    list.type === 'tierlist' ? list.tiers : [],
+    SUMMARY_ALBUM_COUNT,
+  );
 
   const openList = (): void =>
     list.type === 'tierlist'
@@ -39,17 +44,17 @@ const ListPreview = ({ list }: Props): ReactElement => {
       {list.type === 'tierlist' ? (
         list.tiers.map(({ index, label, albums, albumCount }) => (
           <View key={index} aria-hidden style={styles.line}>
-            <TierLabel label={label} tierIndex={index} width={tileSize} />
+            <TierLabel label={label} tierIndex={index} width={labelWidth} />
             <CoverStrip
-              albums={albums}
+              albums={albums.slice(0, columnCount)}
               albumCount={albumCount}
-              coverSize={tileSize}
+              coverSize={coverSize}
             />
           </View>
         ))
       ) : (
         <View style={styles.line}>
-          <CoverStrip albums={list.albums} coverSize={tileSize} />
+          <CoverStrip albums={list.albums} coverSize={rankingCoverSize} />
         </View>
       )}
     </Touchable>

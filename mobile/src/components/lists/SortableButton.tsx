@@ -28,7 +28,11 @@ const SortableButton = ({
       onAccessibilityAction={() => onPress()}
       onTap={() => onPress()}
       onTouchStart={() => setIsPressed(true)}
-      onTouchEnd={() => setIsPressed(false)}
+      onTouchEnd={event => {
+        // The tap has been handled, and must not also reach what it opened.
+        event.preventDefault();
+        setIsPressed(false);
+      }}
       onTouchCancel={() => setIsPressed(false)}
       style={[style, isPressed && styles.pressed]}
     >

@@ -8,7 +8,7 @@ import Sortable from 'react-native-sortables';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { useDialog } from '../../hooks/useDialog';
-import { useTileSize } from '../../hooks/useTileSize';
+import { useTierLayout } from '../../hooks/useTierLayout';
 import { useToast } from '../../hooks/useToast';
 import {
   type DraftTier,
@@ -24,7 +24,7 @@ import DropZone from './DropZone';
 import SortableButton from './SortableButton';
 import TierLabel from './TierLabel';
 
-const COLUMN_COUNT = 5;
+const MAX_COLUMN_COUNT = 5;
 /** Lets a drag scroll past its own tier to any other. */
 const MAX_OVERSCROLL = 3000;
 
@@ -45,7 +45,10 @@ const TierBoard = ({
   const { t } = useTranslation();
   const { showMenu } = useDialog();
   const showToast = useToast();
-  const tileSize = useTileSize(COLUMN_COUNT + 1);
+  const { labelWidth, coverSize, columnCount } = useTierLayout(
+    tiers,
+    MAX_COLUMN_COUNT,
+  );
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const hoveredTargets = useRef(new Set<TierTarget>()).current;
 
@@ -108,19 +111,19 @@ const TierBoard = ({
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       >
-        {header}
+        <View style={styles.header}>{header}</View>
         {tiers.map(({ label, albums }, tierIndex) => (
           <DropZone
             key={tierIndex}
             label={t('lists.tier', { label })}
             onHoverChange={isHovered => trackHover(tierIndex, isHovered)}
-            style={[styles.tier, { minHeight: tileSize }]}
+            style={[styles.tier, { minHeight: coverSize }]}
           >
-            <TierLabel label={label} tierIndex={tierIndex} width={tileSize} />
+            <TierLabel label={label} tierIndex={tierIndex} width={labelWidth} />
             <View style={styles.albums}>
               <AlbumSortGrid
                 data={albums}
-                columns={COLUMN_COUNT}
+                columns={columnCount}
                 columnGap={SPACING.xs}
                 rowGap={SPACING.xs}
                 dropAnimationDuration={0}
@@ -132,7 +135,7 @@ const TierBoard = ({
                     label={album.title}
                     onPress={() => openMoveMenu(album, tierIndex)}
                   >
-                    <Cover album={album} size={tileSize} />
+                    <Cover album={album} size={coverSize} />
                   </SortableButton>
                 )}
               />
@@ -164,9 +167,9 @@ export default TierBoard;
 const styles = StyleSheet.create({
   content: {
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    padding: SPACING.lg,
   },
+  header: { marginBottom: SPACING.xs },
   tier: { flexDirection: 'row', gap: SPACING.xs, borderRadius: RADII.sm },
   albums: { flex: 1 },
   pool: { gap: SPACING.sm, paddingTop: SPACING.row },

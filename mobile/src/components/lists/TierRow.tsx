@@ -5,24 +5,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useTileSize } from '../../hooks/useTileSize';
+import type { TierLayout } from '../../hooks/useTierLayout';
 import Touchable from '../Touchable';
 import CaptionedCover from './CaptionedCover';
 import TierLabel from './TierLabel';
 
-/** The label and four albums. */
-const COLUMN_COUNT = 5;
-
 interface Props {
   tier: Tier;
+  layout: TierLayout;
 }
 
 /** A read-only tier whose albums open their screens. */
-const TierRow = ({ tier }: Props): ReactElement => {
+const TierRow = ({ tier, layout }: Props): ReactElement => {
   const { index, label, albums } = tier;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const tileSize = useTileSize(COLUMN_COUNT);
 
   return (
     <View
@@ -30,14 +27,14 @@ const TierRow = ({ tier }: Props): ReactElement => {
       aria-label={t('lists.tier', { label })}
       style={styles.row}
     >
-      <TierLabel label={label} tierIndex={index} width={tileSize} />
+      <TierLabel label={label} tierIndex={index} width={layout.labelWidth} />
       <View style={styles.albums}>
         {albums.map(album => (
           <Touchable
             key={album.id}
             onPress={() => navigation.push('Album', { albumId: album.id })}
           >
-            <CaptionedCover album={album} size={tileSize} />
+            <CaptionedCover album={album} size={layout.coverSize} />
           </Touchable>
         ))}
       </View>

@@ -1,9 +1,13 @@
 import { STORY_CONTENT } from '../../constants/storyTheme';
+import type { DraftTier } from '../listEdits';
+import { hasLongTierLabel } from '../tierLabels';
 
-export const TIER_LABEL_WIDTH = 150;
+const LABEL_WIDTH = 150;
+const LONG_LABEL_WIDTH = 230;
 const MIN_COLUMN_COUNT = 3;
 
 export interface TierGrid {
+  labelWidth: number;
   columnCount: number;
   /** The edge of a cover plus the gap to the next. */
   cellSize: number;
@@ -17,17 +21,18 @@ export const countTierRows = (
 
 /** Returns the grid with the largest covers at which every tier fits in `maxHeight`. */
 export const fitTierGrid = (
-  albumCounts: number[],
+  tiers: DraftTier[],
   maxHeight: number,
 ): TierGrid => {
+  const labelWidth = hasLongTierLabel(tiers) ? LONG_LABEL_WIDTH : LABEL_WIDTH;
   for (let columnCount = MIN_COLUMN_COUNT; ; columnCount++) {
-    const cellSize = (STORY_CONTENT.width - TIER_LABEL_WIDTH) / columnCount;
-    const rowCount = albumCounts.reduce(
-      (sum, albumCount) => sum + countTierRows(albumCount, columnCount),
+    const cellSize = (STORY_CONTENT.width - labelWidth) / columnCount;
+    const rowCount = tiers.reduce(
+      (sum, tier) => sum + countTierRows(tier.albums.length, columnCount),
       0,
     );
     if (rowCount * cellSize <= maxHeight) {
-      return { columnCount, cellSize };
+      return { labelWidth, columnCount, cellSize };
     }
   }
 };

@@ -7,17 +7,13 @@ import {
   STORY_TEXT,
 } from '../../constants/storyTheme';
 import type { TierListStorySubject } from '../../types/story';
-import { getTierColor } from '../tierLabels';
+import type { DraftTier } from '../listEdits';
+import { getTierColor, isShortTierLabel } from '../tierLabels';
 import { stackBlocks } from './blocks';
 import { drawCover } from './drawCover';
 import { createFill } from './graphics';
 import { createTextBlock, layoutParagraph } from './paragraphs';
-import {
-  countTierRows,
-  fitTierGrid,
-  TIER_LABEL_WIDTH,
-  type TierGrid,
-} from './tierGrid';
+import { countTierRows, fitTierGrid, type TierGrid } from './tierGrid';
 import type { Block, DrawingContext } from './types';
 
 const GAP = STORY_SPACING.xs;
@@ -25,9 +21,9 @@ const CORNER_RADIUS = 12;
 
 const createTierBlock = (
   context: DrawingContext,
-  { label, albums }: TierListStorySubject['tiers'][number],
+  { label, albums }: DraftTier,
   color: string,
-  { columnCount, cellSize }: TierGrid,
+  { labelWidth, columnCount, cellSize }: TierGrid,
 ): Block => {
   const { canvas } = context;
   const { left } = STORY_CONTENT;
@@ -35,8 +31,8 @@ const createTierBlock = (
   const labelParagraph = layoutParagraph(
     context,
     label,
-    STORY_TEXT.tierLabel,
-    TIER_LABEL_WIDTH - GAP,
+    isShortTierLabel(label) ? STORY_TEXT.tierGrade : STORY_TEXT.tierLabel,
+    labelWidth - GAP * 2,
   );
 
   const drawPanel = (top: number, width: number, fillColor: string): void =>
@@ -53,16 +49,15 @@ const createTierBlock = (
     height: height + GAP,
     draw: top => {
       drawPanel(top, STORY_CONTENT.width, STORY_COLORS.well);
-      drawPanel(top, TIER_LABEL_WIDTH, color);
+      drawPanel(top, labelWidth, color);
       labelParagraph.paint(
         canvas,
-        left + GAP / 2,
+        left + GAP,
         top + (height - labelParagraph.getHeight()) / 2,
       );
       albums.forEach((album, index) =>
         drawCover(context, album, {
-          left:
-            left + TIER_LABEL_WIDTH + GAP + (index % columnCount) * cellSize,
+          left: left + labelWidth + GAP + (index % columnCount) * cellSize,
           top: top + Math.floor(index / columnCount) * cellSize,
           size: cellSize - GAP,
         }),
@@ -83,10 +78,7 @@ export const createTierListBlock = (
     createTextBlock(context, artistName, STORY_TEXT.credit),
     { height: STORY_SPACING.lg },
   ]);
-  const grid = fitTierGrid(
-    tiers.map(tier => tier.albums.length),
-    maxHeight - heading.height,
-  );
+  const grid = fitTierGrid(tiers, maxHeight - heading.height);
   return stackBlocks([
     heading,
     ...tiers.map((tier, index) =>
