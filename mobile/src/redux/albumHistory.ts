@@ -1,10 +1,11 @@
 import type { AlbumDetails } from '@fullspin/contract/albumDetails';
 import type { Log } from '@fullspin/contract/logs';
-import type { Rating } from '@fullspin/contract/ratings';
+import { applyLogStars, type Rating } from '@fullspin/contract/ratings';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { albumsApi } from './api/albums';
 import { getQueryKey } from './api/baseApi';
+import { selectCachedDiaryLogs } from './cachedDiary';
 import { projectRating } from './outbox/albumProjections';
 import { getWritesSince } from './outbox/outboxSlice';
 import { type LocalLog, projectLogs } from './outbox/projections';
@@ -23,33 +24,34 @@ export interface AlbumHistory {
   isComplete: boolean;
 }
 
+/** Returns the rating that `logs` give if the album was never rated directly. */
+const inferRating = (logs: Log[]): Rating | null =>
+  logs.reduce<Rating | null>(
+    (rating, { id, stars, starsGivenAt: givenAt }) =>
+      stars && givenAt && givenAt > (rating?.givenAt ?? '') ? applyLogStars(rating, id, { stars, givenAt }) : rating,
+    null,
+  );
+
+/** Until the album's own responses are cached, the history is derived from the cached Diary. */
 export const selectAlbumHistory = createSelector(
   [
-    (state: RootState) => state.offlineCache,
+    (state: RootState, albumId: string) => state.offlineCache[getQueryKey(getAlbum.name, albumId)],
+    (state: RootState, albumId: string) => state.offlineCache[getQueryKey(getAlbumLogs.name, albumId)],
+    selectCachedDiaryLogs,
     (state: RootState) => state.outbox,
     (_state: RootState, albumId: string) => albumId,
   ],
-  (cache, outbox, albumId): AlbumHistory => {
-    const albumResponse = cache[getQueryKey(getAlbum.name, albumId)];
-    const logsResponse = cache[getQueryKey(getAlbumLogs.name, albumId)];
-    const album = albumResponse?.data as AlbumDetails | undefined;
-    const logs = logsResponse?.data as Log[] | undefined;
-    return {
-      rating: projectRating(
-        albumId,
-        album?.viewerRating ?? null,
-        getWritesSince(outbox, albumResponse?.syncedCount ?? 0),
-      ),
-      logs: projectLogs(
-        logs ?? [],
-        getWritesSince(outbox, logsResponse?.syncedCount ?? 0),
-        {
-          hasNextPage: false,
-          includesLog: log => log.album.id === albumId,
-        },
-      ),
-      isComplete: Boolean(album && logs),
-    };
+  (albumResponse, logsResponse, diaryLogs, outbox, albumId): AlbumHistory => {
+    const includesLog = (log: Log): boolean => log.album.id === albumId;
+    const logs = logsResponse
+      ? projectLogs(logsResponse.data as Log[], getWritesSince(outbox, logsResponse.syncedCount), { hasNextPage: false, includesLog })
+      : diaryLogs.filter(includesLog);
+    const rating = projectRating(
+      albumId,
+      albumResponse ? (albumResponse.data as AlbumDetails).viewerRating : inferRating(logs),
+      getWritesSince(outbox, albumResponse?.syncedCount ?? 0),
+    );
+    return { rating, logs, isComplete: Boolean(albumResponse && logsResponse) };
   },
 );
 

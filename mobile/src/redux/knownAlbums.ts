@@ -2,13 +2,14 @@ import type { Album } from '@fullspin/contract/albums';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { albumsApi } from './api/albums';
+import { selectCachedDiaryLogs } from './cachedDiary';
 import { selectQueuedWrites } from './outbox/outboxSlice';
 import type { RootState } from './types';
 
-/** The albums that the user has opened or logged on this device, most recent first. */
+/** The albums of unsynced logs, then opened albums, then the cached Diary's; each group most recent first. */
 export const selectKnownAlbums = createSelector(
-  [(state: RootState) => state.offlineCache, selectQueuedWrites],
-  (cache, writes): Album[] => {
+  [(state: RootState) => state.offlineCache, selectQueuedWrites, selectCachedDiaryLogs],
+  (cache, writes, diaryLogs): Album[] => {
     const queuedAlbums = writes
       .flatMap(({ operation }) =>
         'log' in operation ? operation.log.album : [],
@@ -20,7 +21,7 @@ export const selectKnownAlbums = createSelector(
       )
       .sort(([, a], [, b]) => b.savedAt - a.savedAt)
       .map(([, { data }]) => data as Album);
-    const albums = [...queuedAlbums, ...openedAlbums];
+    const albums = [...queuedAlbums, ...openedAlbums, ...diaryLogs.map(({ album }) => album)];
     return [...new Map(albums.map(album => [album.id, album])).values()];
   },
 );

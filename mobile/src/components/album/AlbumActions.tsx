@@ -31,7 +31,7 @@ const AlbumActions = ({ album }: Props): ReactElement => {
         onPress={() => logAlbum(album)}
         style={styles.button}
       />
-      <BookmarkButton album={album} variant="button" style={styles.button} />
+      <BookmarkButton album={album} variant="button" style={styles.bookmark} />
     </View>
   );
 };
@@ -41,4 +41,5 @@ export default AlbumActions;
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   button: { flex: 1 },
+  bookmark: { flex: 1, minWidth: 152 },
 });

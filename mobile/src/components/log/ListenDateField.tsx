@@ -8,6 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { addDays } from '../../utils/dates';
 import Chip from '../Chip';
+import ChipRow from '../ChipRow';
 import ErrorText from '../ErrorText';
 import Calendar from './Calendar';
 
@@ -37,7 +38,7 @@ const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
 
   return (
     <View>
-      <View role="group" aria-label={t('log.listenDate')} style={styles.chips}>
+      <View role="group" aria-label={t('log.listenDate')} style={styles.chips}><ChipRow>
         <Chip
           role="radio"
           label={t('log.today')}
@@ -59,7 +60,7 @@ const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
           isSelected={pickedDate !== undefined}
           onPress={toggleCalendar}
         />
-      </View>
+</ChipRow></View>
       <ErrorText message={error} />
       {isCalendarOpen && <Calendar value={value} onChange={selectDate} />}
     </View>
@@ -69,5 +70,5 @@ const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
 export default ListenDateField;
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  chips: { marginHorizontal: -SPACING.lg },
 });

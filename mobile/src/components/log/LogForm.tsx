@@ -1,19 +1,18 @@
-import { LIMITS } from '@fullspin/contract/limits';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { COLORS, SPACING, TYPOGRAPHY } from '../../constants/theme';
-import { useDevice } from '../../hooks/useDevice';
+import { COLORS, SPACING } from '../../constants/theme';
 import { useLogForm } from '../../hooks/useLogForm';
 import type { LogSheetRequest } from '../../hooks/useLogSheet';
 import { useRejectionReason } from '../../hooks/useRejectionReason';
 import StarInput from '../StarInput';
 import SwitchRow from '../SwitchRow';
-import TextField from '../TextField';
+import DraftStatus from './DraftStatus';
 import ListenDateField from './ListenDateField';
 import LogFormFooter from './LogFormFooter';
 import RatingHint from './RatingHint';
+import ReviewField from './ReviewField';
 
 const STAR_SIZE = 48;
 
@@ -25,7 +24,6 @@ interface Props {
 
 const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { SheetTextInput } = useDevice();
   const form = useLogForm(request, onSaved);
   const rejectionReason = useRejectionReason(request.rejection?.write);
   const { subject, values, errors, changeValues } = form;
@@ -39,6 +37,11 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
       scrollRef.current?.scrollTo({ y: reviewField.y });
     }
   };
+
+  const discardDraft = (): void => {
+ form.discardDraft();
+ onDiscarded();
+ };
 
   return (
     <>
@@ -75,21 +78,7 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
           onLayout={event => (reviewField.y = event.nativeEvent.layout.y)}
           style={styles.review}
         >
-          <TextField
-            inputComponent={SheetTextInput}
-            label={t('log.review')}
-            isLabelHidden
-            placeholder={t('log.reviewPlaceholder')}
-            multiline
-            value={values.body}
-            error={errors.body}
-            hint={form.hasDraft ? t('log.draftSaved') : undefined}
-            characterLimit={LIMITS.reviewMaxLength}
-            onChangeText={body => changeValues({ body })}
-            onFocus={() => (reviewField.isFocused = true)}
-            onBlur={() => (reviewField.isFocused = false)}
-            style={styles.reviewInput}
-          />
+<ReviewField value={values.body} error={errors.body} status={form.hasDraft && <DraftStatus onDiscard={discardDraft} />} onChange={body => changeValues({ body })} onFocusChange={isFocused => (reviewField.isFocused = isFocused)} />
         </View>
         {hasLog && (
           <View style={styles.relisten}>
@@ -108,16 +97,7 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
           }
         />
       </ScrollView>
-      <LogFormFooter
-        error={rejectionReason}
-        canSave={form.isValid}
-        hasDraft={form.hasDraft}
-        onSave={form.submitForm}
-        onDiscard={() => {
-          form.discardDraft();
-          onDiscarded();
-        }}
-      />
+<LogFormFooter error={rejectionReason} canSave={form.isValid} onSave={form.submitForm} />
     </>
   );
 };
@@ -127,7 +107,6 @@ export default LogForm;
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg },
   stars: { alignItems: 'center', paddingVertical: SPACING.row },
-  review: { paddingVertical: SPACING.sm },
-  reviewInput: { ...TYPOGRAPHY.body, height: 188 },
+  review: { paddingTop: SPACING.sm },
   relisten: { borderBottomWidth: 1, borderBottomColor: COLORS.control },
 });

@@ -109,6 +109,8 @@ const ModalSheet = ({
         style={styles.fill}
       >
         <GestureHandlerRootView
+          // Takes the initial focus. Focusing a control that is still off screen would scroll the container.
+          tabIndex={-1}
           onAccessibilityEscape={onRequestClose}
           onLayout={event =>
             setAvailableHeight(event.nativeEvent.layout.height)

@@ -1,9 +1,8 @@
 import type { AlbumDetails } from '@fullspin/contract/albumDetails';
-import { LIMITS } from '@fullspin/contract/limits';
 import type { Log } from '@fullspin/contract/logs';
-import type { Page } from '@fullspin/contract/pages';
 
 import { baseApi } from './baseApi';
+import { fetchAllPages } from './fetchAllPages';
 
 /** `albumId` can come from a link, so it is escaped. */
 export const getAlbumUrl = (albumId: string): string =>
@@ -17,23 +16,7 @@ export const albumsApi = baseApi.injectEndpoints({
     }),
     // Loads every page, because the rating rules need all of the user's logs of the album.
     getAlbumLogs: build.query<Log[], string>({
-      queryFn: async (albumId, _api, _options, baseQuery) => {
-        const logs: Log[] = [];
-        let cursor: string | null = null;
-        do {
-          const { data, error } = await baseQuery({
-            url: `${getAlbumUrl(albumId)}/logs`,
-            params: { cursor, limit: LIMITS.pageMaxSize },
-          });
-          if (error) {
-            return { error };
-          }
-          const page = data as Page<Log>;
-          logs.push(...page.items);
-          cursor = page.nextCursor;
-        } while (cursor);
-        return { data: logs };
-      },
+      queryFn: (albumId, _api, _options, baseQuery) => fetchAllPages<Log>(baseQuery, `${getAlbumUrl(albumId)}/logs`),
       providesTags: (_logs, _error, id) => [{ type: 'Album', id }],
     }),
   }),

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SIZES } from '../../constants/theme';
+import { useDialog } from '../../hooks/useDialog';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+
+interface Props {
+  onDiscard: () => void;
+}
+
+const DraftStatus = ({ onDiscard }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { askConfirmation } = useDialog();
+
+  const confirmDiscard = async (): Promise<void> => {
+    const isConfirmed = await askConfirmation({
+      title: t('log.discardDraftTitle'),
+      message: t('log.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      onDiscard();
+    }
+  };
+
+  return (
+    <>
+      <AppText variant="label" color="secondary">{t('log.draftSaved')}</AppText>
+      <Touchable aria-label={t('log.discardDraft')} onPress={confirmDiscard} style={styles.button}>
+        <AppText variant="label" color="link">{t('common.discard')}</AppText>
+      </Touchable>
+    </>
+  );
+};
+
+export default DraftStatus;
+
+const styles = StyleSheet.create({
+  button: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,25 @@
+import { LIMITS } from '@fullspin/contract/limits';
+import type { Page } from '@fullspin/contract/pages';
+import type { AxiosRequestConfig } from 'axios';
+
+import type { RequestResult } from '../sendRequest';
+import type { BaseQuery } from './baseApi';
+
+/** For a `queryFn` that needs a whole list. */
+export const fetchAllPages = async <Item>(
+  baseQuery: (config: AxiosRequestConfig) => ReturnType<BaseQuery>,
+  url: string,
+): Promise<RequestResult<Item[]>> => {
+  const items: Item[] = [];
+  let cursor: string | null = null;
+  do {
+    const { data, error } = await baseQuery({ url, params: { cursor, limit: LIMITS.pageMaxSize } });
+    if (error) {
+      return { error };
+    }
+    const page = data as Page<Item>;
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return { data: items };
+};

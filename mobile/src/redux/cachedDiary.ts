@@ -1,0 +1,27 @@
+import type { Log } from '@fullspin/contract/logs';
+import type { Page } from '@fullspin/contract/pages';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { getQueryKey } from './api/baseApi';
+import { diaryApi, type ListenFilter } from './api/diary';
+import { getWritesSince } from './outbox/outboxSlice';
+import { type LocalLog, projectLogs } from './outbox/projections';
+import type { RootState } from './types';
+
+const NO_FILTER: ListenFilter = { year: null, q: '' };
+
+/** The user's latest logs, from the Diary's cached pages and the outbox. */
+export const selectCachedDiaryLogs = createSelector(
+  [
+    (state: RootState) => state.offlineCache[getQueryKey(diaryApi.endpoints.getDiary.name, NO_FILTER)],
+    (state: RootState) => state.outbox,
+  ],
+  (response, outbox): LocalLog[] => {
+    const data = response?.data as { pages: Page<Log>[] } | undefined;
+    return projectLogs(
+      data?.pages.flatMap(page => page.items) ?? [],
+      getWritesSince(outbox, response?.syncedCount ?? 0),
+      { hasNextPage: false },
+    );
+  },
+);
