@@ -9,6 +9,18 @@ export const useRejectionReason = (
 ): string | undefined => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  if (
+    write?.operation.type === 'updateLog' &&
+    write.error?.code === 'not_found'
+  ) {
+    return t('log.deletedElsewhere');
+  }
+  if (
+    write?.operation.type === 'updateLog' &&
+    write.error?.code === 'conflict'
+  ) {
+    return t('log.reviewedElsewhere');
+  }
   // The form accepts a date that the server rejects only if the device's clock is ahead.
   return write?.error?.fields?.listenedOn
     ? t('log.dateRejected')

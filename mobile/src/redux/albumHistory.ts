@@ -1,11 +1,17 @@
 import type { AlbumDetails } from '@fullspin/contract/albumDetails';
 import type { Log } from '@fullspin/contract/logs';
-import { applyLogStars, type Rating } from '@fullspin/contract/ratings';
+import {
+  applyDirectRating,
+  applyLogStars,
+  type Rating,
+} from '@fullspin/contract/ratings';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { albumsApi } from './api/albums';
 import { getQueryKey } from './api/baseApi';
 import { selectCachedDiaryLogs } from './cachedDiary';
+import { selectCachedStars } from './cachedRatings';
+import type { CachedResponse } from './offlineCache';
 import { projectRating } from './outbox/albumProjections';
 import { getWritesSince } from './outbox/outboxSlice';
 import { type LocalLog, projectLogs } from './outbox/projections';
@@ -24,31 +30,66 @@ export interface AlbumHistory {
   isComplete: boolean;
 }
 
-/** Returns the rating that `logs` give if the album was never rated directly. */
-const inferRating = (logs: Log[]): Rating | null =>
-  logs.reduce<Rating | null>(
+const UNKNOWN_TIMESTAMP = new Date(0).toISOString();
+
+/** Returns the rating that `logs` give, unless a list showed other stars, which must then be a direct rating. */
+const inferRating = (
+  logs: Log[],
+  listedStars: number | undefined,
+): Rating | null => {
+  const logRating = logs.reduce<Rating | null>(
     (rating, { id, stars, starsGivenAt: givenAt }) =>
-      stars && givenAt && givenAt > (rating?.givenAt ?? '') ? applyLogStars(rating, id, { stars, givenAt }) : rating,
+      stars && givenAt && givenAt > (rating?.givenAt ?? '')
+        ? applyLogStars(rating, id, { stars, givenAt })
+        : rating,
     null,
   );
+  return listedStars && listedStars !== logRating?.stars
+    ? applyDirectRating({ stars: listedStars, givenAt: UNKNOWN_TIMESTAMP })
+    : logRating;
+};
 
-/** Until the album's own responses are cached, the history is derived from the cached Diary. */
+const selectAlbumResponse = (
+  state: RootState,
+  albumId: string,
+): CachedResponse | undefined =>
+  state.offlineCache[getQueryKey(getAlbum.name, albumId)];
+
+/** Until the album's own responses are cached, the history is derived from cached lists. */
 export const selectAlbumHistory = createSelector(
   [
-    (state: RootState, albumId: string) => state.offlineCache[getQueryKey(getAlbum.name, albumId)],
-    (state: RootState, albumId: string) => state.offlineCache[getQueryKey(getAlbumLogs.name, albumId)],
+    selectAlbumResponse,
+    (state: RootState, albumId: string) =>
+      state.offlineCache[getQueryKey(getAlbumLogs.name, albumId)],
     selectCachedDiaryLogs,
+    (state: RootState, albumId: string) =>
+      selectAlbumResponse(state, albumId)
+        ? undefined
+        : selectCachedStars(state).get(albumId),
     (state: RootState) => state.outbox,
     (_state: RootState, albumId: string) => albumId,
   ],
-  (albumResponse, logsResponse, diaryLogs, outbox, albumId): AlbumHistory => {
+  (
+    albumResponse,
+    logsResponse,
+    diaryLogs,
+    listedStars,
+    outbox,
+    albumId,
+  ): AlbumHistory => {
     const includesLog = (log: Log): boolean => log.album.id === albumId;
     const logs = logsResponse
-      ? projectLogs(logsResponse.data as Log[], getWritesSince(outbox, logsResponse.syncedCount), { hasNextPage: false, includesLog })
+      ? projectLogs(
+          logsResponse.data as Log[],
+          getWritesSince(outbox, logsResponse.syncedCount),
+          { hasNextPage: false, includesLog },
+        )
       : diaryLogs.filter(includesLog);
     const rating = projectRating(
       albumId,
-      albumResponse ? (albumResponse.data as AlbumDetails).viewerRating : inferRating(logs),
+      albumResponse
+        ? (albumResponse.data as AlbumDetails).viewerRating
+        : inferRating(logs, listedStars),
       getWritesSince(outbox, albumResponse?.syncedCount ?? 0),
     );
     return { rating, logs, isComplete: Boolean(albumResponse && logsResponse) };

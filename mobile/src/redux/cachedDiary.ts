@@ -13,7 +13,10 @@ const NO_FILTER: ListenFilter = { year: null, q: '' };
 /** The user's latest logs, from the Diary's cached pages and the outbox. */
 export const selectCachedDiaryLogs = createSelector(
   [
-    (state: RootState) => state.offlineCache[getQueryKey(diaryApi.endpoints.getDiary.name, NO_FILTER)],
+    (state: RootState) =>
+      state.offlineCache[
+        getQueryKey(diaryApi.endpoints.getDiary.name, NO_FILTER)
+      ],
     (state: RootState) => state.outbox,
   ],
   (response, outbox): LocalLog[] => {

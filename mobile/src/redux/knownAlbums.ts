@@ -8,7 +8,11 @@ import type { RootState } from './types';
 
 /** The albums of unsynced logs, then opened albums, then the cached Diary's; each group most recent first. */
 export const selectKnownAlbums = createSelector(
-  [(state: RootState) => state.offlineCache, selectQueuedWrites, selectCachedDiaryLogs],
+  [
+    (state: RootState) => state.offlineCache,
+    selectQueuedWrites,
+    selectCachedDiaryLogs,
+  ],
   (cache, writes, diaryLogs): Album[] => {
     const queuedAlbums = writes
       .flatMap(({ operation }) =>
@@ -21,7 +25,11 @@ export const selectKnownAlbums = createSelector(
       )
       .sort(([, a], [, b]) => b.savedAt - a.savedAt)
       .map(([, { data }]) => data as Album);
-    const albums = [...queuedAlbums, ...openedAlbums, ...diaryLogs.map(({ album }) => album)];
+    const albums = [
+      ...queuedAlbums,
+      ...openedAlbums,
+      ...diaryLogs.map(({ album }) => album),
+    ];
     return [...new Map(albums.map(album => [album.id, album])).values()];
   },
 );

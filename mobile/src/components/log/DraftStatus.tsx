@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
+import { selectIsStorageWritable } from '../../redux/persistence/storageHealth';
 import AppText from '../AppText';
+import ErrorText from '../ErrorText';
 import Touchable from '../Touchable';
 
 interface Props {
@@ -14,6 +17,7 @@ interface Props {
 const DraftStatus = ({ onDiscard }: Props): ReactElement => {
   const { t } = useTranslation();
   const { askConfirmation } = useDialog();
+  const isStorageWritable = useAppSelector(selectIsStorageWritable);
 
   const confirmDiscard = async (): Promise<void> => {
     const isConfirmed = await askConfirmation({
@@ -28,11 +32,22 @@ const DraftStatus = ({ onDiscard }: Props): ReactElement => {
     }
   };
 
+  if (!isStorageWritable) {
+    return <ErrorText message={t('common.storageBanner')} />;
+  }
   return (
     <>
-      <AppText variant="label" color="secondary">{t('log.draftSaved')}</AppText>
-      <Touchable aria-label={t('log.discardDraft')} onPress={confirmDiscard} style={styles.button}>
-        <AppText variant="label" color="link">{t('common.discard')}</AppText>
+      <AppText variant="label" color="secondary">
+        {t('log.draftSaved')}
+      </AppText>
+      <Touchable
+        aria-label={t('log.discardDraft')}
+        onPress={confirmDiscard}
+        style={styles.button}
+      >
+        <AppText variant="label" color="link">
+          {t('common.discard')}
+        </AppText>
       </Touchable>
     </>
   );
@@ -41,5 +56,9 @@ const DraftStatus = ({ onDiscard }: Props): ReactElement => {
 export default DraftStatus;
 
 const styles = StyleSheet.create({
-  button: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  button: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+  },
 });

@@ -38,29 +38,31 @@ const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
 
   return (
     <View>
-      <View role="group" aria-label={t('log.listenDate')} style={styles.chips}><ChipRow>
-        <Chip
-          role="radio"
-          label={t('log.today')}
-          isSelected={value === today}
-          onPress={() => selectDate(today)}
-        />
-        <Chip
-          role="radio"
-          label={t('log.yesterday')}
-          isSelected={value === yesterday}
-          onPress={() => selectDate(yesterday)}
-        />
-        <Chip
-          icon={CalendarIcon}
-          label={pickedDate ?? t('log.pickDate')}
-          accessibilityLabel={
-            pickedDate && `${t('log.pickDate')}: ${pickedDate}`
-          }
-          isSelected={pickedDate !== undefined}
-          onPress={toggleCalendar}
-        />
-</ChipRow></View>
+      <View role="group" aria-label={t('log.listenDate')} style={styles.chips}>
+        <ChipRow>
+          <Chip
+            role="radio"
+            label={t('log.today')}
+            isSelected={value === today}
+            onPress={() => selectDate(today)}
+          />
+          <Chip
+            role="radio"
+            label={t('log.yesterday')}
+            isSelected={value === yesterday}
+            onPress={() => selectDate(yesterday)}
+          />
+          <Chip
+            icon={CalendarIcon}
+            label={pickedDate ?? t('log.pickDate')}
+            accessibilityLabel={
+              pickedDate && `${t('log.pickDate')}: ${pickedDate}`
+            }
+            isSelected={pickedDate !== undefined}
+            onPress={toggleCalendar}
+          />
+        </ChipRow>
+      </View>
       <ErrorText message={error} />
       {isCalendarOpen && <Calendar value={value} onChange={selectDate} />}
     </View>

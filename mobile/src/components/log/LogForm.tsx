@@ -39,9 +39,9 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
   };
 
   const discardDraft = (): void => {
- form.discardDraft();
- onDiscarded();
- };
+    form.discardDraft();
+    onDiscarded();
+  };
 
   return (
     <>
@@ -78,7 +78,13 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
           onLayout={event => (reviewField.y = event.nativeEvent.layout.y)}
           style={styles.review}
         >
-<ReviewField value={values.body} error={errors.body} status={form.hasDraft && <DraftStatus onDiscard={discardDraft} />} onChange={body => changeValues({ body })} onFocusChange={isFocused => (reviewField.isFocused = isFocused)} />
+          <ReviewField
+            value={values.body}
+            error={errors.body}
+            status={form.hasDraft && <DraftStatus onDiscard={discardDraft} />}
+            onChange={body => changeValues({ body })}
+            onFocusChange={isFocused => (reviewField.isFocused = isFocused)}
+          />
         </View>
         {hasLog && (
           <View style={styles.relisten}>
@@ -97,7 +103,11 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
           }
         />
       </ScrollView>
-<LogFormFooter error={rejectionReason} canSave={form.isValid} onSave={form.submitForm} />
+      <LogFormFooter
+        error={rejectionReason}
+        canSave={form.isValid}
+        onSave={form.submitForm}
+      />
     </>
   );
 };

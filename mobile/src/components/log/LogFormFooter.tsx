@@ -14,11 +14,7 @@ interface Props {
   onSave: () => void;
 }
 
-const LogFormFooter = ({
-  error,
-  canSave,
-  onSave,
-}: Props): ReactElement => {
+const LogFormFooter = ({ error, canSave, onSave }: Props): ReactElement => {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
@@ -27,7 +23,7 @@ const LogFormFooter = ({
   return (
     <View style={[styles.footer, { paddingBottom }]}>
       <ErrorText message={error} />
-<Button label={t('common.save')} isDisabled={!canSave} onPress={onSave} />
+      <Button label={t('common.save')} isDisabled={!canSave} onPress={onSave} />
     </View>
   );
 };

@@ -8,16 +8,14 @@ import {
   type ReactNode,
   useEffect,
   useEffectEvent,
+  useMemo,
   useRef,
   useState,
 } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import DialogProvider from '../overlays/DialogProvider';
@@ -70,11 +68,11 @@ const ModalSheet = ({
 }: Props): ReactElement => {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
-  const [availableHeight, setAvailableHeight] = useState(
-    useSafeAreaFrame().height,
-  );
   const [isModalVisible, setIsModalVisible] = useState(true);
-  const topInset = insets.top + SPACING.sm;
+  const snapPoints = useMemo(
+    () => [preferredHeight + insets.bottom],
+    [preferredHeight, insets.bottom],
+  );
 
   // iOS cannot present another modal until this one is dismissed.
   const dismissModal = useEffectEvent(() =>
@@ -112,22 +110,14 @@ const ModalSheet = ({
           // Takes the initial focus. Focusing a control that is still off screen would scroll the container.
           tabIndex={-1}
           onAccessibilityEscape={onRequestClose}
-          onLayout={event =>
-            setAvailableHeight(event.nativeEvent.layout.height)
-          }
           style={styles.fill}
         >
           {/* On iOS, a dialog over a modal must be presented from inside it. */}
           <DialogProvider>
             <BottomSheet
               ref={sheetRef}
-              snapPoints={[
-                Math.min(
-                  preferredHeight + insets.bottom,
-                  availableHeight - topInset,
-                ),
-              ]}
-              topInset={topInset}
+              snapPoints={snapPoints}
+              topInset={insets.top + SPACING.sm}
               animationConfigs={ANIMATION}
               enableDynamicSizing={false}
               enableContentPanningGesture={false}

@@ -23,10 +23,19 @@ interface Props {
   onFocusChange: (isFocused: boolean) => void;
 }
 
-const ReviewField = ({ value, error, status, onChange, onFocusChange }: Props): ReactElement => {
+const ReviewField = ({
+  value,
+  error,
+  status,
+  onChange,
+  onFocusChange,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { SheetTextInput } = useDevice();
-  const height = Math.min(useSafeAreaFrame().height * INPUT_HEIGHT_RATIO, MAX_INPUT_HEIGHT);
+  const height = Math.min(
+    useSafeAreaFrame().height * INPUT_HEIGHT_RATIO,
+    MAX_INPUT_HEIGHT,
+  );
   return (
     <>
       <TextField
@@ -44,8 +53,15 @@ const ReviewField = ({ value, error, status, onChange, onFocusChange }: Props): 
       />
       <View style={styles.footer}>
         {status}
-        <AppText variant="label" color={error ? 'danger' : 'secondary'} style={styles.count}>
-          {t('common.characterCount', { length: countCharacters(value.trim()), limit: LIMITS.reviewMaxLength })}
+        <AppText
+          variant="label"
+          color={error ? 'danger' : 'secondary'}
+          style={styles.count}
+        >
+          {t('common.characterCount', {
+            length: countCharacters(value.trim()),
+            limit: LIMITS.reviewMaxLength,
+          })}
         </AppText>
       </View>
     </>
@@ -55,6 +71,12 @@ const ReviewField = ({ value, error, status, onChange, onFocusChange }: Props): 
 export default ReviewField;
 
 const styles = StyleSheet.create({
-  footer: { minHeight: SIZES.touchTarget, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  footer: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
   count: { marginLeft: 'auto' },
 });

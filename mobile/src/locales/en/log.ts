@@ -56,6 +56,10 @@ export default {
   logDeleted: 'Log deleted',
   dateRejected:
     "That day hasn't begun yet. Check your phone's date, or pick an earlier one.",
+  deletedElsewhere:
+    'This log was deleted on another device. Edit and save to bring it back.',
+  reviewedElsewhere:
+    'You already reviewed this listen on another device. Saving this one replaces that review.',
   rejectionNotice:
     "A change to {{title}} wasn't saved. It's kept in your Diary.",
   rejected: {

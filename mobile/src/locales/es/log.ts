@@ -58,6 +58,10 @@ export default {
   logDeleted: 'Registro eliminado',
   dateRejected:
     'Ese día aún no ha empezado. Revisa la fecha del teléfono o elige una anterior.',
+  deletedElsewhere:
+    'Este registro se eliminó en otro dispositivo. Edítalo y guárdalo para recuperarlo.',
+  reviewedElsewhere:
+    'Ya reseñaste esta escucha en otro dispositivo. Si guardas esta reseña, sustituirá a la otra.',
   rejectionNotice:
     'No se ha guardado un cambio en {{title}}. Lo tienes en tu Diario.',
   rejected: {

@@ -16,7 +16,8 @@ export const albumsApi = baseApi.injectEndpoints({
     }),
     // Loads every page, because the rating rules need all of the user's logs of the album.
     getAlbumLogs: build.query<Log[], string>({
-      queryFn: (albumId, _api, _options, baseQuery) => fetchAllPages<Log>(baseQuery, `${getAlbumUrl(albumId)}/logs`),
+      queryFn: (albumId, _api, _options, baseQuery) =>
+        fetchAllPages<Log>(baseQuery, `${getAlbumUrl(albumId)}/logs`),
       providesTags: (_logs, _error, id) => [{ type: 'Album', id }],
     }),
   }),

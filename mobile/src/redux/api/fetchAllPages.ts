@@ -13,7 +13,10 @@ export const fetchAllPages = async <Item>(
   const items: Item[] = [];
   let cursor: string | null = null;
   do {
-    const { data, error } = await baseQuery({ url, params: { cursor, limit: LIMITS.pageMaxSize } });
+    const { data, error } = await baseQuery({
+      url,
+      params: { cursor, limit: LIMITS.pageMaxSize },
+    });
     if (error) {
       return { error };
     }
