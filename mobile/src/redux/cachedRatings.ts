@@ -7,7 +7,10 @@ import { artistsApi } from './api/artists';
 import { diaryApi } from './api/diary';
 import type { RootState } from './types';
 
-const getStarsEntries = (queryKey: string, data: unknown): [string, number][] => {
+const getStarsEntries = (
+  queryKey: string,
+  data: unknown,
+): [string, number][] => {
   if (queryKey.startsWith(`${artistsApi.endpoints.getArtist.name}(`)) {
     return Object.entries((data as ArtistDetails).viewerStars);
   }
