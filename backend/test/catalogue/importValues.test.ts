@@ -16,6 +16,8 @@ test.each([
   ['Electronic; Ambient; Techno', 'electronic'],
   ['Hip Hop; Contemporary R&B; Pop Rap', 'hip-hop'],
   ['Folk, World, & Country; Bluegrass', 'country'],
+  ['Folk, World, & Country; Rock; Folk; Folk Rock', 'folk'],
+  ['Pop; Disco', 'pop'],
   ['Folk, World, & Country', null],
   ['seen live; constructor', null],
 ])('the tags "%s" give the genre %s', (tags, expected) => {

@@ -1,26 +1,47 @@
 import type { Genre } from '@fullspin/contract/genres';
 
-/** Tags that sources put on whole families of music. Any more specific tag outweighs them. */
-export const GENERAL_TAGS: Record<string, Genre | null> = {
-  rock: 'rock',
-  pop: 'pop',
-  electronic: 'electronic',
-  jazz: 'jazz',
-  blues: 'blues',
-  classical: 'classical',
-  latin: 'latin',
-  reggae: 'reggae',
-  'funk soul': 'soul',
-  'stage and screen': 'soundtrack',
-  'folk world and country': null,
-};
+/** Tags that sources put on whole families of music. A specific tag outweighs them. */
+export const GENERAL_TAGS = [
+  'rock',
+  'pop',
+  'electronic',
+  'jazz',
+  'blues',
+  'classical',
+  'latin',
+  'reggae',
+  'funk soul',
+];
+
+/** Tags that hint at a genre but are common in others too. A general tag outweighs them. */
+export const WEAK_TAGS = [
+  'disco',
+  'ballad',
+  'acoustic',
+  'abstract',
+  'leftfield',
+  'modern classical',
+  'stage and screen',
+];
+
+/** Tags under which sources file several genres. They support those that another tag names. */
+export const PARENT_TAGS = new Map<string, Genre[]>([
+  ['rock', ['metal', 'punk', 'indie']],
+  ['folk world and country', ['folk', 'world', 'country']],
+]);
+
+/** Tags that contain a keyword but do not name its genre. */
+export const INCONCLUSIVE_TAGS = [
+  'folk world and country',
+  'alternative and punk',
+];
 
 /** Comma-separated keywords by genre, as `splitSearchWords` spells them. */
 export const GENRE_KEYWORDS: Record<Genre, string> = {
   rock: `rock, rock and roll, rock n roll, rockabilly, grunge, britpop, krautrock, glam, surf, aor,
     new wave, mod, merseybeat, rock opera, psychedelia`,
   pop: `pop, europop, synthpop, electropop, hyperpop, mandopop, cantopop, chanson, schlager,
-    bubblegum, kayokyoku, ye ye`,
+    bubblegum, kayokyoku, ye ye, ballad`,
   'hip-hop': `hip hop, hiphop, rap, trap, drill, grime, boom bap, gangsta, conscious, g funk, crunk,
     horrorcore, turntablism`,
   soul: `soul, funk, disco, r and b, rnb, rnb swing, rhythm and blues, gospel, motown, doo wop, boogie,
@@ -28,13 +49,13 @@ export const GENRE_KEYWORDS: Record<Genre, string> = {
   electronic: `electronic, electronica, house, techno, trance, electro, edm, idm, ebm, downtempo, trip hop,
     drum n bass, drum and bass, jungle, dubstep, uk garage, breakbeat, breaks, big beat, breakcore,
     synthwave, vaporwave, chillwave, chiptune, glitch, gabber, hardstyle, happy hardcore, eurodance,
-    italodance, italo disco, nu disco, hi nrg, berlin school`,
+    italodance, italo disco, nu disco, hi nrg, berlin school, abstract, leftfield`,
   jazz: `jazz, bop, bebop, swing, big band, modal, fusion, dixieland, ragtime, jazz funk`,
   metal: `metal, thrash, grindcore, goregrind, metalcore, deathcore, doom, sludge, djent`,
   punk: `punk, punk rock, post hardcore, melodic hardcore, emo, screamo, oi, crust, psychobilly,
     power violence, riot grrrl`,
   indie: `indie, indie rock, indie pop, shoegaze, dream pop, jangle pop, slowcore, twee pop`,
-  folk: `folk, neofolk, celtic, singer songwriter`,
+  folk: `folk, neofolk, celtic, singer songwriter, acoustic`,
   country: `country, bluegrass, americana, honky tonk, western swing, hillbilly, bakersfield sound`,
   blues: `blues, boogie woogie`,
   classical: `classical, baroque, romantic, renaissance, medieval, opera, operetta, oratorio, choral,
@@ -49,5 +70,5 @@ export const GENRE_KEYWORDS: Record<Genre, string> = {
   ambient: `ambient, drone, new age, dungeon synth`,
   experimental: `experimental, avantgarde, avant garde, noise, musique concrete, sound collage,
     sound art, electroacoustic, power electronics, field recording, no wave`,
-  soundtrack: `soundtrack, soundtracks, score, musical, video game music, ost`,
+  soundtrack: `soundtrack, soundtracks, score, musical, video game music, ost, stage and screen`,
 };

@@ -1,14 +1,17 @@
 import { type Genre, GENRES } from '@fullspin/contract/genres';
 import { splitSearchWords } from '@fullspin/contract/searchText';
 
-import { GENERAL_TAGS, GENRE_KEYWORDS } from './genreKeywords';
+import {
+  GENERAL_TAGS,
+  GENRE_KEYWORDS,
+  INCONCLUSIVE_TAGS,
+  PARENT_TAGS,
+  WEAK_TAGS,
+} from './genreKeywords';
 
-const GENERAL_TAG_WEIGHT = 2;
-const SPECIFIC_TAG_WEIGHT = 3;
+const TAG_WEIGHTS = { weak: 1, general: 2, specific: 3 };
 const KEYWORD_MAX_WORD_COUNT = 3;
 
-// Sources file these under Rock, so that tag supports them too.
-const ROCK_SUBGENRES: Genre[] = ['metal', 'punk', 'indie'];
 // Tags of these genres often describe an aspect of another one, so they lose a tie. The last is weakest.
 const TIE_LOSERS: Genre[] = [
   'rock',
@@ -20,7 +23,6 @@ const TIE_LOSERS: Genre[] = [
   'experimental',
 ];
 
-const GENERAL_GENRES = new Map(Object.entries(GENERAL_TAGS));
 const KEYWORD_GENRES = new Map(
   GENRES.flatMap(genre =>
     GENRE_KEYWORDS[genre].split(/,\s+/).map(keyword => [keyword, genre]),
@@ -47,27 +49,33 @@ const findKeywordGenre = (words: string[]): Genre | undefined => {
   return undefined;
 };
 
+const getTagWeight = (tag: string): number => {
+  if (WEAK_TAGS.includes(tag)) {
+    return TAG_WEIGHTS.weak;
+  }
+  return GENERAL_TAGS.includes(tag)
+    ? TAG_WEIGHTS.general
+    : TAG_WEIGHTS.specific;
+};
+
 /** Returns the genre that `tags` support most, or null if none of them names one. */
 export const selectGenre = (tags: GenreTag[]): Genre | null => {
   const scores = new Map<Genre, number>();
-  let rockTagScore = 0;
+  const parentScores = new Map<Genre, number>();
   for (const { name, count } of tags.filter(tag => tag.count > 0)) {
     const words = splitSearchWords(name);
     const tag = words.join(' ');
-    const isGeneral = GENERAL_GENRES.has(tag);
-    const genre = isGeneral ? GENERAL_GENRES.get(tag) : findKeywordGenre(words);
-    const score =
-      count * (isGeneral ? GENERAL_TAG_WEIGHT : SPECIFIC_TAG_WEIGHT);
-    if (genre) {
-      scores.set(genre, (scores.get(genre) ?? 0) + score);
+    const genre = findKeywordGenre(words);
+    if (genre && !INCONCLUSIVE_TAGS.includes(tag)) {
+      scores.set(genre, (scores.get(genre) ?? 0) + count * getTagWeight(tag));
     }
-    if (tag === 'rock') {
-      rockTagScore = score;
+    for (const subgenre of PARENT_TAGS.get(tag) ?? []) {
+      parentScores.set(subgenre, count * TAG_WEIGHTS.general);
     }
   }
   const [best] = Array.from(scores, ([genre, score]) => ({
     genre,
-    score: score + (ROCK_SUBGENRES.includes(genre) ? rockTagScore : 0),
+    score: score + (parentScores.get(genre) ?? 0),
   })).sort(
     (first, second) =>
       second.score - first.score ||
