@@ -1,3 +1,39 @@
+import { PassThrough } from 'node:stream';
+
+import { createConcurrencyLimiter } from '../../core/concurrencyLimiter';
+import { writeAccountArchive } from '../../services/export/accountArchive';
 import type { RouteRegistrar } from '../types';
 
-export const registerExportRoutes: RouteRegistrar = () => {};
+const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000;
+
+export const registerExportRoutes: RouteRegistrar = (server, context) => {
+  // An export holds a pooled database connection for as long as its download takes.
+  const runLimited = createConcurrencyLimiter({
+    taskName: 'exports',
+    maxPerAccount: 2,
+    maxPerInstance: 8,
+  });
+
+  server.get(
+    '/account/export',
+    {
+      exposeHeadRoute: false,
+      schema: {
+        summary: 'Download everything the account holds as a ZIP file',
+        produces: ['application/zip'],
+      },
+    },
+    ({ caller: { userId } }, reply) => {
+      const body = new PassThrough();
+      runLimited(userId, () =>
+        writeAccountArchive(context, userId, body),
+      ).catch(error => body.destroy(error));
+      reply.raw.setTimeout(DOWNLOAD_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
+      return reply
+        .type('application/zip')
+        .header('content-disposition', 'attachment; filename="fullspin.zip"')
+        .header('cache-control', 'no-store')
+        .send(body);
+    },
+  );
+};
