@@ -1,0 +1,91 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type {
+  HistoryImport,
+  ImportOptionChanges,
+} from '@fullspin/contract/imports';
+
+import { AppError } from '../../core/errors';
+import type { Database } from '../../db/database';
+import { enqueueJob } from '../../db/jobQueue';
+import { getImport } from './importQueries';
+import { IMPORT_STEP_JOB } from './importSteps';
+import { buildPreview } from './preview';
+
+const assertPreviewState = ({ state }: HistoryImport): void => {
+  if (state !== 'preview') {
+    throw new AppError('conflict', `state must be preview, but is ${state}`);
+  }
+};
+
+const saveOptions = async (
+  db: Database,
+  historyImport: HistoryImport,
+  changes: ImportOptionChanges,
+): Promise<void> => {
+  const { id, format } = historyImport;
+  const options = { ...historyImport.options, ...changes };
+  if (isDeepStrictEqual(options, historyImport.options)) {
+    return;
+  }
+  const { preview } = await buildPreview(db, id, format, options);
+  await db
+    .updateTable('imports')
+    .set({ options, preview })
+    .where('id', '=', id)
+    .where('state', '=', 'preview')
+    .execute();
+};
+
+/** Stores the answers to the preview's questions, and returns the preview that they give. */
+export const updateImportOptions = async (
+  db: Database,
+  userId: string,
+  importId: string,
+  changes: ImportOptionChanges,
+): Promise<HistoryImport> => {
+  const historyImport = await getImport(db, userId, importId);
+  assertPreviewState(historyImport);
+  await saveOptions(db, historyImport, changes);
+  return getImport(db, userId, importId);
+};
+
+/** Starts the import. Repeating it returns the import and changes nothing. */
+export const confirmImport = async (
+  db: Database,
+  userId: string,
+  importId: string,
+  changes: ImportOptionChanges,
+): Promise<HistoryImport> => {
+  const historyImport = await getImport(db, userId, importId);
+  if (historyImport.state !== 'preview') {
+    return historyImport;
+  }
+  await saveOptions(db, historyImport, changes);
+  await db.transaction().execute(async transaction => {
+    await transaction
+      .updateTable('imports')
+      .set({ state: 'running' })
+      .where('id', '=', importId)
+      .where('state', '=', 'preview')
+      .execute();
+    await enqueueJob(transaction, IMPORT_STEP_JOB, importId);
+  });
+  return getImport(db, userId, importId);
+};
+
+/** Deletes the preview and the user's earlier ones, so that none of those becomes the latest import. */
+export const discardPreview = async (
+  db: Database,
+  userId: string,
+  importId: string,
+): Promise<void> => {
+  const historyImport = await getImport(db, userId, importId);
+  assertPreviewState(historyImport);
+  await db
+    .deleteFrom('imports')
+    .where('user_id', '=', userId)
+    .where('state', '=', 'preview')
+    .where('created_at', '<=', historyImport.createdAt)
+    .execute();
+};

@@ -1,0 +1,112 @@
+import path from 'node:path';
+
+import { LIMITS } from '@fullspin/contract/limits';
+import { JSONParser } from '@streamparser/json';
+import yauzl from 'yauzl';
+
+import { AppError } from '../../../core/errors';
+import {
+  EXPORT_FORMAT,
+  EXPORT_JSON_FILE_NAME,
+  EXPORT_VERSION,
+} from '../../export/exportFormat';
+import type { ExportRecord, HistoryFile } from '../types';
+import { RECORD_MAX_BYTES, splitIntoChunks } from './byteChunks';
+import { isRestoredSection, parseExportRecord } from './exportEntries';
+
+const ARCHIVE_MAX_ENTRY_COUNT = 100;
+
+const createInvalidExportError = (cause?: unknown): AppError =>
+  new AppError(
+    'invalid_export',
+    'file is not a complete Fullspin export. If it is a spreadsheet, save it as "CSV UTF-8".',
+    { cause },
+  );
+
+/** Yields the bytes of the archive's JSON file. No other entry is inflated. */
+export async function* unzipExportJson(
+  content: Buffer,
+): AsyncGenerator<Buffer, void> {
+  const archive = await yauzl.fromBufferPromise(content);
+  if (archive.entryCount > ARCHIVE_MAX_ENTRY_COUNT) {
+    throw createInvalidExportError();
+  }
+  let jsonEntry: yauzl.Entry | undefined;
+  let unpackedByteCount = 0;
+  for await (const entry of archive.eachEntry()) {
+    unpackedByteCount += entry.uncompressedSize;
+    if (path.posix.basename(entry.fileName) === EXPORT_JSON_FILE_NAME) {
+      jsonEntry = entry;
+    }
+  }
+  // The declared sizes are binding: yauzl fails a stream that exceeds its own.
+  if (unpackedByteCount > LIMITS.historyUnpackedMaxBytes) {
+    throw new AppError(
+      'payload_too_large',
+      `file must be at most ${LIMITS.historyUnpackedMaxBytes / 2 ** 20} MB unpacked`,
+    );
+  }
+  if (!jsonEntry) {
+    throw createInvalidExportError();
+  }
+  for await (const chunk of await archive.openReadStreamPromise(jsonEntry)) {
+    yield* splitIntoChunks(chunk);
+  }
+}
+
+const assertSupportedExport = (metadata: Record<string, unknown>): void => {
+  if (metadata.format !== EXPORT_FORMAT) {
+    throw createInvalidExportError();
+  }
+  if (metadata.version !== EXPORT_VERSION) {
+    throw new AppError(
+      'unsupported_export_version',
+      `The export's version must be ${EXPORT_VERSION}`,
+    );
+  }
+};
+
+async function* readExportRecords(
+  chunks: AsyncIterable<Buffer>,
+): AsyncGenerator<ExportRecord, void> {
+  const parser = new JSONParser({
+    paths: ['$.format', '$.version', '$.*.*'],
+    keepStack: false,
+  });
+  const metadata: Record<string, unknown> = {};
+  const parsedRecords: ExportRecord[] = [];
+  let recordByteCount = 0;
+  parser.onValue = ({ key, value, stack: [, section] }) => {
+    recordByteCount = 0;
+    if (!section) {
+      metadata[String(key)] = value;
+    } else if (isRestoredSection(section.key)) {
+      parsedRecords.push(parseExportRecord(section.key, value));
+    }
+  };
+
+  try {
+    for await (const chunk of chunks) {
+      recordByteCount += chunk.length;
+      if (recordByteCount > RECORD_MAX_BYTES) {
+        throw createInvalidExportError();
+      }
+      parser.write(chunk);
+      yield* parsedRecords.splice(0);
+    }
+  } catch (error) {
+    throw error instanceof AppError ? error : createInvalidExportError(error);
+  }
+  if (!parser.isEnded) {
+    throw createInvalidExportError();
+  }
+  assertSupportedExport(metadata);
+}
+
+export const openExportFile = (
+  jsonChunks: AsyncIterable<Buffer>,
+): HistoryFile => ({
+  format: 'fullspin',
+  ignoredColumnNames: [],
+  records: readExportRecords(jsonChunks),
+});
