@@ -24,6 +24,7 @@ import ListenLaterNoteScreen from '../screens/ListenLaterNoteScreen';
 import ListenLaterPickerScreen from '../screens/ListenLaterPickerScreen';
 import LogPickerScreen from '../screens/LogPickerScreen';
 import ModerationScreen from '../screens/ModerationScreen';
+import MoveEntriesScreen from '../screens/MoveEntriesScreen';
 import NotificationSettingsScreen from '../screens/NotificationSettingsScreen';
 import PasswordScreen from '../screens/PasswordScreen';
 import PrivacyPromiseScreen from '../screens/PrivacyPromiseScreen';
@@ -100,6 +101,7 @@ const RootStack = (): ReactElement => {
             component={NotificationSettingsScreen}
           />
           <Stack.Screen name="HistoryImport" component={HistoryImportScreen} />
+          <Stack.Screen name="MoveEntries" component={MoveEntriesScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Moderation" component={ModerationScreen} />

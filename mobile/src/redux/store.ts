@@ -12,6 +12,7 @@ import { createApiClient } from '../api/apiClient';
 import type { Device } from '../device/types';
 import { baseApi } from './api/baseApi';
 import { startConnectionMonitor } from './connectionMonitor';
+import { startImportMonitor } from './importMonitor';
 import { startLanguageListener } from './languageListener';
 import { offlineCacheMiddleware } from './offlineCacheMiddleware';
 import { startOutboxSender } from './outbox/outboxSender';
@@ -61,6 +62,7 @@ export const createStore = async (
   startLanguageListener(startListening, store.getState());
   startOutboxSender(startListening);
   startSessionListeners(startListening);
+  startImportMonitor(startListening);
   await store.dispatch(restoreSession());
   startConnectionMonitor(startListening, store.dispatch, services);
   return store;

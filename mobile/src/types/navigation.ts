@@ -49,6 +49,7 @@ export type RootStackParamList = {
   Language: undefined;
   PrivacyPromise: undefined;
   HistoryImport: undefined;
+  MoveEntries: { albumId: string; artistName: string; title: string };
   DeleteAccount: undefined;
   Report: { targetType: TargetType; targetId: string };
   Moderation: undefined;
