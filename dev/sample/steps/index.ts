@@ -1,7 +1,9 @@
 import type { SampleStep } from '../types';
 import { addDiaries } from './diaries';
 import { addFollows } from './follows';
+import { addListenLater } from './listenLater';
 import { addLists } from './lists';
+import { addReports } from './reports';
 import { addReviews } from './reviews';
 
 export const SAMPLE_STEPS: SampleStep[] = [
@@ -9,4 +11,6 @@ export const SAMPLE_STEPS: SampleStep[] = [
   addReviews,
   addFollows,
   addLists,
+  addListenLater,
+  addReports,
 ];
