@@ -1,5 +1,8 @@
 import { createAlbum } from '../../backend/test/support/albumFactory';
-import { createMember } from '../../backend/test/support/factories';
+import {
+  createMember,
+  updateProfileRow,
+} from '../../backend/test/support/factories';
 import { expect, test } from '../support/fixtures';
 import {
   chooseOption,
@@ -64,6 +67,22 @@ test.describe('on the Album screen', () => {
     await expect.poll(() => fetchTitles(member)).toEqual(['Karma']);
     const [{ addedAt }] = await fetchItems(member);
     expect(Date.parse(addedAt)).toBeLessThan(restartTime);
+  });
+
+  test('a refused bookmark is listed with its reason', async ({
+    api,
+    page,
+  }) => {
+    await updateProfileRow(api, member, { status: 'suspended' });
+
+    await getButton(page, ADD_LABEL).tap();
+    await getButton(page, 'Back').tap();
+    await page.getByRole('tab', { name: 'Listen Later' }).tap();
+
+    await expect(page.getByRole('group', { name: 'Karma' })).toContainText(
+      'Your account is suspended',
+    );
+    await expect(getRows(page)).toHaveCount(0);
   });
 
   test('a bookmark keeps a note that another device saved', async ({

@@ -3,7 +3,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { writeQueued } from '../redux/outbox/outboxSlice';
-import { useAppDispatch } from './useAppStore';
+import { selectUserId } from '../redux/session';
+import { useAppStore } from './useAppStore';
 import { useToast } from './useToast';
 
 /** Returns a function that removes an item and offers Undo, which restores its date and note. */
@@ -11,17 +12,24 @@ export const useRemoveFromListenLater = (): ((
   item: ListenLaterItem,
 ) => void) => {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const showToast = useToast();
 
   return useCallback(
     item => {
+      const userId = selectUserId(getState());
+      const restoreItem = (): void => {
+        // The toast can outlive the session.
+        if (selectUserId(getState()) === userId) {
+          dispatch(writeQueued({ type: 'saveListenLater', item }));
+        }
+      };
       dispatch(writeQueued({ type: 'removeListenLater', item }));
       showToast(t('listenLater.removed'), {
         label: t('common.undo'),
-        onPress: () => dispatch(writeQueued({ type: 'saveListenLater', item })),
+        onPress: restoreItem,
       });
     },
-    [dispatch, showToast, t],
+    [dispatch, getState, showToast, t],
   );
 };

@@ -1,3 +1,4 @@
+import { ACCOUNT_PURGE_DELAY_DAYS } from '@fullspin/contract/account';
 import Database from 'lucide-react-native/icons/database';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
@@ -30,6 +31,7 @@ const PrivacyPromiseScreen = (): ReactElement => {
             title={t(`promise.${name}.title`)}
             paragraphs={t(`promise.${name}.paragraphs`, {
               returnObjects: true,
+              days: ACCOUNT_PURGE_DELAY_DAYS,
             })}
           />
         ))}

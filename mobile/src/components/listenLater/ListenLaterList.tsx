@@ -18,6 +18,7 @@ import PagedList from '../PagedList';
 import ListControls from './ListControls';
 import ListenLaterRow from './ListenLaterRow';
 import PickCard from './PickCard';
+import RejectedChanges from './RejectedChanges';
 
 interface Props {
   filters: ItemFilters;
@@ -39,7 +40,7 @@ const ListenLaterList = ({
     [filters, items, sortOrder],
   );
 
-  const header = (
+  const controls = (
     <>
       <PickCard items={matchingItems} totalCount={items.length} />
       <ListControls
@@ -86,7 +87,12 @@ const ListenLaterList = ({
       items={matchingItems}
       keyExtractor={item => item.album.id}
       renderItem={({ item }) => <ListenLaterRow item={item} />}
-      ListHeaderComponent={items.length > 0 ? header : null}
+      ListHeaderComponent={
+        <>
+          <RejectedChanges />
+          {items.length > 0 && controls}
+        </>
+      }
       emptyState={emptyState}
     />
   );

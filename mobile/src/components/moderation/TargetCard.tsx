@@ -6,7 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { joinDetails } from '../../utils/albums';
 import AppText from '../AppText';
+import Avatar from '../Avatar';
 import MemberRow from '../MemberRow';
+
+const REPORTED_AVATAR_SIZE = 160;
 
 interface Props {
   target: ModerationTarget;
@@ -39,6 +42,9 @@ const TargetCard = ({ target, children }: Props): ReactElement => {
               !content && t('moderation.removedLabel'),
             ])}
           </AppText>
+          {targetType === 'profile' && author.avatarKey !== null && (
+            <Avatar user={author} size={REPORTED_AVATAR_SIZE} />
+          )}
           {Boolean(content?.title) && (
             <AppText isBold>{content?.title}</AppText>
           )}

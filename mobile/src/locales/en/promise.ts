@@ -13,15 +13,15 @@ export default {
   storage: {
     title: 'What we store',
     paragraphs: [
-      "Your e-mail address, profile, settings and current sign-ins. If you set a password, we keep a scrambled form that can't be read back. If you allow push notifications, we keep the token that delivers them.",
+      'Your e-mail address, profile, settings and current sign-ins. A password is kept only in scrambled form. So is your network address, briefly, to limit sign-in attempts. If you allow push notifications, we keep the token that delivers them.',
       'What you add: logs, ratings, reviews, likes, lists, Listen Later, follows, blocks, messages, reports, imported history, and albums you add or dismiss.',
-      "Your phone keeps your drafts, recent searches and a copy of what you've opened, so the app works offline. Signing out clears them.",
+      "Your phone keeps your drafts, recent searches and a copy of what you've opened, so the app works offline. Signing out clears them, apart from cached pictures.",
     ],
   },
   visibility: {
     title: 'Who sees it',
     paragraphs: [
-      'Anyone, signed in or not, can see your profile, logs, ratings, reviews, published lists and follows. With a private account, only your followers see more than your profile. Your stars count in album averages either way.',
+      'Your handle, name, photo and counts are public. So are the rest of your profile and your logs, ratings, reviews, published lists and follow lists, unless you make your account private: then they are for your followers. Your stars count in album averages either way.',
       'Other members never see your e-mail address, drafts or Listen Later.',
       'Messages are for you and the person you write to. Moderators see what gets reported. Nothing is end-to-end encrypted, so whoever runs the server can read what it stores.',
     ],
@@ -30,7 +30,7 @@ export default {
     title: 'Your data is yours',
     paragraphs: [
       'Export it from Settings at any time. Your diary, ratings and Listen Later open in a spreadsheet.',
-      'Delete your account from Settings at any time. What you posted is hidden at once and erased after 7 days. Albums you added stay in the catalogue, with no link to you.',
+      'Delete your account from Settings at any time. What you posted is hidden at once and erased after {{days}} days. Albums you added stay in the catalogue, with no link to you.',
     ],
   },
 };
