@@ -11,6 +11,7 @@ import { histogramSchema } from './stars';
  */
 export const diaryStatsSchema = z.object({
   totals: periodTotalsSchema,
+  firstListenCount: z.number(),
   relistenCount: z.number(),
   /** Listens in January to December, at indexes 0 to 11. */
   listensByMonth: z.array(z.number()),

@@ -46,8 +46,8 @@ describe('a year', async () => {
     expect(stats.listensByMonth).toEqual([1, 0, 2, 0, 0, 1, 0, 0, 0, 0, 0, 0]);
   });
 
-  test('counts relistens', () => {
-    expect(stats.relistenCount).toBe(2);
+  test('counts first listens and relistens', () => {
+    expect(stats).toMatchObject({ firstListenCount: 2, relistenCount: 2 });
   });
 
   test('has a histogram of starred logs', () => {

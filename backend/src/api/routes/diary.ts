@@ -8,7 +8,7 @@ import { logSchema } from '@fullspin/contract/logs';
 import { createPageSchema } from '@fullspin/contract/pages';
 
 import { listDiaryLogs } from '../../services/diary/diaryLogs';
-import { getDiaryStats } from '../../services/diary/diaryStats';
+import { getDiaryStats } from '../../services/stats/diaryStats';
 import { getDiarySummary } from '../../services/diary/diarySummary';
 import type { RouteRegistrar } from '../types';
 

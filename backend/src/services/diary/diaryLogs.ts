@@ -7,13 +7,11 @@ import type { Database } from '../../db/database';
 import { listLogs } from '../logs/logQueries';
 import { isLogInYear } from './yearFilter';
 
-const toContainsPattern = (term: string): string =>
-  `%${term.replace(/[\\%_]/g, '\\$&')}%`;
-
-const matchesQuery = (query: string): RawBuilder<boolean> => sql`
-  (' ' || albums.search_text || ' ' || coalesce(reviews.search_text, ''))
-    like all(${getDiarySearchTerms(query).map(toContainsPattern)})
-`;
+// With LIKE the planner expects few matches, and scans whole tables instead of stopping at a full page.
+const matchesQuery = (query: string): RawBuilder<boolean> => sql`not exists (
+  select from unnest(${getDiarySearchTerms(query)}::text[]) as term
+  where strpos(concat(' ', albums.search_text, ' ', reviews.search_text), term) = 0
+)`;
 
 export const listDiaryLogs = (
   db: Database,

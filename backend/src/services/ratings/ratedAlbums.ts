@@ -6,7 +6,7 @@ import type {
   RatingsSummary,
 } from '@fullspin/contract/ratedAlbums';
 import { starsSchema } from '@fullspin/contract/stars';
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 import { z } from 'zod';
 
 import {
@@ -18,8 +18,15 @@ import {
   decodeCursor,
 } from '../../core/cursors';
 import type { Database } from '../../db/database';
+import type { Tables } from '../../db/tables';
 import { getReleaseSortKey, RELEASE_DECADE } from '../albums/releaseDates';
 import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
+
+// A lateral lookup bounds the cost by the user's ratings. With a plain join the planner
+// may walk the whole catalogue in artist order.
+const RATED_ALBUM = sql<Selectable<Tables['albums']>>`(
+  select * from albums where id = ratings.album_id limit 1
+)`.as('albums');
 
 type Direction = 'asc' | 'desc';
 
@@ -94,7 +101,7 @@ export const listRatedAlbums = async (
   const { direction, columns, cursorSchema, getSortKey } = ORDERINGS[sort];
   let query = db
     .selectFrom('ratings')
-    .innerJoin('albums', 'albums.id', 'ratings.album_id')
+    .crossJoinLateral(RATED_ALBUM)
     .select([
       ...ALBUM_COLUMNS,
       'ratings.stars',
@@ -142,7 +149,7 @@ export const getRatingsSummary = async (
 ): Promise<RatingsSummary> => ({
   groups: await db
     .selectFrom('ratings')
-    .innerJoin('albums', 'albums.id', 'ratings.album_id')
+    .crossJoinLateral(RATED_ALBUM)
     .select([
       'ratings.stars',
       'albums.genre',

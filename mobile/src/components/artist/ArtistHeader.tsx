@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { CHROME_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import AppText from '../AppText';
 import Button from '../Button';
 import SectionTitle from '../SectionTitle';
 import DiscographyProgress from './DiscographyProgress';
@@ -38,7 +39,18 @@ const ArtistHeader = ({ artist }: Props): ReactElement => {
           onPress={createTierList}
         />
       </View>
-      <SectionTitle title={t('artist.albums')} />
+      <SectionTitle
+        title={t('artist.albums')}
+        right={
+          <AppText
+            variant="label"
+            color="secondary"
+            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+          >
+            {t('artist.tapToRate')}
+          </AppText>
+        }
+      />
     </>
   );
 };

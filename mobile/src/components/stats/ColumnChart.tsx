@@ -19,6 +19,8 @@ import type { CountField } from './RankedBar';
 
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 2;
+const MAX_BAR_WIDTH = 56;
+const MIN_COLUMN_WIDTH = 16;
 const CHARACTER_WIDTH = TYPOGRAPHY.time.fontSize * 0.6;
 
 interface Column {
@@ -50,7 +52,8 @@ const ColumnChart = ({
     formatNumber(maxValue).length,
     ...columns.map(({ label }) => label.length),
   );
-  const minWidth = maxTextLength * CHARACTER_WIDTH * fontScale;
+  const minWidth =
+    Math.max(MIN_COLUMN_WIDTH, maxTextLength * CHARACTER_WIDTH) * fontScale;
 
   return (
     <ScrollView
@@ -82,13 +85,16 @@ const ColumnChart = ({
                 {formatNumber(value)}
               </AppText>
             )}
-            <View
-              style={[
-                styles.bar,
-                { height, backgroundColor },
-                value === 0 && styles.emptyBar,
-              ]}
-            />
+            <View style={styles.barSlot}>
+              {' '}
+              <View
+                style={[
+                  styles.bar,
+                  { height, backgroundColor },
+                  value === 0 && styles.emptyBar,
+                ]}
+              />
+            </View>
             <AppText variant="time" color="secondary" isCentered>
               {label}
             </AppText>
@@ -104,6 +110,11 @@ export default ColumnChart;
 const styles = StyleSheet.create({
   plot: { flexGrow: 1 },
   column: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.xs },
-  bar: { marginHorizontal: SPACING.xxs, borderRadius: SPACING.xs },
+  barSlot: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xxs,
+  },
+  bar: { flex: 1, maxWidth: MAX_BAR_WIDTH, borderRadius: SPACING.xs },
   emptyBar: { backgroundColor: COLORS.control },
 });

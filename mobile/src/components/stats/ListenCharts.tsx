@@ -39,7 +39,7 @@ const ListenCharts = ({ stats }: Props): ReactElement => {
       </ChartCard>
       <ChartCard title={t('diary.stats.firstListensAndRelistens')}>
         <RelistenChart
-          listenCount={stats.totals.listenCount}
+          firstListenCount={stats.firstListenCount}
           relistenCount={stats.relistenCount}
         />
       </ChartCard>

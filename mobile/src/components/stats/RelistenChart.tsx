@@ -9,13 +9,16 @@ import ProportionBar from '../ProportionBar';
 const BAR_HEIGHT = 14;
 
 interface Props {
-  listenCount: number;
+  firstListenCount: number;
   relistenCount: number;
 }
 
-const RelistenChart = ({ listenCount, relistenCount }: Props): ReactElement => {
+const RelistenChart = ({
+  firstListenCount,
+  relistenCount,
+}: Props): ReactElement => {
   const { t } = useTranslation();
-  const firstListenCount = listenCount - relistenCount;
+  const listenCount = firstListenCount + relistenCount;
   const legend = [
     {
       color: COLORS.accent,

@@ -26,9 +26,14 @@ const TasteCharts = ({ stats, countField }: Props): ReactElement => {
     label: `${index + 1}★`,
     value: count,
   }));
+  // "20s" is ambiguous in a chart that spans a century.
+  const hasDistinctShortNames =
+    new Set(decades.map(({ decade }) => decade % 100)).size === decades.length;
   const decadeColumns = decades.map(({ decade, [countField]: count }) => ({
     name: t('filters.decadeName', { decade }),
-    label: t('diary.stats.shortDecade', { decade: String(decade).slice(-2) }),
+    label: t('diary.stats.shortDecade', {
+      decade: hasDistinctShortNames ? String(decade).slice(-2) : decade,
+    }),
     value: count,
   }));
 

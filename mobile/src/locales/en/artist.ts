@@ -4,6 +4,7 @@ export default {
   average: 'Your average {{average}}',
   createTierList: 'Create a tier list',
   albums: 'Albums',
+  tapToRate: 'Tap one to rate it',
   openAlbum: 'Open {{title}}',
   notRated: 'Not rated',
   rateHint: 'Shows the stars to rate this album',

@@ -54,7 +54,7 @@ export default {
   stats: {
     emptyTitle: 'No stats yet',
     emptyMessage: 'Log or rate a few albums to see your listening in charts.',
-    allTimeNote: "Every album you've logged or rated, at its current rating.",
+    allTimeNote: 'Logged and rated albums, at your current ratings.',
     unsentNote_one:
       "{{count, number}} change is waiting to sync and isn't counted yet.",
     unsentNote_other:

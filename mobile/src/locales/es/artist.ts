@@ -6,6 +6,7 @@ export default {
   average: 'Tu media: {{average}}',
   createTierList: 'Crear una tier list',
   albums: 'Álbumes',
+  tapToRate: 'Toca uno para valorarlo',
   openAlbum: 'Abrir {{title}}',
   notRated: 'Sin valorar',
   rateHint: 'Muestra las estrellas para valorar este álbum',
