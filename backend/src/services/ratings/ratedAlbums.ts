@@ -6,7 +6,7 @@ import type {
   RatingsSummary,
 } from '@fullspin/contract/ratedAlbums';
 import { starsSchema } from '@fullspin/contract/stars';
-import { type RawBuilder, type Selectable, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
 import {
@@ -18,15 +18,8 @@ import {
   decodeCursor,
 } from '../../core/cursors';
 import type { Database } from '../../db/database';
-import type { Tables } from '../../db/tables';
 import { getReleaseSortKey, RELEASE_DECADE } from '../albums/releaseDates';
 import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
-
-// A lateral lookup bounds the cost by the user's ratings. With a plain join the planner
-// may walk the whole catalogue in artist order.
-const RATED_ALBUM = sql<Selectable<Tables['albums']>>`(
-  select * from albums where id = ratings.album_id limit 1
-)`.as('albums');
 
 type Direction = 'asc' | 'desc';
 
@@ -80,7 +73,8 @@ const ORDERINGS: Record<RatingSort, Ordering> = {
   artist: {
     direction: 'asc',
     columns: [
-      sql`albums.artist_key`,
+      // With the bare column, the planner may walk the whole catalogue in index order.
+      sql`albums.artist_key || ''`,
       getReleaseSortKey('asc'),
       sql`ratings.album_id`,
     ],
@@ -101,7 +95,7 @@ export const listRatedAlbums = async (
   const { direction, columns, cursorSchema, getSortKey } = ORDERINGS[sort];
   let query = db
     .selectFrom('ratings')
-    .crossJoinLateral(RATED_ALBUM)
+    .innerJoin('albums', 'albums.id', 'ratings.album_id')
     .select([
       ...ALBUM_COLUMNS,
       'ratings.stars',
@@ -149,7 +143,7 @@ export const getRatingsSummary = async (
 ): Promise<RatingsSummary> => ({
   groups: await db
     .selectFrom('ratings')
-    .crossJoinLateral(RATED_ALBUM)
+    .innerJoin('albums', 'albums.id', 'ratings.album_id')
     .select([
       'ratings.stars',
       'albums.genre',

@@ -95,6 +95,7 @@ export const projectRatedAlbums = (
   filter: RatingFilter,
   hasNextPage: boolean,
 ): RatedAlbum[] => {
+  const ordering = ORDERINGS[filter.sort];
   const lastChangesByAlbumId = new Map(
     getRatingChanges(writes).map(change => [change.album.id, change]),
   );
@@ -109,13 +110,12 @@ export const projectRatedAlbums = (
       continue;
     }
     const ratedAlbum = { album, stars: rating.stars, givenAt: rating.givenAt };
-    const index = findInsertionIndex(
-      projected,
-      ratedAlbum,
-      ORDERINGS[filter.sort],
-    );
     // A rating that sorts after the loaded pages is inserted once its page has loaded.
-    if (index < projected.length || !hasNextPage) {
+    if (
+      !hasNextPage ||
+      findInsertionIndex(ratings, ratedAlbum, ordering) < ratings.length
+    ) {
+      const index = findInsertionIndex(projected, ratedAlbum, ordering);
       projected.splice(index, 0, ratedAlbum);
     }
   }

@@ -1,0 +1,166 @@
+import { createAlbum } from '../../backend/test/support/albumFactory';
+import {
+  createDiscography,
+  insertLogs,
+} from '../../backend/test/support/diaryFactory';
+import { createMember, postLog } from '../../backend/test/support/factories';
+import { expect, test } from '../support/fixtures';
+import { scrollPastOffset } from '../support/scrollList';
+
+const getFigure = (page, name) =>
+  page.getByRole('group', { name, exact: true });
+const getMenuButtons = page =>
+  page.getByRole('button', { name: /^Options for/ });
+
+const editLogStars = async (page, menuButton, stars) => {
+  await menuButton.tap();
+  await page.getByText('Edit log').tap();
+  await page
+    .getByRole('slider', { name: 'Stars' })
+    .getByTestId(`star-${stars}`)
+    .tap();
+  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+};
+
+test.describe('a diary of two years', () => {
+  test.beforeEach(async ({ api, app, page }) => {
+    const member = await createMember(api);
+    const homogenic = await createAlbum(api, {
+      artistName: 'Björk',
+      title: 'Homogenic',
+    });
+    const blue = await createAlbum(api, {
+      artistName: 'Joni Mitchell',
+      title: 'Blue',
+    });
+    await postLog(member, homogenic, { listenedOn: '2025-12-31', stars: 1 });
+    await postLog(member, homogenic, {
+      listenedOn: '2026-01-01',
+      stars: 5,
+      isRelisten: true,
+    });
+    await postLog(member, blue, {
+      listenedOn: '2026-01-20',
+      stars: 4,
+      review: { body: 'Heard in a café.' },
+    });
+    await app.open('/diary', member);
+    await expect(getMenuButtons(page)).toHaveCount(3);
+    await expect(getFigure(page, '3 listens')).toBeVisible();
+  });
+
+  test('a year shows its own rows and figures', async ({ page }) => {
+    await page.getByRole('radio', { name: '2026' }).tap();
+
+    await expect(getMenuButtons(page)).toHaveCount(2);
+    await expect(
+      page.getByRole('heading', { name: 'January 2026 2 listens' }),
+    ).toBeVisible();
+    await expect(getFigure(page, '2 albums')).toBeVisible();
+    await expect(getFigure(page, '4.5 average')).toBeVisible();
+  });
+
+  test('search finds a word of a review without its accent', async ({
+    page,
+  }) => {
+    await page.getByRole('button', { name: 'Search your diary' }).tap();
+    await page.getByRole('searchbox').fill('CAFE');
+
+    await expect(page.getByText('Heard in a café.')).toBeVisible();
+    await expect(getMenuButtons(page)).toHaveCount(1);
+  });
+
+  test('an offline edit shows in its row and in the figures, also after a restart', async ({
+    app,
+    page,
+  }) => {
+    await app.goOffline();
+    await editLogStars(
+      page,
+      page.getByRole('button', { name: 'Options for Blue' }),
+      1,
+    );
+    await expect(getFigure(page, '2.3 average')).toBeVisible();
+    await expect(page.getByRole('slider')).toBeHidden();
+
+    await page.reload();
+
+    await expect(
+      page.getByRole('button', { name: /Blue.*1 star.*Waiting to sync/ }),
+    ).toBeVisible();
+    await expect(getFigure(page, '2.3 average')).toBeVisible();
+  });
+
+  test('offline, a year that was never opened shows its cached logs', async ({
+    app,
+    page,
+  }) => {
+    await app.goOffline();
+
+    await page.getByRole('radio', { name: '2025' }).tap();
+
+    await expect(getMenuButtons(page)).toHaveCount(1);
+    await expect(
+      page.getByRole('heading', { name: 'December 2025' }),
+    ).toBeVisible();
+  });
+});
+
+test('an empty Diary leads to the album picker', async ({ api, app, page }) => {
+  await app.open('/diary', await createMember(api));
+
+  await page.getByRole('button', { name: 'Log a listen' }).tap();
+
+  await expect(page).toHaveURL(/\/log$/);
+});
+
+test('a guest is asked to sign in', async ({ app, page }) => {
+  await app.open('/diary');
+
+  await expect(page.getByText('Keep a listening diary')).toBeVisible();
+});
+
+test.describe('a diary of 10,000 logs', () => {
+  test.beforeEach(async ({ api, app, page }) => {
+    const member = await createMember(api);
+    const { albumIds } = await createDiscography(api, 10_000);
+    await insertLogs(api, member, albumIds, 2);
+    await app.open('/diary', member);
+    await expect(getFigure(page, '10,000 listens')).toBeVisible();
+  });
+
+  test('scrolling mounts a bounded number of rows', async ({ page }) => {
+    await scrollPastOffset(page.getByTestId('diary-listens'), 50_000);
+
+    await expect(getMenuButtons(page).first()).toBeVisible();
+    expect(await getMenuButtons(page).count()).toBeLessThan(50);
+  });
+
+  test('editing a deep row keeps it in view and reloads no page', async ({
+    page,
+  }) => {
+    const list = page.getByTestId('diary-listens');
+    await scrollPastOffset(list, 20_000);
+    await list.evaluate(element => (element.scrollTop = 12_000));
+    const menuLabel = await page
+      .getByRole('button', { name: /^Options for Volume 1\d\d$/ })
+      .first()
+      .getAttribute('aria-label');
+    const title = menuLabel.replace('Options for ', '');
+    const pageUrls = [];
+    page.on('request', request => {
+      if (new URL(request.url()).pathname === '/api/diary') {
+        pageUrls.push(request.url());
+      }
+    });
+
+    const summaryResponse = page.waitForResponse('**/api/diary/summary');
+    await editLogStars(page, page.getByRole('button', { name: menuLabel }), 4);
+    await summaryResponse;
+
+    await expect(
+      page.getByRole('button', { name: new RegExp(`${title} .*4 stars$`) }),
+    ).toBeInViewport();
+    expect(pageUrls).toEqual([]);
+  });
+});
