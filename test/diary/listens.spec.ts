@@ -5,7 +5,7 @@ import {
 } from '../../backend/test/support/diaryFactory';
 import { createMember, postLog } from '../../backend/test/support/factories';
 import { expect, test } from '../support/fixtures';
-import { scrollPastOffset } from '../support/scrollList';
+import { scrollPastOffset, scrollToRow } from '../support/scrollList';
 
 const getFigure = (page, name) =>
   page.getByRole('group', { name, exact: true });
@@ -139,14 +139,10 @@ test.describe('a diary of 10,000 logs', () => {
   test('editing a deep row keeps it in view and reloads no page', async ({
     page,
   }) => {
-    const list = page.getByTestId('diary-listens');
-    await scrollPastOffset(list, 20_000);
-    await list.evaluate(element => (element.scrollTop = 12_000));
-    const menuLabel = await page
-      .getByRole('button', { name: /^Options for Volume 1\d\d$/ })
-      .first()
-      .getAttribute('aria-label');
-    const title = menuLabel.replace('Options for ', '');
+    const menuButton = page.getByRole('button', {
+      name: 'Options for Volume 130',
+    });
+    await scrollToRow(page.getByTestId('diary-listens'), menuButton);
     const pageUrls = [];
     page.on('request', request => {
       if (new URL(request.url()).pathname === '/api/diary') {
@@ -155,11 +151,11 @@ test.describe('a diary of 10,000 logs', () => {
     });
 
     const summaryResponse = page.waitForResponse('**/api/diary/summary');
-    await editLogStars(page, page.getByRole('button', { name: menuLabel }), 4);
+    await editLogStars(page, menuButton, 4);
     await summaryResponse;
 
     await expect(
-      page.getByRole('button', { name: new RegExp(`${title} .*4 stars$`) }),
+      page.getByRole('button', { name: /Volume 130 .*4 stars$/ }),
     ).toBeInViewport();
     expect(pageUrls).toEqual([]);
   });
