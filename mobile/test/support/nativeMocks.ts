@@ -43,3 +43,10 @@ Object.assign(require('react-native').NativeModules, {
     open: jest.fn(),
   },
 });
+
+// The chat socket stays in its connecting state.
+global.WebSocket = class {
+  static OPEN = 1;
+  readyState = 0;
+  close() {}
+};
