@@ -5,6 +5,7 @@ import type { ErrorBody } from './errors';
 import { uuidSchema } from './ids';
 import { LIMITS } from './limits';
 import type { Notification } from './notifications';
+import { userSchema } from './profiles';
 import { createTextSchema } from './text';
 
 export const messageSchema = z.object({
@@ -28,8 +29,40 @@ export const sendMessageSchema = z.object({
 });
 export type SendMessageInput = z.infer<typeof sendMessageSchema>;
 
+export const threadSchema = z.object({
+  id: z.string(),
+  /** The other member. */
+  user: userSchema,
+  lastMessage: messageSchema.nullable(),
+  unreadCount: z.number(),
+  /** True while either member blocks the other. */
+  isFrozen: z.boolean(),
+});
+export type Thread = z.infer<typeof threadSchema>;
+
+export const createThreadSchema = z.object({ userId: uuidSchema });
+
+export const unreadCountSchema = threadSchema.pick({ unreadCount: true });
+export type UnreadCount = z.infer<typeof unreadCountSchema>;
+
+const markReadSchema = z.object({
+  threadId: uuidSchema,
+  /** The last message that was read. If absent, all messages were. */
+  sequenceNumber: z.int32().optional(),
+});
+export type MarkReadInput = z.infer<typeof markReadSchema>;
+
+export const clientFrameSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('auth'), accessToken: z.string() }),
+  sendMessageSchema.extend({ type: z.literal('message.send') }),
+  markReadSchema.extend({ type: z.literal('message.read') }),
+]);
+export type ClientFrame = z.infer<typeof clientFrameSchema>;
+
 export type ServerFrame =
   | { type: 'ready' }
   | { type: 'message.new'; message: Message }
+  | ({ type: 'message.read'; readerId: string } & MarkReadInput)
   | { type: 'notification'; notification: Notification }
+  /** `id` is that of the failed `message.send` frame, if there is one. */
   | { type: 'error'; id: string | null; error: ErrorBody };

@@ -6,7 +6,7 @@ import { PreparingClient } from './preparingClient';
 import type { Tables } from './tables';
 
 const POOL_SIZE = 20;
-const CONNECTION_TIMEOUT_MS = 5000;
+export const CONNECTION_TIMEOUT_MS = 5000;
 
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;

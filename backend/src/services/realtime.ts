@@ -1,9 +1,10 @@
 import type { ServerFrame } from '@fullspin/contract/chat';
 import { sql } from 'kysely';
+import pg from 'pg';
 
-import type { Database } from '../db/database';
+import { CONNECTION_TIMEOUT_MS, type Database } from '../db/database';
 
-export const REALTIME_CHANNEL = 'fullspin_realtime';
+const REALTIME_CHANNEL = 'fullspin_realtime';
 
 export type RealtimeEvent =
   | { type: 'frame'; userIds: string[]; frame: ServerFrame }
@@ -18,4 +19,23 @@ export const publishEvent = async (
   await sql`select pg_notify(${REALTIME_CHANNEL}, ${JSON.stringify(event)})`.execute(
     db,
   );
+};
+
+export interface EventSubscription {
+  end(): Promise<void>;
+}
+
+/** Receives events on a dedicated connection. It does not reconnect: `onEnd` reports its loss. */
+export const subscribeToEvents = async (
+  databaseUrl: string,
+  onEvent: (event: RealtimeEvent) => void,
+  onEnd: () => void,
+): Promise<EventSubscription> => {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true, keepAliveInitialDelayMillis: 30_000 });
+  client.on('error', () => client.end());
+  client.on('notification', ({ payload = '' }) => onEvent(JSON.parse(payload) as RealtimeEvent));
+  await client.connect();
+  await client.query(`listen ${REALTIME_CHANNEL}`);
+  client.once('end', onEnd);
+  return client;
 };

@@ -1,3 +1,18 @@
+import { startHeartbeat } from '../chat/heartbeat';
+import { serveSocket } from '../chat/serveSocket';
+import { createSocketHub } from '../chat/socketHub';
 import type { RouteRegistrar } from '../types';
 
-export const registerChatRoutes: RouteRegistrar = () => {};
+export const registerChatRoutes: RouteRegistrar = (server, context) => {
+  const hub = createSocketHub(context.databaseUrl);
+  server.addHook('onClose', hub.close);
+
+  // The first frame carries the access token, which keeps it out of URLs and their logs.
+  server.get('/chat', { websocket: true, config: { access: 'public' }, schema: { summary: 'Open the chat WebSocket' } }, socket => {
+    startHeartbeat(socket);
+    // On a protocol error, such as an oversized frame, ws has already sent the matching close code.
+    serveSocket({ context, hub, consumeWriteLimit: server.consumeWriteLimit }, socket).catch((error: unknown) =>
+      context.logger.debug({ err: error }, 'Socket protocol error'),
+    );
+  });
+};

@@ -1,6 +1,7 @@
 import type { Profile } from '@fullspin/contract/profiles';
 
 import { AppError } from '../../core/errors';
+import type { Database } from '../../db/database';
 import type { AppContext } from '../context';
 
 /** The authenticated sender of a request. `role` and `status` are null before onboarding. */
@@ -41,10 +42,7 @@ export const assertOnboarded = (caller: Caller): void => {
 };
 
 /** Reads the session on every call, so that sign-out and suspension apply immediately. */
-export const authenticateCaller = async (
-  { db, tokenCodec }: AppContext,
-  accessToken: string,
-): Promise<Caller> => {
+export const loadCaller = async (db: Database, sessionId: string): Promise<Caller> => {
   const caller = await db
     .selectFrom('sessions')
     .leftJoin('profiles', 'profiles.id', 'sessions.user_id')
@@ -54,10 +52,12 @@ export const authenticateCaller = async (
       'role',
       'status',
     ])
-    .where('sessions.id', '=', tokenCodec.verifyAccessToken(accessToken))
+    .where('sessions.id', '=', sessionId)
     .executeTakeFirstOrThrow(
       () => new AppError('unauthenticated', 'The session has ended'),
     );
   assertNotDeleting(caller.status);
   return caller;
 };
+
+export const authenticateCaller = async ({ db, tokenCodec }: AppContext, accessToken: string): Promise<Caller> => loadCaller(db, tokenCodec.verifyAccessToken(accessToken));

@@ -1,0 +1,26 @@
+import { type ClientFrame, clientFrameSchema } from '@fullspin/contract/chat';
+import { z } from 'zod';
+
+import { createValidationError } from '../../core/errors';
+
+const identifiedFrameSchema = z.object({ id: z.string() });
+
+/** Returns undefined for malformed JSON, which then fails validation like any other non-frame. */
+export const decodeFrame = (data: Buffer): unknown => {
+  try {
+    return JSON.parse(data.toString());
+  } catch {
+    return undefined;
+  }
+};
+
+/** Reads the id of a frame that may be otherwise invalid, so that its error can name it. */
+export const getFrameId = (json: unknown): string | null => identifiedFrameSchema.safeParse(json).data?.id ?? null;
+
+export const validateFrame = (json: unknown): ClientFrame => {
+  const result = clientFrameSchema.safeParse(json);
+  if (!result.success) {
+    throw createValidationError(Object.fromEntries(result.error.issues.map(({ path, message }) => [path.join('.') || 'frame', message])));
+  }
+  return result.data;
+};
