@@ -14,6 +14,7 @@ import { startSmtpInbox } from './mail/smtpInbox';
 import { startMetroServer } from './metro/metroServer';
 import { resolveRepositoryPath } from './paths';
 import { assertPortsFree, LOOPBACK_HOST } from './ports';
+import { consolePushSender } from './pushSender';
 import { loadSampleData } from './sample/loadSampleData';
 import { devSettingsSchema } from './settings';
 import { registerMetroProxy } from './web/metroProxy';
@@ -53,7 +54,10 @@ await runCommand(async () => {
     await context.pool.end();
   });
 
-  const api = await startApplication(createContext(config, logger), config);
+  const api = await startApplication(
+    { ...createContext(config, logger), pushSender: consolePushSender },
+    config,
+  );
   await startMetroServer(
     ports.RCT_METRO_PORT,
     `http://localhost:${ports.PORT}`,

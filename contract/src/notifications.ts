@@ -35,6 +35,8 @@ export const notificationSettingsSchema = z.object({
 });
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
+export const NOTIFICATION_TYPES = notificationSettingsSchema.keyof().options;
+
 export const deviceTokenSchema = z.object({
   token: createTextSchema(1, DEVICE_TOKEN_MAX_LENGTH),
   platform: z.string().regex(/^[a-z]{1,20}$/),

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { connectivity } from './connectivity';
 import { filePicker } from './filePicker';
 import { photoLibrary } from './photoLibrary';
+import { pushGateway } from './pushGateway';
 import { shareSheet } from './shareSheet';
 import { loadStoryFonts } from './storyFonts';
 import { tokenStore } from './tokenStore';
@@ -15,6 +16,7 @@ export const browserDevice: Device = {
   photoLibrary,
   filePicker,
   shareSheet,
+  pushGateway,
   loadStoryFonts,
   // BottomSheetTextInput throws on blur under react-native-web.
   SheetTextInput: TextInput,

@@ -31,9 +31,16 @@ export const subscribeToEvents = async (
   onEvent: (event: RealtimeEvent) => void,
   onEnd: () => void,
 ): Promise<EventSubscription> => {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true, keepAliveInitialDelayMillis: 30_000 });
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+  });
   client.on('error', () => client.end());
-  client.on('notification', ({ payload = '' }) => onEvent(JSON.parse(payload) as RealtimeEvent));
+  client.on('notification', ({ payload = '' }) =>
+    onEvent(JSON.parse(payload) as RealtimeEvent),
+  );
   await client.connect();
   await client.query(`listen ${REALTIME_CHANNEL}`);
   client.once('end', onEnd);

@@ -9,7 +9,12 @@ import { processAccountDeletions } from '../../src/services/account/deletion';
 import { storeAvatar } from '../../src/services/profiles/avatars';
 import { createAlbum } from '../support/albumFactory';
 import { createConversation, createMessage } from '../support/chat';
-import { buildLogInput, createMember, postLog, updateProfileRow } from '../support/factories';
+import {
+  buildLogInput,
+  createMember,
+  postLog,
+  updateProfileRow,
+} from '../support/factories';
 import { createTestApi } from '../support/testApi';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -17,23 +22,34 @@ const PERSONAL_TEXT = 'personalmarker';
 
 const api = await createTestApi();
 
-const requestDeletion = member => member.delete('/account', { confirmation: member.handle });
+const requestDeletion = member =>
+  member.delete('/account', { confirmation: member.handle });
 
 const runDeletionJobAfterDays = async (member, dayCount) => {
-  await updateProfileRow(api, member, { deletion_requested_at: new Date(Date.now() - dayCount * DAY_MS) });
+  await updateProfileRow(api, member, {
+    deletion_requested_at: new Date(Date.now() - dayCount * DAY_MS),
+  });
   await processAccountDeletions(api.context);
 };
 
 /** Searches the text of every row of every table that the database lists. */
 const findTablesContaining = async values => {
   const { pool } = api.context;
-  const tables = await pool.query("select schemaname, tablename from pg_tables where schemaname not in ('pg_catalog', 'information_schema')");
+  const tables = await pool.query(
+    "select schemaname, tablename from pg_tables where schemaname not in ('pg_catalog', 'information_schema')",
+  );
   // A bytea column prints as hexadecimal.
-  const patterns = values.flatMap(value => [`%${value}%`, `%${Buffer.from(value).toString('hex')}%`]);
+  const patterns = values.flatMap(value => [
+    `%${value}%`,
+    `%${Buffer.from(value).toString('hex')}%`,
+  ]);
   const tableNames = [];
   for (const { schemaname, tablename } of tables.rows) {
     const table = [schemaname, tablename].map(pg.escapeIdentifier).join('.');
-    const matches = await pool.query(`select from ${table} as table_row where table_row::text like any($1)`, [patterns]);
+    const matches = await pool.query(
+      `select from ${table} as table_row where table_row::text like any($1)`,
+      [patterns],
+    );
     if (matches.rowCount > 0) {
       tableNames.push(tablename);
     }
@@ -50,26 +66,63 @@ const listUserTables = async () => {
 };
 
 const createMemberWithAllRecords = async () => {
-  const { sender: member, recipient: friend, threadId } = await createConversation(api);
+  const {
+    sender: member,
+    recipient: friend,
+    threadId,
+  } = await createConversation(api);
   const album = await createAlbum(api);
   const friendLog = await postLog(friend, album, { review: { body: 'Kept' } });
   const historyFile = new FormData();
-  historyFile.append('file', new Blob([`artist,album,rating,review\nA,B,5,${PERSONAL_TEXT}`]), 'history.csv');
-  const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } }).png().toBuffer();
+  historyFile.append(
+    'file',
+    new Blob([`artist,album,rating,review\nA,B,5,${PERSONAL_TEXT}`]),
+    'history.csv',
+  );
+  const photo = await sharp({
+    create: { width: 8, height: 8, channels: 3, background: 'red' },
+  })
+    .png()
+    .toBuffer();
 
   await createMessage(api, member, threadId, PERSONAL_TEXT);
-  await member.patch('/profile', { bio: PERSONAL_TEXT, ...(await storeAvatar(api.context, member.id, photo)) });
+  await member.patch('/profile', {
+    bio: PERSONAL_TEXT,
+    ...(await storeAvatar(api.context, member.id, photo)),
+  });
   await member.post('/auth/code', { email: member.email });
-  await member.post('/logs', buildLogInput(album, { stars: 3, review: { body: PERSONAL_TEXT } }));
+  await member.post(
+    '/logs',
+    buildLogInput(album, { stars: 3, review: { body: PERSONAL_TEXT } }),
+  );
   await member.put(`/reviews/${friendLog.review.id}/like`);
   await member.put(`/listen-later/${album.id}`, { note: PERSONAL_TEXT });
-  await member.put(`/discover/dismissals/${album.id}`);
-  await member.post('/catalogue/albums', { artistName: 'The Test Pressings', title: 'Shared' });
-  await member.post('/rankings', { title: PERSONAL_TEXT, albumIds: [album.id], state: 'published' });
+  await member.put(`/dismissals/${album.id}`);
+  await member.post('/catalogue/albums', {
+    artistName: 'The Test Pressings',
+    title: 'Shared',
+  });
+  await member.post('/rankings', {
+    title: PERSONAL_TEXT,
+    albumIds: [album.id],
+    state: 'published',
+  });
   await member.post('/blocks', { userId: (await createMember(api)).id });
-  await member.post('/reports', { targetType: 'profile', targetId: friend.id, reason: 'other', note: PERSONAL_TEXT });
-  await friend.post('/reports', { targetType: 'profile', targetId: member.id, reason: 'spam' });
-  await member.post('/device-tokens', { token: PERSONAL_TEXT, platform: 'ios' });
+  await member.post('/reports', {
+    targetType: 'profile',
+    targetId: friend.id,
+    reason: 'other',
+    note: PERSONAL_TEXT,
+  });
+  await friend.post('/reports', {
+    targetType: 'profile',
+    targetId: member.id,
+    reason: 'spam',
+  });
+  await member.post('/device-tokens', {
+    token: PERSONAL_TEXT,
+    platform: 'ios',
+  });
   await member.post('/imports', historyFile);
   return member;
 };
@@ -77,7 +130,9 @@ const createMemberWithAllRecords = async () => {
 test('a wrong confirmation deletes nothing', async () => {
   const member = await createMember(api);
 
-  const { body } = await member.delete('/account', { confirmation: 'someone_else' });
+  const { body } = await member.delete('/account', {
+    confirmation: 'someone_else',
+  });
 
   expect(body.error.code).toBe('confirmation_mismatch');
   expect((await member.get('/profile')).body.status).toBe('active');
@@ -85,11 +140,15 @@ test('a wrong confirmation deletes nothing', async () => {
 
 test('deletion hides reviews at once', async () => {
   const member = await createMember(api);
-  const { album } = await postLog(member, await createAlbum(api), { review: { body: 'Gone' } });
+  const { album } = await postLog(member, await createAlbum(api), {
+    review: { body: 'Gone' },
+  });
 
   await requestDeletion(member);
 
-  expect((await api.guest.get(`/catalogue/albums/${album.id}/reviews`)).body.items).toEqual([]);
+  expect(
+    (await api.guest.get(`/catalogue/albums/${album.id}/reviews`)).body.items,
+  ).toEqual([]);
 });
 
 test('deletion ends access', async () => {
@@ -98,23 +157,38 @@ test('deletion ends access', async () => {
   await requestDeletion(member);
 
   expect((await member.get('/profile')).body.error.status).toBe('deleting');
-  expect((await member.post('/auth/refresh', { refreshToken: member.refreshToken })).status).toBe(401);
+  expect(
+    (await member.post('/auth/refresh', { refreshToken: member.refreshToken }))
+      .status,
+  ).toBe(401);
 });
 
-test('the worker takes ratings and likes out of the totals', async ({ onTestFinished }) => {
+test('the worker takes ratings and likes out of the totals', async ({
+  onTestFinished,
+}) => {
   const worker = await startWorker(api.context);
   onTestFinished(() => worker.stop());
-  const [member, otherMember] = [await createMember(api), await createMember(api)];
-  const { album, review } = await postLog(otherMember, await createAlbum(api), { stars: 2, review: { body: 'Kept' } });
+  const [member, otherMember] = [
+    await createMember(api),
+    await createMember(api),
+  ];
+  const { album, review } = await postLog(otherMember, await createAlbum(api), {
+    stars: 2,
+    review: { body: 'Kept' },
+  });
   await member.put(`/ratings/${album.id}`, { stars: 5 });
   await member.put(`/reviews/${review.id}/like`);
 
   await requestDeletion(member);
 
   await expect
-    .poll(() => api.guest.get(`/catalogue/albums/${album.id}`), { timeout: 30_000 })
+    .poll(() => api.guest.get(`/catalogue/albums/${album.id}`), {
+      timeout: 30_000,
+    })
     .toMatchObject({ body: { ratingSum: 2, ratingCount: 1 } });
-  expect((await api.guest.get(`/catalogue/albums/${album.id}/reviews`)).body.items).toMatchObject([{ likeCount: 0 }]);
+  expect(
+    (await api.guest.get(`/catalogue/albums/${album.id}/reviews`)).body.items,
+  ).toMatchObject([{ likeCount: 0 }]);
 });
 
 test('the account is not purged before 7 days have passed', async () => {
@@ -128,12 +202,24 @@ test('the account is not purged before 7 days have passed', async () => {
 
 test('after the purge, no row or file holds the id, address or text', async () => {
   const member = await createMemberWithAllRecords();
-  expect(await findTablesContaining([member.id])).toEqual(expect.arrayContaining(await listUserTables()));
+  expect(await findTablesContaining([member.id])).toEqual(
+    expect.arrayContaining(await listUserTables()),
+  );
   await requestDeletion(member);
 
   await runDeletionJobAfterDays(member, 7.1);
 
-  expect(await findTablesContaining([member.id, member.email, member.handle, PERSONAL_TEXT])).toEqual([]);
-  const mediaEntries = await readdir(api.mediaDirectory, { recursive: true, withFileTypes: true });
+  expect(
+    await findTablesContaining([
+      member.id,
+      member.email,
+      member.handle,
+      PERSONAL_TEXT,
+    ]),
+  ).toEqual([]);
+  const mediaEntries = await readdir(api.mediaDirectory, {
+    recursive: true,
+    withFileTypes: true,
+  });
   expect(mediaEntries.filter(entry => entry.isFile())).toEqual([]);
 });

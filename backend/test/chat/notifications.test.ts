@@ -23,12 +23,16 @@ const TRIGGERS = {
     await followRecipient();
   },
   like: async () => {
-    const log = await postLog(recipient, await createAlbum(api), { review: { body: 'Private words' } });
+    const log = await postLog(recipient, await createAlbum(api), {
+      review: { body: 'Private words' },
+    });
     await actor.put(`/reviews/${log.review.id}/like`);
   },
   message: async () => {
     await recipient.post('/follows', { userId: actor.id });
-    const { body: thread } = await actor.post('/threads', { userId: recipient.id });
+    const { body: thread } = await actor.post('/threads', {
+      userId: recipient.id,
+    });
     await createMessage(api, actor, thread.id, 'Private words');
   },
 };
@@ -65,11 +69,18 @@ test('changing one toggle keeps the others', async () => {
   await recipient.patch('/notification-settings', { like: false });
   await recipient.patch('/notification-settings', { message: false });
 
-  expect((await recipient.get('/notification-settings')).body).toEqual({ message: false, follower: true, followRequest: true, like: false });
+  expect((await recipient.get('/notification-settings')).body).toEqual({
+    message: false,
+    follower: true,
+    followRequest: true,
+    like: false,
+  });
 });
 
 test('a signed-out device gets no push', async () => {
-  await recipient.post('/auth/sign-out', { refreshToken: recipient.refreshToken });
+  await recipient.post('/auth/sign-out', {
+    refreshToken: recipient.refreshToken,
+  });
 
   await followRecipient();
 

@@ -1,7 +1,13 @@
 import { expect, onTestFinished, test } from 'vitest';
 
 import { buildServer } from '../../src/server';
-import { buildSendFrame, connectMember, createConversation, createMessage, openSocket } from '../support/chat';
+import {
+  buildSendFrame,
+  connectMember,
+  createConversation,
+  createMessage,
+  openSocket,
+} from '../support/chat';
 import { createMember, updateProfileRow } from '../support/factories';
 import { createTestApi } from '../support/testApi';
 
@@ -12,14 +18,20 @@ const apiUrl = await api.server.listen(LOOPBACK);
 
 const connectSender = async () => {
   const conversation = await createConversation(api);
-  return { ...conversation, connection: await connectMember(apiUrl, conversation.sender) };
+  return {
+    ...conversation,
+    connection: await connectMember(apiUrl, conversation.sender),
+  };
 };
 
 test('a message reaches a member who is connected to another instance', async () => {
   const otherServer = await buildServer(api.context);
   onTestFinished(() => otherServer.close());
   const { connection, recipient, threadId } = await connectSender();
-  const recipientConnection = await connectMember(await otherServer.listen(LOOPBACK), recipient);
+  const recipientConnection = await connectMember(
+    await otherServer.listen(LOOPBACK),
+    recipient,
+  );
 
   connection.sendFrame(buildSendFrame(threadId, 'Hello'));
 
@@ -32,10 +44,15 @@ test('a burst of frames is stored in order', async () => {
   const { connection, threadId } = await connectSender();
   const sequenceNumbers = Array.from({ length: 50 }, (_, index) => index + 1);
 
-  sequenceNumbers.forEach(number => connection.sendFrame(buildSendFrame(threadId, String(number))));
+  sequenceNumbers.forEach(number =>
+    connection.sendFrame(buildSendFrame(threadId, String(number))),
+  );
 
   for (const sequenceNumber of sequenceNumbers) {
-    expect((await connection.takeFrame('message.new')).message).toMatchObject({ sequenceNumber, body: String(sequenceNumber) });
+    expect((await connection.takeFrame('message.new')).message).toMatchObject({
+      sequenceNumber,
+      body: String(sequenceNumber),
+    });
   }
 });
 
@@ -46,7 +63,9 @@ test('a repeated id is acknowledged again and stored once', async () => {
   connection.sendFrame(frame);
   connection.sendFrame(frame);
 
-  expect(await connection.takeFrame('message.new')).toEqual(await connection.takeFrame('message.new'));
+  expect(await connection.takeFrame('message.new')).toEqual(
+    await connection.takeFrame('message.new'),
+  );
   expect((await recipient.get('/threads/unread')).body.unreadCount).toBe(1);
 });
 
@@ -54,9 +73,15 @@ test('message.read clears the unread count and tells the sender', async () => {
   const { connection, sender, recipient, threadId } = await connectSender();
   await createMessage(api, sender, threadId);
 
-  (await connectMember(apiUrl, recipient)).sendFrame({ type: 'message.read', threadId });
+  (await connectMember(apiUrl, recipient)).sendFrame({
+    type: 'message.read',
+    threadId,
+  });
 
-  expect(await connection.takeFrame('message.read')).toMatchObject({ threadId, readerId: recipient.id });
+  expect(await connection.takeFrame('message.read')).toMatchObject({
+    threadId,
+    readerId: recipient.id,
+  });
   expect((await recipient.get('/threads/unread')).body.unreadCount).toBe(0);
 });
 
@@ -75,7 +100,10 @@ test('a body over 1,000 characters gets an error with its id', async () => {
 
   connection.sendFrame(frame);
 
-  expect(await connection.takeFrame('error')).toMatchObject({ id: frame.id, error: { code: 'validation_failed' } });
+  expect(await connection.takeFrame('error')).toMatchObject({
+    id: frame.id,
+    error: { code: 'validation_failed' },
+  });
 });
 
 test('a suspended member cannot send', async () => {
@@ -96,7 +124,9 @@ test.each([
   connection.sendFrame(frame);
 
   expect(await connection.closeCode).toBe(1008);
-  expect(connection.frames).toMatchObject([{ error: { code: 'unauthenticated' } }]);
+  expect(connection.frames).toMatchObject([
+    { error: { code: 'unauthenticated' } },
+  ]);
 });
 
 test('a frame over 16 KB closes the socket', async () => {
@@ -108,8 +138,15 @@ test('a frame over 16 KB closes the socket', async () => {
 });
 
 test.each([
-  ['sign-out', member => member.post('/auth/sign-out', { refreshToken: member.refreshToken })],
-  ['account deletion', member => member.delete('/account', { confirmation: member.handle })],
+  [
+    'sign-out',
+    member =>
+      member.post('/auth/sign-out', { refreshToken: member.refreshToken }),
+  ],
+  [
+    'account deletion',
+    member => member.delete('/account', { confirmation: member.handle }),
+  ],
 ])('%s closes the socket', async (_description, endAccess) => {
   const member = await createMember(api);
   const connection = await connectMember(apiUrl, member);
@@ -129,5 +166,7 @@ test('after the listener connection is lost, a reconnected socket receives messa
   const newConnection = await connectMember(apiUrl, sender);
   await createMessage(api, recipient, threadId, 'Back again');
 
-  expect((await newConnection.takeFrame('message.new')).message.body).toBe('Back again');
+  expect((await newConnection.takeFrame('message.new')).message.body).toBe(
+    'Back again',
+  );
 });

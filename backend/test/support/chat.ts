@@ -21,7 +21,8 @@ export const openSocket = async apiUrl => {
     closeCode,
     sendFrame: frame => socket.send(JSON.stringify(frame)),
     takeFrame: async type => {
-      const findFrameIndex = () => frames.findIndex(frame => frame.type === type);
+      const findFrameIndex = () =>
+        frames.findIndex(frame => frame.type === type);
       while (findFrameIndex() === -1) {
         await once(socket, 'message');
       }
@@ -38,15 +39,27 @@ export const connectMember = async (apiUrl, { accessToken }) => {
 };
 
 /** Creates two members, of whom `sender` follows `recipient`, and their thread. */
-export const createConversation = async (api, senderFields, recipientFields) => {
+export const createConversation = async (
+  api,
+  senderFields,
+  recipientFields,
+) => {
   const sender = await createMember(api, senderFields);
   const recipient = await createMember(api, recipientFields);
   await sender.post('/follows', { userId: recipient.id });
-  const { body: thread } = await sender.post('/threads', { userId: recipient.id });
+  const { body: thread } = await sender.post('/threads', {
+    userId: recipient.id,
+  });
   return { sender, recipient, threadId: thread.id };
 };
 
-export const buildSendFrame = (threadId, body = 'Side two!') => ({ type: 'message.send', id: randomUUID(), threadId, body });
+export const buildSendFrame = (threadId, body = 'Side two!') => ({
+  type: 'message.send',
+  id: randomUUID(),
+  threadId,
+  body,
+});
 
 /** Sends a message through the service, without a socket. */
-export const createMessage = (api, sender, threadId, body) => sendMessage(api.context, sender.id, buildSendFrame(threadId, body));
+export const createMessage = (api, sender, threadId, body) =>
+  sendMessage(api.context, sender.id, buildSendFrame(threadId, body));

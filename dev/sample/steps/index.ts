@@ -1,4 +1,5 @@
 import type { SampleStep } from '../types';
+import { addChats } from './chats';
 import { addDiaries } from './diaries';
 import { addFollows } from './follows';
 import { addListenLater } from './listenLater';
@@ -9,6 +10,7 @@ import { addReviews } from './reviews';
 export const SAMPLE_STEPS: SampleStep[] = [
   addDiaries,
   addReviews,
+  addChats,
   addFollows,
   addLists,
   addListenLater,

@@ -7,7 +7,9 @@ import { useAppStore } from './useAppStore';
 import { useDialog } from './useDialog';
 
 const countUnsentWork = (state: RootState): number =>
-  selectQueuedWrites(state).length + Object.keys(state.drafts).length;
+  selectQueuedWrites(state).length +
+  Object.keys(state.drafts).length +
+  Object.keys(state.messageDrafts).length;
 
 /** Returns a function that signs out after a confirmation, which warns of unsent work. */
 export const useSignOut = (): (() => Promise<void>) => {

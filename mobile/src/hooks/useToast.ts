@@ -7,7 +7,11 @@ export interface ToastAction {
   onPress(): void;
 }
 
-export type ShowToast = (message: string, action?: ToastAction) => void;
+export type ShowToast = (
+  message: string,
+  action?: ToastAction,
+  position?: 'top' | 'bottom',
+) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

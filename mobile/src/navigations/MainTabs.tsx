@@ -5,6 +5,8 @@ import {
 import type { ReactElement } from 'react';
 
 import { useListenLaterSync } from '../hooks/useListenLaterSync';
+import { useNotificationBanner } from '../hooks/useNotificationBanner';
+import { usePushRegistration } from '../hooks/usePushRegistration';
 import DiaryScreen from '../screens/DiaryScreen';
 import FeedScreen from '../screens/FeedScreen';
 import ListenLaterScreen from '../screens/ListenLaterScreen';
@@ -21,6 +23,8 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
 
 const MainTabs = (): ReactElement => {
   useListenLaterSync();
+  useNotificationBanner();
+  usePushRegistration();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

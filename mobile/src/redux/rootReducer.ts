@@ -5,6 +5,8 @@ import {
 } from '@reduxjs/toolkit';
 
 import { baseApi } from './api/baseApi';
+import { chatSlice } from './chat/chatSlice';
+import { messageDraftsSlice } from './chat/messageDrafts';
 import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
 import { likesSlice } from './likes';
@@ -17,9 +19,11 @@ import { sessionSlice } from './session';
 
 const combinedReducer = combineSlices(
   baseApi,
+  chatSlice,
   connectionSlice,
   draftsSlice,
   likesSlice,
+  messageDraftsSlice,
   offlineCacheSlice,
   outboxSlice,
   preferencesSlice,
@@ -36,6 +40,7 @@ export const DEVICE_SLICE_NAMES = ['session', 'preferences'] as const;
 /** Slices that are stored once per account and never evicted. */
 export const ACCOUNT_SLICE_NAMES = [
   'drafts',
+  'messageDrafts',
   'recentSearches',
   'outbox',
 ] as const;

@@ -9,8 +9,11 @@ import {
 } from '@reduxjs/toolkit';
 
 import { createApiClient } from '../api/apiClient';
+import { createChatSocket } from '../api/chatSocket';
 import type { Device } from '../device/types';
 import { baseApi } from './api/baseApi';
+import { startChatListeners } from './chat/chatListeners';
+import { frameReceived, socketClosed } from './chat/chatSlice';
 import { startConnectionMonitor } from './connectionMonitor';
 import { startImportMonitor } from './importMonitor';
 import { startLanguageListener } from './languageListener';
@@ -39,7 +42,11 @@ export const createStore = async (
   const apiClient = createApiClient(device, () =>
     store.dispatch(expireSession()),
   );
-  const services: Services = { apiClient, device, stateStorage };
+  const chatSocket = createChatSocket(device.apiUrl, apiClient, {
+    onFrame: frame => store.dispatch(frameReceived(frame)),
+    onClose: () => store.dispatch(socketClosed()),
+  });
+  const services: Services = { apiClient, chatSocket, device, stateStorage };
   const { middleware: listenerMiddleware, startListening } =
     createListenerMiddleware<RootState, AppDispatch, Services>({
       extra: services,
@@ -61,6 +68,7 @@ export const createStore = async (
   startPersistence(startListening);
   startLanguageListener(startListening, store.getState());
   startOutboxSender(startListening);
+  startChatListeners(startListening);
   startSessionListeners(startListening);
   startImportMonitor(startListening);
   await store.dispatch(restoreSession());

@@ -1,4 +1,5 @@
 import type {
+  ListenerEffectAPI,
   ThunkAction,
   ThunkDispatch,
   TypedStartListening,
@@ -6,6 +7,7 @@ import type {
 } from '@reduxjs/toolkit';
 
 import type { ApiClient } from '../api/apiClient';
+import type { ChatSocket } from '../api/chatSocket';
 import type { Device } from '../device/types';
 import type { StateStorage } from './persistence/stateStorage';
 import type { RootState } from './rootReducer';
@@ -15,6 +17,7 @@ export type { RootState };
 /** The extra argument of every thunk and listener. */
 export interface Services {
   apiClient: ApiClient;
+  chatSocket: ChatSocket;
   device: Device;
   stateStorage: StateStorage;
 }
@@ -26,6 +29,7 @@ export type AppThunk<Result = void> = ThunkAction<
   Services,
   UnknownAction
 >;
+export type Listener = ListenerEffectAPI<RootState, AppDispatch, Services>;
 export type StartListening = TypedStartListening<
   RootState,
   AppDispatch,

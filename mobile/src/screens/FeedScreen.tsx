@@ -2,6 +2,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import ConversationsButton from '../components/chat/ConversationsButton';
 import FeedList from '../components/feed/FeedList';
 import GuestPrompt from '../components/GuestPrompt';
 import LogPickerButton from '../components/log/LogPickerButton';
@@ -20,6 +21,7 @@ const FeedScreen = (): ReactElement => {
       title={t('common.appName')}
       titleVariant="figure"
       left={<LogPickerButton />}
+      right={<ConversationsButton />}
     >
       {isMember ? (
         <FeedList />

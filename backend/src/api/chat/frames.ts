@@ -15,12 +15,20 @@ export const decodeFrame = (data: Buffer): unknown => {
 };
 
 /** Reads the id of a frame that may be otherwise invalid, so that its error can name it. */
-export const getFrameId = (json: unknown): string | null => identifiedFrameSchema.safeParse(json).data?.id ?? null;
+export const getFrameId = (json: unknown): string | null =>
+  identifiedFrameSchema.safeParse(json).data?.id ?? null;
 
 export const validateFrame = (json: unknown): ClientFrame => {
   const result = clientFrameSchema.safeParse(json);
   if (!result.success) {
-    throw createValidationError(Object.fromEntries(result.error.issues.map(({ path, message }) => [path.join('.') || 'frame', message])));
+    throw createValidationError(
+      Object.fromEntries(
+        result.error.issues.map(({ path, message }) => [
+          path.join('.') || 'frame',
+          message,
+        ]),
+      ),
+    );
   }
   return result.data;
 };

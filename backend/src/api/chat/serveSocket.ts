@@ -4,7 +4,12 @@ import type { WebSocket } from '@fastify/websocket';
 import type { ClientFrame, ServerFrame } from '@fullspin/contract/chat';
 
 import { AppError, createValidationError } from '../../core/errors';
-import { assertNotSuspended, assertOnboarded, authenticateCaller, loadCaller } from '../../services/auth/callers';
+import {
+  assertNotSuspended,
+  assertOnboarded,
+  authenticateCaller,
+  loadCaller,
+} from '../../services/auth/callers';
 import { markMessagesRead, sendMessage } from '../../services/chat/messages';
 import type { AppContext } from '../../services/context';
 import { convertToAppError } from '../hooks/errors';
@@ -22,9 +27,16 @@ interface Dependencies {
 }
 
 /** Returns the session id. */
-const authenticateSocket = async ({ context, hub }: Dependencies, socket: WebSocket, frame: ClientFrame): Promise<string> => {
+const authenticateSocket = async (
+  { context, hub }: Dependencies,
+  socket: WebSocket,
+  frame: ClientFrame,
+): Promise<string> => {
   if (frame.type !== 'auth') {
-    throw new AppError('unauthenticated', 'The first frame must have type "auth"');
+    throw new AppError(
+      'unauthenticated',
+      'The first frame must have type "auth"',
+    );
   }
   const caller = await authenticateCaller(context, frame.accessToken);
   assertOnboarded(caller);
@@ -33,9 +45,15 @@ const authenticateSocket = async ({ context, hub }: Dependencies, socket: WebSoc
   return (await loadCaller(context.db, caller.sessionId)).sessionId;
 };
 
-const handleFrame = async ({ context, consumeWriteLimit }: Dependencies, sessionId: string, frame: ClientFrame): Promise<void> => {
+const handleFrame = async (
+  { context, consumeWriteLimit }: Dependencies,
+  sessionId: string,
+  frame: ClientFrame,
+): Promise<void> => {
   if (frame.type === 'auth') {
-    throw createValidationError({ type: 'must not be "auth" after authentication' });
+    throw createValidationError({
+      type: 'must not be "auth" after authentication',
+    });
   }
   const { userId, status } = await loadCaller(context.db, sessionId);
   await consumeWriteLimit(userId);
@@ -48,19 +66,33 @@ const handleFrame = async ({ context, consumeWriteLimit }: Dependencies, session
 };
 
 /** Handles the socket's frames one at a time, in order, until it closes. */
-export const serveSocket = async (dependencies: Dependencies, socket: WebSocket): Promise<void> => {
-  const sendFrame = (frame: ServerFrame): void => socket.send(JSON.stringify(frame));
+export const serveSocket = async (
+  dependencies: Dependencies,
+  socket: WebSocket,
+): Promise<void> => {
+  const sendFrame = (frame: ServerFrame): void =>
+    socket.send(JSON.stringify(frame));
   const closeSocket = (): void => socket.close(CLOSE_CODES.policyViolation);
-  const authenticationTimer = setTimeout(closeSocket, AUTHENTICATION_TIMEOUT_MS).unref();
+  const authenticationTimer = setTimeout(
+    closeSocket,
+    AUTHENTICATION_TIMEOUT_MS,
+  ).unref();
   let sessionId: string | undefined;
 
-  for await (const [data] of on(socket, 'message', { close: ['close'], highWaterMark: MAX_QUEUED_FRAME_COUNT })) {
+  for await (const [data] of on(socket, 'message', {
+    close: ['close'],
+    highWaterMark: MAX_QUEUED_FRAME_COUNT,
+  })) {
     const json = decodeFrame(data as Buffer);
     try {
       if (sessionId) {
         await handleFrame(dependencies, sessionId, validateFrame(json));
       } else {
-        sessionId = await authenticateSocket(dependencies, socket, validateFrame(json));
+        sessionId = await authenticateSocket(
+          dependencies,
+          socket,
+          validateFrame(json),
+        );
         clearTimeout(authenticationTimer);
         sendFrame({ type: 'ready' });
       }
@@ -69,7 +101,11 @@ export const serveSocket = async (dependencies: Dependencies, socket: WebSocket)
       if (appError.code === 'internal_error') {
         dependencies.context.logger.error({ err: error }, 'Frame failed');
       }
-      sendFrame({ type: 'error', id: getFrameId(json), error: appError.toErrorBody() });
+      sendFrame({
+        type: 'error',
+        id: getFrameId(json),
+        error: appError.toErrorBody(),
+      });
       if (!sessionId) {
         return closeSocket();
       }

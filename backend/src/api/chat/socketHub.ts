@@ -1,7 +1,11 @@
 import type { WebSocket } from '@fastify/websocket';
 
 import type { Caller } from '../../services/auth/callers';
-import { type EventSubscription, type RealtimeEvent, subscribeToEvents } from '../../services/realtime';
+import {
+  type EventSubscription,
+  type RealtimeEvent,
+  subscribeToEvents,
+} from '../../services/realtime';
 
 export const CLOSE_CODES = { policyViolation: 1008, serviceRestart: 1012 };
 
@@ -21,7 +25,9 @@ export const createSocketHub = (databaseUrl: string): SocketHub => {
     if (event.type === 'frame') {
       const text = JSON.stringify(event.frame);
       for (const userId of event.userIds) {
-        socketsByUserId.get(userId)?.forEach((_sessionId, socket) => socket.send(text));
+        socketsByUserId
+          .get(userId)
+          ?.forEach((_sessionId, socket) => socket.send(text));
       }
       return;
     }
@@ -36,13 +42,19 @@ export const createSocketHub = (databaseUrl: string): SocketHub => {
   const handleSubscriptionLoss = (): void => {
     subscription = undefined;
     for (const sockets of socketsByUserId.values()) {
-      sockets.forEach((_sessionId, socket) => socket.close(CLOSE_CODES.serviceRestart));
+      sockets.forEach((_sessionId, socket) =>
+        socket.close(CLOSE_CODES.serviceRestart),
+      );
     }
   };
 
   return {
     addSocket: async (socket, { userId, sessionId }) => {
-      subscription ??= subscribeToEvents(databaseUrl, handleEvent, handleSubscriptionLoss).catch((error: unknown) => {
+      subscription ??= subscribeToEvents(
+        databaseUrl,
+        handleEvent,
+        handleSubscriptionLoss,
+      ).catch((error: unknown) => {
         subscription = undefined;
         throw error;
       });
@@ -50,7 +62,8 @@ export const createSocketHub = (databaseUrl: string): SocketHub => {
       if (socket.readyState !== socket.OPEN) {
         return;
       }
-      const sockets = socketsByUserId.get(userId) ?? new Map<WebSocket, string>();
+      const sockets =
+        socketsByUserId.get(userId) ?? new Map<WebSocket, string>();
       socketsByUserId.set(userId, sockets.set(socket, sessionId));
       socket.once('close', () => {
         sockets.delete(socket);

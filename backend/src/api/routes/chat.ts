@@ -8,11 +8,22 @@ export const registerChatRoutes: RouteRegistrar = (server, context) => {
   server.addHook('onClose', hub.close);
 
   // The first frame carries the access token, which keeps it out of URLs and their logs.
-  server.get('/chat', { websocket: true, config: { access: 'public' }, schema: { summary: 'Open the chat WebSocket' } }, socket => {
-    startHeartbeat(socket);
-    // On a protocol error, such as an oversized frame, ws has already sent the matching close code.
-    serveSocket({ context, hub, consumeWriteLimit: server.consumeWriteLimit }, socket).catch((error: unknown) =>
-      context.logger.debug({ err: error }, 'Socket protocol error'),
-    );
-  });
+  server.get(
+    '/chat',
+    {
+      websocket: true,
+      config: { access: 'public' },
+      schema: { summary: 'Open the chat WebSocket' },
+    },
+    socket => {
+      startHeartbeat(socket);
+      // On a protocol error, such as an oversized frame, ws has already sent the matching close code.
+      serveSocket(
+        { context, hub, consumeWriteLimit: server.consumeWriteLimit },
+        socket,
+      ).catch((error: unknown) =>
+        context.logger.debug({ err: error }, 'Socket protocol error'),
+      );
+    },
+  );
 };

@@ -1,33 +1,66 @@
-import { createThreadSchema, messageSchema, threadSchema, unreadCountSchema } from '@fullspin/contract/chat';
+import {
+  createThreadSchema,
+  messageSchema,
+  threadSchema,
+  unreadCountSchema,
+} from '@fullspin/contract/chat';
 import { uuidParamsSchema } from '@fullspin/contract/ids';
 import { createPageSchema, pageQuerySchema } from '@fullspin/contract/pages';
 
 import { listMessages } from '../../services/chat/messages';
-import { findOrCreateThread, getThread, getUnreadCount, listThreads } from '../../services/chat/threads';
+import {
+  findOrCreateThread,
+  getThread,
+  getUnreadCount,
+  listThreads,
+} from '../../services/chat/threads';
 import type { RouteRegistrar } from '../types';
 
 export const registerThreadRoutes: RouteRegistrar = (server, { db }) => {
   server.post(
     '/threads',
-    { schema: { summary: 'Find or create my thread with a member', body: createThreadSchema, response: { 200: threadSchema } } },
+    {
+      schema: {
+        summary: 'Find or create my thread with a member',
+        body: createThreadSchema,
+        response: { 200: threadSchema },
+      },
+    },
     ({ caller, body }) => findOrCreateThread(db, caller.userId, body.userId),
   );
 
   server.get(
     '/threads',
-    { schema: { summary: 'List my threads', querystring: pageQuerySchema, response: { 200: createPageSchema(threadSchema) } } },
+    {
+      schema: {
+        summary: 'List my threads',
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(threadSchema) },
+      },
+    },
     ({ caller, query }) => listThreads(db, caller.userId, query),
   );
 
   server.get(
     '/threads/unread',
-    { schema: { summary: 'Count my unread messages', response: { 200: unreadCountSchema } } },
+    {
+      schema: {
+        summary: 'Count my unread messages',
+        response: { 200: unreadCountSchema },
+      },
+    },
     ({ caller }) => getUnreadCount(db, caller.userId),
   );
 
   server.get(
     '/threads/:id',
-    { schema: { summary: 'Get a thread', params: uuidParamsSchema, response: { 200: threadSchema } } },
+    {
+      schema: {
+        summary: 'Get a thread',
+        params: uuidParamsSchema,
+        response: { 200: threadSchema },
+      },
+    },
     ({ caller, params }) => getThread(db, caller.userId, params.id),
   );
 
@@ -41,6 +74,7 @@ export const registerThreadRoutes: RouteRegistrar = (server, { db }) => {
         response: { 200: createPageSchema(messageSchema) },
       },
     },
-    ({ caller, params, query }) => listMessages(db, caller.userId, params.id, query),
+    ({ caller, params, query }) =>
+      listMessages(db, caller.userId, params.id, query),
   );
 };

@@ -42,7 +42,10 @@ export const assertOnboarded = (caller: Caller): void => {
 };
 
 /** Reads the session on every call, so that sign-out and suspension apply immediately. */
-export const loadCaller = async (db: Database, sessionId: string): Promise<Caller> => {
+export const loadCaller = async (
+  db: Database,
+  sessionId: string,
+): Promise<Caller> => {
   const caller = await db
     .selectFrom('sessions')
     .leftJoin('profiles', 'profiles.id', 'sessions.user_id')
@@ -60,4 +63,7 @@ export const loadCaller = async (db: Database, sessionId: string): Promise<Calle
   return caller;
 };
 
-export const authenticateCaller = async ({ db, tokenCodec }: AppContext, accessToken: string): Promise<Caller> => loadCaller(db, tokenCodec.verifyAccessToken(accessToken));
+export const authenticateCaller = async (
+  { db, tokenCodec }: AppContext,
+  accessToken: string,
+): Promise<Caller> => loadCaller(db, tokenCodec.verifyAccessToken(accessToken));

@@ -4,7 +4,11 @@ import type { Page, PageQuery } from '@fullspin/contract/pages';
 import { type Nullable, type Selectable, sql } from 'kysely';
 import { z } from 'zod';
 
-import { buildPage, cursorTimestampSchema, decodeCursor } from '../../core/cursors';
+import {
+  buildPage,
+  cursorTimestampSchema,
+  decodeCursor,
+} from '../../core/cursors';
 import { AppError, createNotFoundError } from '../../core/errors';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
@@ -15,14 +19,23 @@ import { isBlocked, isNotHidden, isProfileVisible } from '../visibility';
 const threadCursorSchema = z.tuple([cursorTimestampSchema, uuidSchema]);
 
 type MessageRow = Selectable<Tables['messages']>;
-type ThreadRow = UserRow & Nullable<MessageRow> & { own_thread_id: string; unread_count: number; is_frozen: boolean };
+type ThreadRow = UserRow &
+  Nullable<MessageRow> & {
+    own_thread_id: string;
+    unread_count: number;
+    is_frozen: boolean;
+  };
 
 /** Selects the user's threads, with the other member as `profiles`. A block leaves a thread readable. */
 const selectOwnThreads = (db: Database, userId: string) =>
   db
     .selectFrom('threads')
     .innerJoin('profiles', join =>
-      join.on('profiles.id', '=', sql<string>`case when first_user_id = ${userId} then second_user_id else first_user_id end`),
+      join.on(
+        'profiles.id',
+        '=',
+        sql<string>`case when first_user_id = ${userId} then second_user_id else first_user_id end`,
+      ),
     )
     .where(eb => eb.or({ first_user_id: userId, second_user_id: userId }))
     .where('profiles.status', '<>', 'deleting');
@@ -55,7 +68,8 @@ const selectThreadRows = (db: Database, userId: string) =>
       isBlocked(userId, 'profiles.id').as('is_frozen'),
     ]);
 
-const hasMessage = (row: ThreadRow): row is ThreadRow & MessageRow => row.id !== null;
+const hasMessage = (row: ThreadRow): row is ThreadRow & MessageRow =>
+  row.id !== null;
 
 const mapThreadRow = (row: ThreadRow): Thread => ({
   id: row.own_thread_id,
@@ -66,13 +80,23 @@ const mapThreadRow = (row: ThreadRow): Thread => ({
 });
 
 /** Throws `not_found` unless `userId` is a member of the thread. */
-export const getThread = async (db: Database, userId: string, threadId: string): Promise<Thread> =>
+export const getThread = async (
+  db: Database,
+  userId: string,
+  threadId: string,
+): Promise<Thread> =>
   mapThreadRow(
-    await selectThreadRows(db, userId).where('threads.id', '=', threadId).executeTakeFirstOrThrow(() => createNotFoundError('Thread')),
+    await selectThreadRows(db, userId)
+      .where('threads.id', '=', threadId)
+      .executeTakeFirstOrThrow(() => createNotFoundError('Thread')),
   );
 
 /** Pages the threads that have a message, most recent first. */
-export const listThreads = async (db: Database, userId: string, { cursor, limit }: PageQuery): Promise<Page<Thread>> => {
+export const listThreads = async (
+  db: Database,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Thread>> => {
   let query = selectThreadRows(db, userId)
     .where('last_message_at', 'is not', null)
     .orderBy('last_message_at', 'desc')
@@ -80,18 +104,36 @@ export const listThreads = async (db: Database, userId: string, { cursor, limit 
     .limit(limit + 1);
   const sortKey = decodeCursor(cursor, threadCursorSchema);
   if (sortKey) {
-    query = query.where(sql<boolean>`(last_message_at, threads.id) < (${sql.join(sortKey)})`);
+    query = query.where(
+      sql<boolean>`(last_message_at, threads.id) < (${sql.join(sortKey)})`,
+    );
   }
-  return buildPage(await query.execute(), limit, row => mapThreadRow(row), row => [row.last_message_at, row.own_thread_id]);
+  return buildPage(
+    await query.execute(),
+    limit,
+    row => mapThreadRow(row),
+    row => [row.last_message_at, row.own_thread_id],
+  );
 };
 
-export const getUnreadCount = (db: Database, userId: string): Promise<UnreadCount> =>
+export const getUnreadCount = (
+  db: Database,
+  userId: string,
+): Promise<UnreadCount> =>
   selectOwnThreads(db, userId)
-    .select(sql<number>`coalesce(sum(${countUnreadMessages(userId)}), 0)::int`.as('unreadCount'))
+    .select(
+      sql<number>`coalesce(sum(${countUnreadMessages(userId)}), 0)::int`.as(
+        'unreadCount',
+      ),
+    )
     .executeTakeFirstOrThrow();
 
 /** Returns the pair's thread. Creating one requires an active follow in either direction. */
-export const findOrCreateThread = async (db: Database, userId: string, otherUserId: string): Promise<Thread> => {
+export const findOrCreateThread = async (
+  db: Database,
+  userId: string,
+  otherUserId: string,
+): Promise<Thread> => {
   await db
     .selectFrom('profiles')
     .select('id')
@@ -109,6 +151,12 @@ export const findOrCreateThread = async (db: Database, userId: string, otherUser
   return mapThreadRow(
     await selectThreadRows(db, userId)
       .where('profiles.id', '=', otherUserId)
-      .executeTakeFirstOrThrow(() => new AppError('follow_required', 'A new thread requires an active follow between the caller and userId')),
+      .executeTakeFirstOrThrow(
+        () =>
+          new AppError(
+            'follow_required',
+            'A new thread requires an active follow between the caller and userId',
+          ),
+      ),
   );
 };

@@ -3,7 +3,9 @@ import type { Selectable } from 'kysely';
 
 import type { Tables } from '../../db/tables';
 
-export const mapMessageRow = (row: Selectable<Tables['messages']>): Message => ({
+export const mapMessageRow = (
+  row: Selectable<Tables['messages']>,
+): Message => ({
   id: row.id,
   threadId: row.thread_id,
   sequenceNumber: row.sequence_number,

@@ -10,7 +10,7 @@ import { useRejectionReason } from '../../hooks/useRejectionReason';
 import { draftCleared, getDraftKey } from '../../redux/drafts';
 import { getOperationAlbum } from '../../redux/outbox/operations';
 import {
-  type Write,
+  type AlbumWrite,
   writeDiscarded,
   writeRetried,
 } from '../../redux/outbox/outboxSlice';
@@ -19,7 +19,7 @@ import Button from '../Button';
 import Cover from '../Cover';
 
 interface Props {
-  write: Write;
+  write: AlbumWrite;
 }
 
 const RejectedWriteCard = ({ write }: Props): ReactElement => {

@@ -7,6 +7,7 @@ import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import Button from '../Button';
+import MessageButton from '../chat/MessageButton';
 import FollowButton from '../follows/FollowButton';
 
 interface Props {
@@ -50,6 +51,7 @@ const ProfileActions = ({ user, isOwnProfile }: Props): ReactElement => {
   return (
     <View style={styles.actions}>
       <FollowButton user={user} style={styles.button} />
+      <MessageButton userId={user.id} style={styles.button} />
       {user.isContentVisible && (
         <Button
           label={t('compare.title')}

@@ -1,1 +1,20 @@
-export default {};
+export default {
+  title: 'Messages',
+  titleWithUnread: 'Messages, {{unread, number}} unread',
+  unread: '{{unread, number}} unread',
+  message: 'Message',
+  send: 'Send',
+  ownPreview: 'You: {{body}}',
+  emptyTitle: 'No messages yet',
+  emptyMessage:
+    'Open the profile of someone you follow, or who follows you, and tap Message.',
+  seeFollowing: 'People you follow',
+  emptyThread: 'Say hello, or recommend an album.',
+  viewProfile: 'View profile',
+  sending: 'Sending…',
+  read: 'Read',
+  hidden: 'Hidden by a moderator',
+  notSent: 'Not sent – tap to retry',
+  rejected: 'Not sent. {{reason}}',
+  report: 'Report message',
+};

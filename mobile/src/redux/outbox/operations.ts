@@ -1,4 +1,5 @@
 import type { Album } from '@fullspin/contract/albums';
+import type { SendMessageInput } from '@fullspin/contract/chat';
 import type { ListenLaterItem } from '@fullspin/contract/listenLater';
 import type {
   CreateLogInput,
@@ -19,8 +20,8 @@ export interface RatingChange {
   rating: Rating | null;
 }
 
-/** A stored write. It holds all that screens need to show it before the server has it. */
-export type Operation =
+/** A write about one album, sent over HTTP. */
+export type AlbumOperation =
   | { type: 'createLog'; log: Log; ratingChange?: RatingChange }
   | {
       type: 'updateLog';
@@ -42,7 +43,11 @@ export type Operation =
   | { type: 'setListenLaterNote'; item: ListenLaterItem }
   | { type: 'removeListenLater'; item: ListenLaterItem };
 
-export const getOperationAlbum = (operation: Operation): Album => {
+/** A stored write. It holds all that screens need to show it before the server has it. */
+export type Operation =
+  AlbumOperation | { type: 'sendMessage'; message: SendMessageInput };
+
+export const getOperationAlbum = (operation: AlbumOperation): Album => {
   if ('log' in operation) {
     return operation.log.album;
   }
@@ -61,6 +66,9 @@ export const getRecordKey = (operation: Operation): string => {
   }
   if ('review' in operation) {
     return `review/${operation.review.id}`;
+  }
+  if ('message' in operation) {
+    return `message/${operation.message.id}`;
   }
   const recordType = 'item' in operation ? 'listenLater' : 'rating';
   return `${recordType}/${getOperationAlbum(operation).id}`;
@@ -93,7 +101,7 @@ const getUpdateLogRequest = (
 
 /** Every request is idempotent, so that a retry after a lost response changes nothing. */
 export const getOperationRequest = (
-  operation: Operation,
+  operation: AlbumOperation,
 ): AxiosRequestConfig => {
   const albumId = getOperationAlbum(operation).id;
   switch (operation.type) {
@@ -144,10 +152,10 @@ export const getOperationRequest = (
 export const getOperationTags = (
   operation: Operation,
 ): TagDescription<TagType>[] => {
-  const id = getOperationAlbum(operation).id;
-  if ('item' in operation) {
+  if ('item' in operation || 'message' in operation) {
     return [];
   }
+  const id = getOperationAlbum(operation).id;
   const tags: TagDescription<TagType>[] = [
     { type: 'Album', id },
     { type: 'Reviews', id },

@@ -1,20 +1,13 @@
-import {
-  createAction,
-  isAnyOf,
-  type ListenerEffectAPI,
-} from '@reduxjs/toolkit';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
 import { type ApiError, isUnreachableError } from '../../api/apiError';
 import { getBackoffDelayMs } from '../../utils/backoff';
-import { baseApi } from '../api/baseApi';
+import { refetchTags } from '../api/refetchTags';
+import { selectIsChatConnected } from '../chat/chatSlice';
+import { deliverMessage } from '../chat/deliverMessage';
 import { accountSwitched } from '../rootReducer';
 import { sendRequest } from '../sendRequest';
-import type {
-  AppDispatch,
-  RootState,
-  Services,
-  StartListening,
-} from '../types';
+import type { Listener, RootState, StartListening } from '../types';
 import {
   getOperationRequest,
   getOperationTags,
@@ -37,12 +30,15 @@ const MAX_WRITE_COUNT_PER_REFETCH = 50;
 
 export const syncRequested = createAction('outbox/syncRequested');
 
-type Listener = ListenerEffectAPI<RootState, AppDispatch, Services>;
-
 const isSyncTrigger = isAnyOf(syncRequested, writeQueued, writeRetried);
 
+/** Messages wait for the socket without holding up the writes that go over HTTP. */
 const selectNextWrite = (state: RootState): Write | undefined =>
-  selectQueuedWrites(state).find(({ status }) => status === 'pending');
+  selectQueuedWrites(state).find(
+    ({ status, operation }) =>
+      status === 'pending' &&
+      (operation.type !== 'sendMessage' || selectIsChatConnected(state)),
+  );
 
 /** `unknown` is a failure on the device, such as a locked keychain during a token refresh. */
 const isInternalError = ({ code }: ApiError): boolean =>
@@ -59,27 +55,21 @@ const isTransientError = (
 
 /** Returns the error, or undefined on success. A deletion that finds nothing has succeeded. */
 const sendOperation = async (
-  { apiClient }: Services,
-  dispatch: AppDispatch,
+  listener: Listener,
   operation: Operation,
 ): Promise<ApiError | undefined> => {
+  if (operation.type === 'sendMessage') {
+    return deliverMessage(listener, operation.message);
+  }
   const request = getOperationRequest(operation);
-  const { error } = await sendRequest(apiClient, dispatch, request);
+  const { error } = await sendRequest(
+    listener.extra.apiClient,
+    listener.dispatch,
+    request,
+  );
   return request.method === 'DELETE' && error?.code === 'not_found'
     ? undefined
     : error;
-};
-
-const refetchAffectedQueries = async (
-  dispatch: AppDispatch,
-  operations: Operation[],
-): Promise<void> => {
-  const tags = operations.flatMap(getOperationTags);
-  if (tags.length > 0) {
-    // RTK Query does not refetch a query that is in flight, and its response may predate the writes.
-    await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
-    dispatch(baseApi.util.invalidateTags(tags));
-  }
 };
 
 const waitBeforeRetry = (
@@ -94,7 +84,7 @@ const waitBeforeRetry = (
 
 /** Sends pending writes one at a time, in order, retrying transient failures with backoff. */
 const flushOutbox = async (listener: Listener): Promise<void> => {
-  const { dispatch, extra, getState } = listener;
+  const { dispatch, getState } = listener;
   const syncedOperations: Operation[] = [];
   let retryIndex = 0;
   let internalErrorCount = 0;
@@ -107,7 +97,7 @@ const flushOutbox = async (listener: Listener): Promise<void> => {
       write;
       write = selectNextWrite(getState())
     ) {
-      const error = await sendOperation(extra, dispatch, write.operation);
+      const error = await sendOperation(listener, write.operation);
       internalErrorCount =
         error && isInternalError(error) ? internalErrorCount + 1 : 0;
       const shouldRetry =
@@ -126,7 +116,9 @@ const flushOutbox = async (listener: Listener): Promise<void> => {
         !selectNextWrite(getState()) ||
         syncedOperations.length === MAX_WRITE_COUNT_PER_REFETCH
       ) {
-        void refetchAffectedQueries(dispatch, syncedOperations.splice(0));
+        void dispatch(
+          refetchTags(syncedOperations.splice(0).flatMap(getOperationTags)),
+        );
       }
       if (shouldRetry) {
         await waitBeforeRetry(listener, error, retryIndex++);

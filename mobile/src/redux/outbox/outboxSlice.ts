@@ -8,7 +8,7 @@ import {
 
 import type { ApiError } from '../../api/apiError';
 import { isSupersededBy, resolveDependentWrites } from './dependentWrites';
-import type { Operation } from './operations';
+import type { AlbumOperation, Operation } from './operations';
 
 const MAX_SYNCED_WRITE_COUNT = 200;
 /** In UTF-16 code units. The slice is stored as one value on each change, so it must stay small. */
@@ -20,6 +20,10 @@ export interface Write {
   status: 'pending' | 'rejected' | 'synced';
   /** The last failure: transient if the write is pending, final if it is rejected. */
   error?: ApiError;
+}
+
+export interface AlbumWrite extends Write {
+  operation: AlbumOperation;
 }
 
 interface SyncedWrite extends Write {
@@ -115,8 +119,12 @@ export const {
 } = outboxSlice.actions;
 export const { selectQueuedWrites } = outboxSlice.selectors;
 
+/** Excludes messages, which their chat shows. */
 export const selectRejectedWrites = createSelector(selectQueuedWrites, writes =>
-  writes.filter(({ status }) => status === 'rejected'),
+  writes.filter(
+    (write): write is AlbumWrite =>
+      write.status === 'rejected' && write.operation.type !== 'sendMessage',
+  ),
 );
 
 /** Returns, oldest first, the writes that may be missing from a response requested at `syncedCount`. */

@@ -1,0 +1,51 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import { useResource } from '../../hooks/useResource';
+import { chatApi } from '../../redux/api/chat';
+import { selectUserId } from '../../redux/session';
+import IconButton from '../IconButton';
+import UnreadBadge from './UnreadBadge';
+
+const ConversationsButton = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requireMember = useRequireMember();
+  const isMember = useAppSelector(selectUserId) !== null;
+  const unread =
+    useResource(
+      chatApi.endpoints.getUnreadCount,
+      isMember ? undefined : skipToken,
+    ).data?.unreadCount ?? 0;
+
+  return (
+    <View>
+      <IconButton
+        icon={Send}
+        label={
+          unread > 0 ? t('chat.titleWithUnread', { unread }) : t('chat.title')
+        }
+        onPress={() =>
+          requireMember(() => navigation.navigate('Conversations'), {
+            allowSuspended: true,
+          })
+        }
+      />
+      <View aria-hidden style={styles.badge}>
+        <UnreadBadge count={unread} />
+      </View>
+    </View>
+  );
+};
+
+export default ConversationsButton;
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,52 @@
+import type { Thread } from '@fullspin/contract/chat';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatters } from '../../hooks/useFormatters';
+import AppText from '../AppText';
+import MemberRow from '../MemberRow';
+import UnreadBadge from './UnreadBadge';
+
+interface Props {
+  thread: Thread;
+}
+
+const ThreadRow = ({
+  thread: { id, user, lastMessage, unreadCount },
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatAge } = useFormatters();
+  const isOwnMessage = lastMessage !== null && lastMessage.senderId !== user.id;
+
+  return (
+    <MemberRow
+      user={user}
+      subtitle={
+        isOwnMessage
+          ? t('chat.ownPreview', { body: lastMessage.body })
+          : lastMessage?.body
+      }
+      onPress={() => navigation.navigate('Chat', { threadId: id })}
+      trailing={
+        <View style={styles.status}>
+          {lastMessage && (
+            <AppText variant="time" color="secondary">
+              {formatAge(lastMessage.createdAt)}
+            </AppText>
+          )}
+          <UnreadBadge count={unreadCount} />
+        </View>
+      }
+    />
+  );
+};
+
+export default ThreadRow;
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'flex-end', gap: SPACING.xs },
+});
