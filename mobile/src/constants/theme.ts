@@ -78,6 +78,7 @@ export const TYPOGRAPHY = {
   row: { fontSize: 16 },
   title: { fontSize: 18, fontWeight: '700' },
   figure: { fontSize: 22, fontWeight: '700' },
+  headerWordmark: { fontSize: 26, fontWeight: '700', letterSpacing: -0.6 },
   wordmark: { fontSize: 42, fontWeight: '700', letterSpacing: -1 },
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TYPOGRAPHY;

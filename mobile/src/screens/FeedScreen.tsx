@@ -19,7 +19,7 @@ const FeedScreen = (): ReactElement => {
   return (
     <Screen
       title={t('common.appName')}
-      titleVariant="figure"
+      titleVariant="headerWordmark"
       left={<LogPickerButton />}
       right={<ConversationsButton />}
     >

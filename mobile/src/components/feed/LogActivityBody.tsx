@@ -19,6 +19,8 @@ import Touchable from '../Touchable';
 
 const COVER_WIDTH_RATIO = 0.38;
 const STAR_SIZE = 19;
+/** A longer review would run far below the cover, so it takes the card's full width. */
+const SHORT_REVIEW_MAX_LENGTH = 90;
 
 interface Props {
   activity: LogActivity;
@@ -29,6 +31,7 @@ const LogActivityBody = ({ activity }: Props): ReactElement => {
   const navigation = useAppNavigation();
   const { width } = useSafeAreaFrame();
   const { album, stars, review } = activity.log;
+  const isReviewShort = (review?.body.length ?? 0) <= SHORT_REVIEW_MAX_LENGTH;
 
   const openAlbum = (): void => navigation.push('Album', { albumId: album.id });
   // A story carries the sharer's handle, so it omits the other user's stars and review.
@@ -62,9 +65,14 @@ const LogActivityBody = ({ activity }: Props): ReactElement => {
             </AppText>
           </Touchable>
           {stars !== null && <Stars value={stars} size={STAR_SIZE} />}
-          {review && <ReviewText review={review} />}
+          {review && isReviewShort && <ReviewText review={review} />}
         </View>
       </View>
+      {review && !isReviewShort && (
+        <View style={styles.longReview}>
+          <ReviewText review={review} />
+        </View>
+      )}
       <View style={styles.actions}>
         {review && (
           <View style={styles.like}>
@@ -100,6 +108,7 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: SPACING.xs },
   album: { minHeight: SIZES.touchTarget, gap: SPACING.xxs },
+  longReview: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.row },
   actions: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
   like: { paddingLeft: SPACING.md },
   bookmark: { marginLeft: 'auto' },

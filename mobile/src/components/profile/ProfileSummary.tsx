@@ -3,6 +3,7 @@ import type { UserProfile } from '@fullspin/contract/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -12,6 +13,9 @@ import Avatar from '../Avatar';
 import Chip from '../Chip';
 import Figure from '../Figure';
 
+/** On a narrow phone the avatar shrinks, which leaves room for the figures' labels. */
+const AVATAR_MAX_WIDTH_RATIO = 0.23;
+
 interface Props {
   user: UserProfile;
 }
@@ -20,6 +24,11 @@ const ProfileSummary = ({ user }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatNumber } = useFormatters();
+  const { width } = useSafeAreaFrame();
+  const avatarSize = Math.min(
+    SIZES.profileAvatar,
+    Math.round(width * AVATAR_MAX_WIDTH_RATIO),
+  );
 
   const createListOpener = (
     direction: FollowDirection,
@@ -32,7 +41,7 @@ const ProfileSummary = ({ user }: Props): ReactElement => {
     <View style={styles.summary}>
       <View style={styles.figures}>
         <View style={styles.avatar}>
-          <Avatar user={user} size={SIZES.profileAvatar} />
+          <Avatar user={user} size={avatarSize} />
         </View>
         <Figure
           value={formatNumber(user.albumCount)}

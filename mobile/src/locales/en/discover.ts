@@ -1,8 +1,8 @@
 export default {
   title: 'Discover',
   genreReason: 'Because you like {{genre}}',
-  friendReason_one: 'Rated highly by someone you follow',
-  friendReason_other: 'Rated highly by {{count, number}} people you follow',
+  friendReason_one: 'Rated highly by a friend',
+  friendReason_other: 'Rated highly by {{count, number}} friends',
   dismissAlbum: 'Dismiss {{title}}',
   emptyTitle: 'Nothing new in your genres',
   emptyMessage: 'Add another favourite genre to get more recommendations.',

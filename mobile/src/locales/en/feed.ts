@@ -11,7 +11,8 @@ export default {
   commonFriendCount_one: '{{count, number}} friend in common',
   commonFriendCount_other: '{{count, number}} friends in common',
   emptyTitle: 'Your feed is empty',
-  emptyMessage: 'Follow people to see what they log, review and rank.',
+  emptyMessage:
+    'Follow a few people to see the albums they log, review and rank.',
   suggestions: 'Suggested for you',
   sharedGenres: 'Also likes {{genres}}',
   findPeople: 'Find people',

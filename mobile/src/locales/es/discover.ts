@@ -3,9 +3,8 @@ import type en from '../en/discover';
 export default {
   title: 'Descubrir',
   genreReason: 'Porque te gusta: {{genre}}',
-  friendReason_one: 'Le encanta a alguien a quien sigues',
-  friendReason_other:
-    'Les encanta a {{count, number}} personas a las que sigues',
+  friendReason_one: 'Le gusta a un amigo',
+  friendReason_other: 'Les gusta a {{count, number}} amigos',
   dismissAlbum: 'Descartar {{title}}',
   emptyTitle: 'Nada nuevo en tus géneros',
   emptyMessage: 'Añade otro género favorito para recibir más recomendaciones.',

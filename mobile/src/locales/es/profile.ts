@@ -70,7 +70,7 @@ export default {
   blockMessage:
     'Dejaréis de seguiros y no podréis veros ni enviaros mensajes. Puedes quitar el bloqueo en Ajustes.',
   blocked: 'Has bloqueado a {{handle}}',
-  blockedUsers: 'Usuarios bloqueados',
+  blockedUsers: 'Bloqueados',
   blockedEmpty: 'No has bloqueado a nadie',
   blockedEmptyMessage: 'Puedes bloquear a alguien desde su perfil.',
   unblock: 'Desbloquear',
