@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
-import { createMember } from '../support/factories';
+import { createMember, updateProfileRow } from '../support/factories';
 import { fetchAllItems } from '../support/fetchAllItems';
 import {
   createMembers,
@@ -205,6 +205,13 @@ describe.each(['/follows', '/blocks'])('POST %s', path => {
     });
 
     expect(body.error.fields).toEqual({ userId: 'must not be your own id' });
+  });
+
+  test('answers 404 for an account that is being deleted', async () => {
+    const [member, other] = await createMembers(api, 2);
+    await updateProfileRow(api, other, { status: 'deleting' });
+
+    expect((await member.post(path, { userId: other.id })).status).toBe(404);
   });
 
   test('answers 404 for an unknown user', async () => {

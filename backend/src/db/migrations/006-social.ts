@@ -18,6 +18,7 @@ export default `
     check (blocker_id <> blocked_id)
   );
   create index on blocks (blocked_id, blocker_id);
+  create index on profiles (id) where status = 'deleting';
 
   create table activities (
     id bigint primary key generated always as identity,

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@fullspin/contract/pages';
 import type { User } from '@fullspin/contract/profiles';
 
 import { buildPage } from '../../core/cursors';
-import { createValidationError } from '../../core/errors';
+import { createNotFoundError, createValidationError } from '../../core/errors';
 import type { Database } from '../../db/database';
 import { runPairTransaction } from '../../db/pairTransaction';
 import { mapUserRow, USER_COLUMNS } from '../rows/userRow';
@@ -23,6 +23,12 @@ export const blockUser = async (
     throw createValidationError({ userId: 'must not be your own id' });
   }
   await runPairTransaction(db, [blockerId, blockedId], async transaction => {
+    await transaction
+      .selectFrom('profiles')
+      .select('id')
+      .where('id', '=', blockedId)
+      .where(isProfileVisible(null))
+      .executeTakeFirstOrThrow(() => createNotFoundError('User'));
     await transaction
       .insertInto('blocks')
       .values({ blocker_id: blockerId, blocked_id: blockedId })
