@@ -3,7 +3,7 @@ import { Skia, type SkImage } from '@shopify/react-native-skia';
 import axios from 'axios';
 
 import type { StorySubject } from '../types/story';
-import { getStoryAlbums } from '../utils/story/renderStory';
+import { getTierAlbums } from '../utils/listEdits';
 
 const COVER_TIMEOUT_MS = 15_000;
 
@@ -32,9 +32,11 @@ export const downloadStoryCovers = async (
   apiUrl: string,
   subject: StorySubject,
 ): Promise<StoryCovers> => {
+  const albums =
+    subject.type === 'album' ? [subject.album] : getTierAlbums(subject.tiers);
   const coversByAlbumId = new Map<string, SkImage>();
   const results = await Promise.allSettled(
-    getStoryAlbums(subject).map(async ({ id, coverUrl }) => {
+    albums.map(async ({ id, coverUrl }) => {
       if (coverUrl !== null) {
         const path =
           subject.type === 'album' ? getStoryCoverUrl(coverUrl) : coverUrl;

@@ -2,11 +2,12 @@ import type { Album } from '@fullspin/contract/albums';
 import { Skia, TileMode } from '@shopify/react-native-skia';
 
 import { STORY_COLORS, STORY_SIZE } from '../../constants/storyTheme';
+import { COLORS } from '../../constants/theme';
 import { getArtworkPalette } from '../artwork';
 import { createFill, drawScaledImage, rasterize } from './graphics';
 import type { DrawingContext } from './types';
 
-/** Fills the image with the average colour of the album's cover, fading towards black. */
+/** Fills the image with the colour of the album's cover, or else the accent, fading towards black. */
 export const drawBackground = (
   { canvas, coversByAlbumId }: DrawingContext,
   album: Album | undefined,
@@ -19,7 +20,11 @@ export const drawBackground = (
     );
     drawScaledImage(canvas, averagePixel, height);
   } else {
-    canvas.drawPaint(createFill(getArtworkPalette(album?.id ?? '').background));
+    canvas.drawPaint(
+      createFill(
+        album ? getArtworkPalette(album.id).background : COLORS.accent,
+      ),
+    );
   }
 
   const scrim = Skia.Paint();

@@ -1,4 +1,3 @@
-import type { Album } from '@fullspin/contract/albums';
 import { ImageFormat } from '@shopify/react-native-skia';
 
 import {
@@ -8,7 +7,6 @@ import {
   STORY_TEXT,
 } from '../../constants/storyTheme';
 import type { StorySubject } from '../../types/story';
-import { getTierAlbums } from '../listEdits';
 import { createAlbumBlock } from './albumLayout';
 import { stackBlocks } from './blocks';
 import { drawBackground } from './drawBackground';
@@ -29,9 +27,6 @@ export interface Story {
   attribution: string;
 }
 
-export const getStoryAlbums = (subject: StorySubject): Album[] =>
-  subject.type === 'album' ? [subject.album] : getTierAlbums(subject.tiers);
-
 const drawStory = (
   context: DrawingContext,
   { subject, excerpt, handle, attribution }: Story,
@@ -49,7 +44,7 @@ const drawStory = (
     signature,
   ]);
 
-  drawBackground(context, getStoryAlbums(subject)[0]);
+  drawBackground(context, subject.type === 'album' ? subject.album : undefined);
   column.draw(Math.round((STORY_SIZE.height - column.height) / 2));
 };
 
