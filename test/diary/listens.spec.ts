@@ -106,6 +106,24 @@ test.describe('a diary of two years', () => {
   });
 });
 
+test('figures that load after the rows are not covered by a pinned month', async ({
+  api,
+  app,
+  page,
+}) => {
+  const member = await createMember(api);
+  await postLog(member, await createAlbum(api), { listenedOn: '2026-06-15' });
+  await page.route('**/api/diary/summary', async route => {
+    await getMenuButtons(page).waitFor();
+    await route.fallback();
+  });
+
+  await app.open('/diary', member);
+
+  await expect(getFigure(page, '1 listen')).toBeVisible();
+  await expect(page.getByText('June 2026')).toHaveCount(1);
+});
+
 test('an empty Diary leads to the album picker', async ({ api, app, page }) => {
   await app.open('/diary', await createMember(api));
 
@@ -134,6 +152,15 @@ test.describe('a diary of 10,000 logs', () => {
 
     await expect(getMenuButtons(page).first()).toBeVisible();
     expect(await getMenuButtons(page).count()).toBeLessThan(50);
+  });
+
+  test('a month stays pinned while its rows scroll', async ({ page }) => {
+    await scrollToRow(
+      page.getByTestId('diary-listens'),
+      page.getByText('Volume 50', { exact: true }),
+    );
+
+    await expect(page.getByText('December 2025').last()).toBeInViewport();
   });
 
   test('editing a deep row keeps it in view and reloads no page', async ({

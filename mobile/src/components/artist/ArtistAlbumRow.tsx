@@ -1,7 +1,7 @@
 import { type Album, getReleaseYear } from '@fullspin/contract/albums';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -14,6 +14,9 @@ import LogButton from '../log/LogButton';
 import StarInput from '../StarInput';
 import Stars from '../Stars';
 import Touchable from '../Touchable';
+
+/** Below this width the bookmark moves beside the star input, to leave room for the title. */
+const COMPACT_MAX_WIDTH = 350;
 
 interface Props {
   album: Album;
@@ -32,6 +35,9 @@ const ArtistAlbumRow = ({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const rateAlbum = useRateAlbum();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < COMPACT_MAX_WIDTH;
+  const bookmark = <BookmarkButton album={album} variant="icon" />;
   const { title } = album;
   const details = joinDetails([
     getReleaseYear(album.releaseDate),
@@ -66,7 +72,7 @@ const ArtistAlbumRow = ({
           )}
           <Stars value={stars ?? 0} />
         </Touchable>
-        <BookmarkButton album={album} variant="icon" />
+        {!isCompact && bookmark}
         <LogButton album={album} />
       </View>
       {isExpanded && (
@@ -76,6 +82,7 @@ const ArtistAlbumRow = ({
             value={stars}
             onChange={nextStars => rateAlbum(album, stars, nextStars)}
           />
+          {isCompact && bookmark}
         </View>
       )}
     </View>
@@ -99,5 +106,11 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.row,
   },
-  input: { alignItems: 'center', paddingBottom: SPACING.row },
+  input: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    alignItems: 'center',
+    paddingBottom: SPACING.row,
+  },
 });

@@ -38,7 +38,7 @@ export default DiaryFigures;
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    paddingHorizontal: SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },

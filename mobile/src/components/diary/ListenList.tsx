@@ -2,7 +2,9 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useDiaryLogs } from '../../hooks/useDiaryLogs';
 import type { Resource } from '../../hooks/useResource';
 import type { DiaryTotals } from '../../redux/outbox/diaryProjections';
@@ -69,12 +71,12 @@ const ListenList = ({ year, query, totals }: Props): ReactElement => {
       getItemType={getRowType}
       stickyHeaderIndices={headerIndices}
       ListHeaderComponent={
-        <>
+        <View style={styles.header}>
           <RejectedWrites />
           {periodTotals && periodTotals.listenCount > 0 && (
             <DiaryFigures totals={periodTotals} />
           )}
-        </>
+        </View>
       }
       emptyState={
         query ? (
@@ -104,3 +106,8 @@ const ListenList = ({ year, query, totals }: Props): ReactElement => {
 };
 
 export default ListenList;
+
+const styles = StyleSheet.create({
+  // Under an empty header FlashList pins the first month, which then covers figures that load later.
+  header: { minHeight: SPACING.xs },
+});

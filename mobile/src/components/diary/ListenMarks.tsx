@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { ReactElement } from 'react';
@@ -7,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import type { LocalLog } from '../../redux/outbox/projections';
-import AppText from '../AppText';
+import WaitingLabel from '../log/WaitingLabel';
 import Stars from '../Stars';
 
 const ICON_PROPS = { color: COLORS.secondary, size: SIZES.smallIcon };
@@ -32,14 +31,7 @@ const ListenMarks = ({ log }: Props): ReactElement => {
           <TextAlignStart {...ICON_PROPS} />
         </View>
       )}
-      {log.isWaitingToSync && (
-        <View style={styles.syncState}>
-          <CloudOff {...ICON_PROPS} />
-          <AppText variant="time" color="secondary" style={styles.syncText}>
-            {t('log.waitingToSync')}
-          </AppText>
-        </View>
-      )}
+      {log.isWaitingToSync && <WaitingLabel />}
     </View>
   );
 };
@@ -54,11 +46,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xxs,
   },
-  syncState: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-  },
-  syncText: { flexShrink: 1 },
 });

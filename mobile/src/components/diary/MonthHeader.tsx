@@ -21,6 +21,7 @@ const MonthHeader = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { formatMonthAndYear } = useFormatters();
+  const name = formatMonthAndYear(`${month}-01`);
   return (
     <View
       accessible
@@ -29,7 +30,7 @@ const MonthHeader = ({
       style={styles.header}
     >
       <AppText variant="label" isBold style={styles.month}>
-        {formatMonthAndYear(`${month}-01`)}
+        {name.charAt(0).toUpperCase() + name.slice(1)}
       </AppText>
       {listenCount !== undefined && (
         <AppText variant="label" color="secondary">

@@ -20,7 +20,6 @@ import type { CountField } from './RankedBar';
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_WIDTH = 56;
-const MIN_COLUMN_WIDTH = 16;
 const CHARACTER_WIDTH = TYPOGRAPHY.time.fontSize * 0.6;
 
 interface Column {
@@ -48,12 +47,12 @@ const ColumnChart = ({
   const { formatNumber } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const maxValue = Math.max(1, ...columns.map(({ value }) => value));
+  // One extra character separates adjacent labels.
   const maxTextLength = Math.max(
     formatNumber(maxValue).length,
-    ...columns.map(({ label }) => label.length),
+    ...columns.map(({ label }) => label.length + 1),
   );
-  const minWidth =
-    Math.max(MIN_COLUMN_WIDTH, maxTextLength * CHARACTER_WIDTH) * fontScale;
+  const minWidth = maxTextLength * CHARACTER_WIDTH * fontScale;
 
   return (
     <ScrollView
