@@ -2,10 +2,6 @@ import type { DatabaseTransaction } from '../../db/database';
 import { EXPORT_FORMAT, EXPORT_VERSION } from './exportFormat';
 import { JSON_SECTIONS } from './jsonSections';
 
-// A streaming parser's decoder drops an unescaped U+FEFF inside a string as a byte-order mark.
-const serializeRecord = (record: unknown): string =>
-  JSON.stringify(record).replaceAll('\uFEFF', '\\ufeff');
-
 /** Yields the text of the export's JSON file, with one record per line. */
 export async function* generateJsonFile(
   snapshot: DatabaseTransaction,
@@ -18,7 +14,9 @@ export async function* generateJsonFile(
     yield isSingleRecord ? `,\n"${name}":` : `,\n"${name}":[`;
     let separator = '\n';
     for await (const records of readRecords(snapshot, userId)) {
-      yield separator + records.map(serializeRecord).join(',\n');
+      yield (
+        separator + records.map(record => JSON.stringify(record)).join(',\n')
+      );
       separator = ',\n';
     }
     if (!isSingleRecord) {

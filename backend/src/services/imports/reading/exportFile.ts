@@ -1,7 +1,6 @@
 import path from 'node:path';
 
 import { LIMITS } from '@fullspin/contract/limits';
-import { JSONParser } from '@streamparser/json';
 import yauzl from 'yauzl';
 
 import { AppError } from '../../../core/errors';
@@ -11,8 +10,9 @@ import {
   EXPORT_VERSION,
 } from '../../export/exportFormat';
 import type { ExportRecord, HistoryFile } from '../types';
-import { RECORD_MAX_BYTES, splitIntoChunks } from './byteChunks';
+import { splitIntoChunks } from './byteChunks';
 import { isRestoredSection, parseExportRecord } from './exportEntries';
+import { readJsonMembers } from './jsonMembers';
 
 const ARCHIVE_MAX_ENTRY_COUNT = 100;
 
@@ -69,36 +69,17 @@ const assertSupportedExport = (metadata: Record<string, unknown>): void => {
 async function* readExportRecords(
   chunks: AsyncIterable<Buffer>,
 ): AsyncGenerator<ExportRecord, void> {
-  const parser = new JSONParser({
-    paths: ['$.format', '$.version', '$.*.*'],
-    keepStack: false,
-  });
   const metadata: Record<string, unknown> = {};
-  const parsedRecords: ExportRecord[] = [];
-  let recordByteCount = 0;
-  parser.onValue = ({ key, value, stack: [, section] }) => {
-    recordByteCount = 0;
-    if (!section) {
-      metadata[String(key)] = value;
-    } else if (isRestoredSection(section.key)) {
-      parsedRecords.push(parseExportRecord(section.key, value));
-    }
-  };
-
   try {
-    for await (const chunk of chunks) {
-      recordByteCount += chunk.length;
-      if (recordByteCount > RECORD_MAX_BYTES) {
-        throw createInvalidExportError();
+    for await (const [name, value] of readJsonMembers(chunks)) {
+      if (isRestoredSection(name)) {
+        yield parseExportRecord(name, value);
+      } else if (name === 'format' || name === 'version') {
+        metadata[name] = value;
       }
-      parser.write(chunk);
-      yield* parsedRecords.splice(0);
     }
   } catch (error) {
     throw error instanceof AppError ? error : createInvalidExportError(error);
-  }
-  if (!parser.isEnded) {
-    throw createInvalidExportError();
   }
   assertSupportedExport(metadata);
 }
