@@ -64,6 +64,7 @@ test.each([
   ['Belle and Sebastian|Tigermilk|1996', 'Belle & Sebastian|Tigermilk|1996'],
   ['Pavement|Wowee Zowee|1995', 'Pavement|Wowee Zowee (Deluxe Edition)|1995'],
   ['Seal|Seal|1994', 'Seal|Seal|1994'],
+  ['Seal|Seal|1,994', 'Seal|Seal|1994'],
   ['Seal|Seal [II]|1994', 'Seal|Seal|1994'],
   ['フィッシュマンズ [Fishmans]|Long Season|1996', 'Fishmans|Long Season|1996'],
   ['Kino|Группа крови (Gruppa krovi)|1988', 'Кино|Группа крови|1988'],
@@ -77,8 +78,9 @@ test.each([
 test.each([
   ['Seal|Seal|', 'namesakes and no year'],
   ['Tindersticks|Tindersticks|1994', 'two namesakes one year away'],
+  ['Seal|Seal|1992', 'namesakes and no exact year'],
   ['Twin Band|Twice|2005', 'two namesakes of that year'],
-  ['Seal|Seal [II]|1992', 'a nickname and another year'],
+  ['Fishmans|Long Season [Second]|1997', 'a nickname and another year'],
   ['The Cure|Disintegration|1992', 'a year that is three away'],
   ['The Cure|Disintegration [Live]|1989', 'another recording'],
   ['Led Zeppelin|Led Zeppelin|1969', 'only a longer title'],
@@ -103,4 +105,14 @@ test('two members share one member-added album', async () => {
   const second = await importLine('garage band|TAPE ONE|2011');
 
   expect(second.album.id).toBe(first.album.id);
+});
+
+test('one name in consecutive years of a file is two albums', async () => {
+  const { result } = await importHistory(api, await createMember(api), [
+    'Artist,Album,Year,Stars',
+    'Fishmans,Long Season,1995,3',
+    'Fishmans,Long Season,1996,5',
+  ]);
+
+  expect(result).toMatchObject({ ratingCount: 2, unmatchedAlbumCount: 1 });
 });

@@ -7,6 +7,7 @@ export default `
     file jsonb,
     options jsonb,
     preview jsonb,
+    namesake_keys text[] not null default '{}',
     processed_row_count integer not null default 0,
     last_rated_album_id bigint not null default 0,
     failure_count integer not null default 0,

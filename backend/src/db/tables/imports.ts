@@ -21,6 +21,8 @@ export interface ImportTables {
     file: Generated<ImportFile>;
     options: Generated<ImportOptions>;
     preview: Generated<ImportPreview>;
+    /** The album names that the file lists in consecutive years. */
+    namesake_keys: Generated<string[]>;
     processed_row_count: Generated<number>;
     /** The cursor of the rating phase, which follows the last batch. */
     last_rated_album_id: Generated<string>;

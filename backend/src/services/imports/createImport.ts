@@ -33,7 +33,7 @@ const stageFile = async (
   }
 
   const { options, questions } = inferOptions(survey, file);
-  const { preview, hasRefusedBareRows } = await buildPreview(
+  const { preview, namesakeKeys, hasRefusedBareRows } = await buildPreview(
     db,
     importId,
     format,
@@ -50,6 +50,7 @@ const stageFile = async (
       file: { format, rowCount, ignoredColumnNames, questions, ambiguousDate },
       options,
       preview,
+      namesake_keys: namesakeKeys,
     })
     .where('id', '=', importId)
     .execute();

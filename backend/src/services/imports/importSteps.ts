@@ -5,6 +5,7 @@ import { isDatabaseUnavailable } from '../../db/errors';
 import { enqueueJob } from '../../db/jobQueue';
 import type { ImportTables } from '../../db/tables/imports';
 import { runUserTransaction } from '../../db/userTransaction';
+import { markNamesakes } from './matching/fileNamesakes';
 import { buildHistoryRow } from './reading/historyRows';
 import { BATCH_SIZE, takeRecordBatch } from './recordBatches';
 import { importBatch } from './writing/batchImport';
@@ -44,6 +45,7 @@ const advanceImport = async (
     const rows = records.map(record =>
       buildHistoryRow(record, file.format, options),
     );
+    markNamesakes(rows, storedImport.namesake_keys);
     await importBatch(transaction, userId, id, rows);
     return {
       processed_row_count: storedImport.processed_row_count + rows.length,

@@ -9,6 +9,7 @@ import type {
 import { groupBy } from '../../core/collections';
 import type { Database } from '../../db/database';
 import { getReferenceKey } from './matching/albumNames';
+import { type NamesakeSurvey, surveyNamesakes } from './matching/fileNamesakes';
 import { createExcerpt } from './reading/excerpts';
 import { buildHistoryRow } from './reading/historyRows';
 import { normalizeScore, parseScore, roundToStars } from './reading/scores';
@@ -21,6 +22,12 @@ import type {
 } from './types';
 
 const SAMPLE_ROW_COUNT = 5;
+
+interface FileAnalysis {
+  preview: ImportPreview;
+  namesakeKeys: string[];
+  hasRefusedBareRows: boolean;
+}
 
 const getFirstReview = (entry: HistoryEntry): SourceReview | undefined =>
   entry.log?.review ?? entry.undatedReviews?.[0];
@@ -85,7 +92,7 @@ export const buildPreview = async (
   importId: string,
   format: ImportFormat,
   options: ImportOptions,
-): Promise<{ preview: ImportPreview; hasRefusedBareRows: boolean }> => {
+): Promise<FileAnalysis> => {
   const preview: ImportPreview = {
     logCount: 0,
     ratingCount: 0,
@@ -98,6 +105,10 @@ export const buildPreview = async (
   };
   const ratedAlbumKeys = new Set<string>();
   const rowCountsByScore = new Map<string, number>();
+  const namesakeSurvey: NamesakeSurvey = {
+    yearsByKey: new Map(),
+    namesakeKeys: new Set(),
+  };
   let hasRefusedBareRows = false;
 
   for await (const records of readRecordBatches(db, importId)) {
@@ -109,6 +120,7 @@ export const buildPreview = async (
         continue;
       }
       addAcceptedRow(preview, row);
+      surveyNamesakes(namesakeSurvey, row.entry.album);
       if (row.entry.rating) {
         ratedAlbumKeys.add(getReferenceKey(row.entry.album));
         const score = record.type === 'table' && record.fields.score;
@@ -120,5 +132,9 @@ export const buildPreview = async (
   }
   preview.ratingCount = ratedAlbumKeys.size;
   preview.scoreRanges = buildScoreRanges(rowCountsByScore, options.scale);
-  return { preview, hasRefusedBareRows };
+  return {
+    preview,
+    namesakeKeys: [...namesakeSurvey.namesakeKeys],
+    hasRefusedBareRows,
+  };
 };

@@ -28,10 +28,10 @@ const saveOptions = async (
   if (isDeepStrictEqual(options, historyImport.options)) {
     return;
   }
-  const { preview } = await buildPreview(db, id, format, options);
+  const { preview, namesakeKeys } = await buildPreview(db, id, format, options);
   await db
     .updateTable('imports')
-    .set({ options, preview })
+    .set({ options, preview, namesake_keys: namesakeKeys })
     .where('id', '=', id)
     .where('state', '=', 'preview')
     .execute();

@@ -67,6 +67,7 @@ export interface AlbumReference extends AddAlbumInput {
   /** The album's id on the server that exported it. */
   id?: string;
   romanisedArtistName?: string;
+  requiresExactYear?: boolean;
 }
 
 export type SourceReview = Omit<Review, 'likeCount'>;

@@ -63,6 +63,7 @@ export const findCatalogueMatches = async (
     artistKeys: getArtistKeys(reference),
     titleKeys: getTitleKeys(reference.title),
     year: reference.year ?? null,
+    requiresExactYear: reference.requiresExactYear,
   }));
   const lookups = subjects.flatMap(({ artistKeys, titleKeys }, index) =>
     artistKeys.flatMap(artistKey =>

@@ -3,10 +3,13 @@ import type { TitleKeys } from './albumNames';
 export interface MatchSubject {
   titleKeys: TitleKeys;
   year: number | null;
+  requiresExactYear?: boolean;
 }
 
-export interface Candidate extends MatchSubject {
+export interface Candidate {
   id: string;
+  titleKeys: TitleKeys;
+  year: number | null;
 }
 
 type MatchRule = (subject: MatchSubject, candidate: Candidate) => boolean;
@@ -28,6 +31,9 @@ const isRelatedTitle: MatchRule = ({ titleKeys }, candidate) =>
   haveCommonKey(titleKeys.nicknameKeys, candidate.titleKeys.editionKeys) ||
   haveCommonKey(titleKeys.editionKeys, candidate.titleKeys.nicknameKeys);
 
+const hasCompatibleYear: MatchRule = (subject, { year }) =>
+  year === null || subject.year === null || Math.abs(year - subject.year) <= 1;
+
 const TITLE_RULES = [hasSameTitle, isBaseEdition, isAnyEdition];
 
 /**
@@ -39,31 +45,21 @@ export const selectCertainMatch = (
   candidates: Candidate[],
 ): string | undefined => {
   const related = candidates.filter(each => isRelatedTitle(subject, each));
-  const selectByYearDifference = (difference: number): Candidate[] =>
-    related.filter(
-      ({ year }) =>
-        year !== null &&
-        subject.year !== null &&
-        Math.abs(year - subject.year) === difference,
-    );
-  const applyTitleRules = (
-    albums: Candidate[],
-    rules: MatchRule[],
-  ): Candidate[][] =>
-    rules.map(rule => albums.filter(album => rule(subject, album)));
-
-  // An unknown year cannot tell namesakes of different years apart.
-  const isSingleYear = new Set(related.map(({ year }) => year)).size === 1;
-  const unknownYearMatches = related.filter(
-    ({ year }) => isSingleYear && (year === null || subject.year === null),
+  const sameYear = related.filter(
+    ({ year }) => year !== null && year === subject.year,
   );
+  // Only an exact year can tell namesakes apart, and the catalogue may lack one of a series.
+  const hasNamesakes = new Set(related.map(({ year }) => year)).size > 1;
+  const compatibleYear =
+    hasNamesakes || subject.requiresExactYear
+      ? []
+      : related.filter(each => hasCompatibleYear(subject, each));
+
+  const applyRules = (albums: Candidate[], rules: MatchRule[]): Candidate[][] =>
+    rules.map(rule => albums.filter(album => rule(subject, album)));
   const bestMatches = [
-    ...applyTitleRules(selectByYearDifference(0), [
-      ...TITLE_RULES,
-      isRelatedTitle,
-    ]),
-    ...applyTitleRules(selectByYearDifference(1), TITLE_RULES),
-    ...applyTitleRules(unknownYearMatches, TITLE_RULES),
+    ...applyRules(sameYear, [...TITLE_RULES, isRelatedTitle]),
+    ...applyRules(compatibleYear, TITLE_RULES),
   ].find(matches => matches.length > 0);
   return bestMatches?.length === 1 ? bestMatches[0]?.id : undefined;
 };

@@ -15,6 +15,8 @@ import { normalizeScore, parseScore, roundToStars } from './scores';
 import type { TableFormat } from './tableFormats';
 
 const EMPTY_VALUE_MARKER = /^([-–—?]+|#?n\/?a|nr|none|null|unrated|unknown)$/i;
+// A spreadsheet can format a year as a number: "1,997".
+const GROUPED_YEAR = /^(\d)\D(\d{3})$/;
 const TRUE_VALUE = /^(yes|y|true|1)$/i;
 
 /** Thrown by a field reader to refuse the row. It is not an `Error`, because a stack trace per row is slow. */
@@ -61,7 +63,8 @@ const readName = (text: string): string =>
 
 /** An unreadable year counts as unknown, which is no reason to lose the row. */
 const readYear = (text: string = ''): number | null => {
-  const year = Number(/\d{4}/.exec(text)?.[0]);
+  const ungroupedText = text.replace(GROUPED_YEAR, '$1$2');
+  const year = Number(/\d{4}/.exec(ungroupedText)?.[0]);
   return isValidReleaseYear(year) ? year : null;
 };
 
