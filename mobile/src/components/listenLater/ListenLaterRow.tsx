@@ -1,5 +1,5 @@
 import type { ListenLaterItem } from '@fullspin/contract/listenLater';
-import { memo, type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
@@ -35,11 +35,28 @@ const ListenLaterRow = ({ item }: Props): ReactElement => {
   const removeItem = (): void =>
     requireMember(() => removeFromListenLater(item));
 
-  const completeSwipe = (): void => {
-    // The list recycles this row for another item, so it must not stay open.
-    swipeableRef.current?.close();
-    removeItem();
-  };
+  const removeItemRef = useRef(removeItem);
+  useEffect(() => {
+    removeItemRef.current = removeItem;
+  });
+
+  // New handlers would make Swipeable rebuild its worklets each time the list recycles this row.
+  const swipeHandlers = useMemo(
+    () => ({
+      onSwipeableOpenStartDrag: () => {
+        isSwipingRef.current = true;
+      },
+      onSwipeableClose: () => {
+        isSwipingRef.current = false;
+      },
+      onSwipeableWillOpen: () => {
+        // The row is reused for another item, so it must not stay open.
+        swipeableRef.current?.close();
+        removeItemRef.current();
+      },
+    }),
+    [],
+  );
 
   // Releasing a mouse after a swipe also fires the row's press.
   const openAlbum = (): void => {
@@ -53,9 +70,7 @@ const ListenLaterRow = ({ item }: Props): ReactElement => {
       ref={swipeableRef}
       rightThreshold={REMOVAL_DISTANCE}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
-      onSwipeableWillOpen={completeSwipe}
+      {...swipeHandlers}
       renderRightActions={() => (
         <View aria-hidden style={styles.removal}>
           <AppText variant="secondary" isBold>

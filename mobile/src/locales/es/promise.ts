@@ -1,7 +1,7 @@
 import type en from '../en/promise';
 
 export default {
-  title: 'Nuestra promesa',
+  title: 'La promesa',
   free: {
     title: 'Todas las funciones son gratis',
     paragraphs: [
