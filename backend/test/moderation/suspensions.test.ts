@@ -1,8 +1,6 @@
-import { once } from 'node:events';
+import { expect, test } from 'vitest';
 
-import { expect, onTestFinished, test } from 'vitest';
-
-import { REALTIME_CHANNEL } from '../../src/services/realtime';
+import { connectMember } from '../support/chat';
 import { updateProfileRow } from '../support/factories';
 import {
   createModerator,
@@ -29,19 +27,14 @@ test("a suspended member's next write is refused", async () => {
   expect(body.error.status).toBe('suspended');
 });
 
-test('suspending publishes a disconnect for all sockets of the member', async () => {
-  const client = await api.context.pool.connect();
-  onTestFinished(() => client.release(true));
-  await client.query(`listen ${REALTIME_CHANNEL}`);
-  const notification = once(client, 'notification');
+test("suspending closes the member's socket", async () => {
+  const apiUrl = await api.server.listen({ host: '127.0.0.1', port: 0 });
+  const { author, report } = await createOpenReport(api, 'profile');
+  const connection = await connectMember(apiUrl, author);
 
-  const member = await createSuspendedMember();
+  await postResolution(moderator, report, { suspendAuthor: true });
 
-  const [{ payload }] = await notification;
-  expect(JSON.parse(payload)).toEqual({
-    type: 'disconnect',
-    userId: member.id,
-  });
+  expect(await connection.closeCode).toBe(1008);
 });
 
 test('a suspended member is listed', async () => {
