@@ -46,6 +46,8 @@ interface Props<Item> extends Omit<
   errorFooter?: ReactNode;
   /** Shown after the last page. */
   footer?: ReactNode;
+  /** The list scrolls to the top whenever this value changes. */
+  scrollResetKey?: string;
 }
 
 /** A virtualized list with paging, pull-to-refresh, and loading, error and empty states. */
@@ -56,12 +58,18 @@ const PagedList = <Item,>({
   errorTitle,
   errorFooter,
   footer,
+  scrollResetKey,
   ...listProps
 }: Props<Item>): ReactElement => {
   const listRef = useRef<FlashListRef<Item>>(null);
   const paddingBottom = useBottomInset();
   const { isRefreshing, refresh } = useRefresh(resource.refetch);
   useScrollToTop(listRef);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [scrollResetKey]);
 
   const { error, hasNextPage = false, isFetching, fetchNextPage } = resource;
 

@@ -68,11 +68,7 @@ const ListenLaterScreen = (): ReactElement => {
           autoFocus
         />
       )}
-      <ListenLaterList
-        filters={filters}
-        onChangeFilters={setFilters}
-        isSearchOpen={isSearchOpen}
-      />
+      <ListenLaterList filters={filters} onChangeFilters={setFilters} />
     </Screen>
   );
 };

@@ -23,14 +23,9 @@ import RejectedChanges from './RejectedChanges';
 interface Props {
   filters: ItemFilters;
   onChangeFilters: (filters: ItemFilters) => void;
-  isSearchOpen: boolean;
 }
 
-const ListenLaterList = ({
-  filters,
-  onChangeFilters,
-  isSearchOpen,
-}: Props): ReactElement => {
+const ListenLaterList = ({ filters, onChangeFilters }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { items, ...resource } = useListenLater();
@@ -81,8 +76,7 @@ const ListenLaterList = ({
 
   return (
     <PagedList
-      // The key resets the scroll position, so that search results start at the top.
-      key={String(isSearchOpen)}
+      scrollResetKey={filters.query}
       resource={resource}
       items={matchingItems}
       keyExtractor={item => item.album.id}
