@@ -33,6 +33,14 @@ for (const [artistName, title, popularity, releaseDate] of [
   await createAlbum(api, { artistName, title, popularity, releaseDate });
 }
 
+const listAllIds = async (query, cursor = '') => {
+  const { body } = await api.guest.get(buildSearchUrl(query, { cursor }));
+  const laterIds = body.nextCursor
+    ? await listAllIds(query, body.nextCursor)
+    : [];
+  return [...body.items.map(item => item.id), ...laterIds];
+};
+
 const createAlbums = async (count, getFields) => {
   const albums = [];
   for (let index = 0; index < count; index += 1) {
@@ -155,19 +163,37 @@ test('paging lists 300 equal matches, and one added midway, exactly once', async
   const albums = await createAlbums(300, index => ({
     title: `Nocturne ${100 + index}`,
   }));
-  const listedIds = [];
+  const { body: firstPage } = await api.guest.get(buildSearchUrl('nocturne'));
 
-  let cursor = '';
-  do {
-    const { body } = await api.guest.get(
-      buildSearchUrl('nocturne', { cursor }),
-    );
-    if (!cursor) {
-      albums.push(await createAlbum(api, { title: 'Nocturne 999' }));
-    }
-    listedIds.push(...body.items.map(item => item.id));
-    cursor = body.nextCursor;
-  } while (cursor);
+  albums.push(await createAlbum(api, { title: 'Nocturne 999' }));
+  const listedIds = [
+    ...firstPage.items.map(item => item.id),
+    ...(await listAllIds('nocturne', firstPage.nextCursor)),
+  ];
 
   expect(listedIds).toEqual(albums.map(album => album.id));
+});
+
+test('a long unfinished word matches by all of its characters', async () => {
+  const album = await createAlbum(api, { title: 'Marble Stations' });
+  await createAlbum(api, { title: 'Marble Statues' });
+
+  expect(await searchIds(api.guest, 'marble stati')).toEqual([album.id]);
+});
+
+test('paging continues through every tier', async () => {
+  const albums = await createAlbums(90, index => ({
+    title: `Prelude ${100 + index}`,
+  }));
+  for (const [index, { id }] of albums.entries()) {
+    await api.db
+      .updateTable('album_search')
+      .set({ tier: index % 3 })
+      .where('id', '=', id)
+      .execute();
+  }
+
+  const listedIds = await listAllIds('prelude');
+
+  expect(listedIds.sort()).toEqual(albums.map(album => album.id).sort());
 });

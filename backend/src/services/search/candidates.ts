@@ -5,66 +5,79 @@ import {
   MEMBER_ADDED_TIER,
   type SearchTableName,
 } from './searchIndex';
+import { removePrefixScans } from './tokens';
 
-/** The number of token matches, taken by weight, that are ranked. Later pages list the rest by id. */
+/** The number of token matches, taken by weight, that are ranked. Later pages list the rest. */
 export const RANKED_MATCH_COUNT = 40;
 const MEMBER_ADDED_MAX_COUNT = 500;
 
 /** Selects the columns `id`, `tier` and `is_exact`. */
 export type CandidatesQuery = RawBuilder<unknown>;
 
-// The tier is a literal, so that a generic plan can use its partial index. The subquery
-// hides `tokenQuery` from the planner, which then keeps that plan instead of replanning.
-const selectTierMatches = (
-  tableName: SearchTableName,
-  tier: number,
-  tokenQuery: string,
-): RawBuilder<unknown> => sql`
-  select id, tier, false as is_exact from ${sql.raw(`${tableName} where tier = ${tier}`)}
-  and tokens @@ (select ${tokenQuery}::tsquery)
-`;
+export interface TokenSearch {
+  tableName: SearchTableName;
+  /** A tsquery literal. */
+  tokenQuery: string;
+  wordCount: number;
+}
 
-/** Selects the exact matches and the heaviest token matches. A tier is read only if the earlier ones have too few. */
+// The tier is a literal, so that a generic plan can use its partial index. The subqueries
+// hide the parameters from the planner, which then keeps that plan instead of replanning.
+const selectTierMatches = (
+  { tableName, tokenQuery, wordCount }: TokenSearch,
+  tier: number,
+): RawBuilder<unknown> => {
+  // GIN reads all matches of a prefix scan, however rare the other words are, so it is left to
+  // the row filter. `is true` keeps that filter from becoming an index condition.
+  const indexQuery = wordCount > 1 ? removePrefixScans(tokenQuery) : tokenQuery;
+  return sql`
+    select id, tier, false as is_exact from ${sql.raw(`${tableName} where tier = ${tier}`)}
+    and tokens @@ (select ${indexQuery}::tsquery)
+    and (tokens @@ (select ${tokenQuery}::tsquery)) is true
+  `;
+};
+
+/** Concatenates the catalogue's tiers up to `limit` rows. A tier is read only if the earlier ones have too few. */
+const concatenateTiers = (
+  selectTier: (tier: number) => RawBuilder<unknown>,
+  limit: RawBuilder<number>,
+): RawBuilder<unknown> => {
+  const tierQueries = CATALOGUE_TIERS.map(
+    tier => sql`(${selectTier(tier)} limit ${limit})`,
+  );
+  return sql`${sql.join(tierQueries, sql` union all `)} limit ${limit}`;
+};
+
+/** Selects the exact matches and the heaviest token matches. */
 export const selectTopCandidates = (
-  tableName: SearchTableName,
-  tokenQuery: string,
+  search: TokenSearch,
   exactIdsQuery: RawBuilder<unknown>,
 ): CandidatesQuery => {
-  const limit = sql.lit(RANKED_MATCH_COUNT);
-  const tierQueries = CATALOGUE_TIERS.map(
-    tier =>
-      sql`(${selectTierMatches(tableName, tier, tokenQuery)} order by weight desc, id limit ${limit})`,
-  );
+  const selectByWeight = (tier: number): RawBuilder<unknown> =>
+    sql`${selectTierMatches(search, tier)} order by weight desc, id`;
   return sql`
     select id, min(tier) as tier, bool_or(is_exact) as is_exact from (
       select id, 0 as tier, true as is_exact from (${exactIdsQuery}) as exact_matches
       union all
-      (${sql.join(tierQueries, sql` union all `)} limit ${limit})
+      (${concatenateTiers(selectByWeight, sql.lit(RANKED_MATCH_COUNT))})
       union all
-      (
-        ${selectTierMatches(tableName, MEMBER_ADDED_TIER, tokenQuery)}
-        order by weight desc, id limit ${sql.lit(MEMBER_ADDED_MAX_COUNT)}
-      )
+      (${selectByWeight(MEMBER_ADDED_TIER)} limit ${sql.lit(MEMBER_ADDED_MAX_COUNT)})
     ) as matches group by id
   `;
 };
 
-/** Selects the catalogue's token matches after `afterId`, except `rankedIds`. */
+/** Selects the catalogue's token matches, except `rankedIds`, in tier and id order from after `position`. */
 export const selectRemainingCandidates = (
-  tableName: SearchTableName,
-  tokenQuery: string,
+  search: TokenSearch,
   rankedIds: string[],
-  afterId: string,
+  position: { tier: number; id: string },
   limit: number,
-): CandidatesQuery => sql`
-  select * from (
-    ${sql.join(
-      CATALOGUE_TIERS.map(tier =>
-        selectTierMatches(tableName, tier, tokenQuery),
-      ),
-      sql` union all `,
-    )}
-    offset 0
-  ) as matches
-  where id > ${afterId} and id <> all(${rankedIds}) order by id limit ${limit}
-`;
+): CandidatesQuery =>
+  concatenateTiers(
+    tier => sql`
+      select * from (${selectTierMatches(search, tier)} offset 0) as matches
+      where (tier, id) > (${position.tier}, ${position.id}) and id <> all(${rankedIds})
+      order by id
+    `,
+    sql.val(limit),
+  );

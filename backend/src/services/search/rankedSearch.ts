@@ -18,10 +18,12 @@ import {
 import { buildLiteralQuery, type ParsedQuery, parseQuery } from './parsedQuery';
 import { buildCorrectedQuery, buildPartialQuery } from './relaxedQueries';
 import type { Candidate } from './scoring';
-import type { SearchTableName } from './searchIndex';
+import { CATALOGUE_TIERS, type SearchTableName } from './searchIndex';
 
 const RELAXED_MATCH_PENALTY = 4;
-const UNRANKED_SCORE = -100;
+/** The score of an unranked match, by tier. Every ranked match scores higher. */
+const UNRANKED_SCORES = CATALOGUE_TIERS.map(tier => -100 - tier);
+const CONCLUSIVE_WORD_COUNT = 3;
 const CONCLUSIVE_MATCH_COUNT = 5;
 
 // With a null viewer PostgreSQL would prefer a custom plan, and replan every search by a guest.
@@ -53,10 +55,15 @@ interface Match<Row> extends Position {
 const comparePositions = (first: Position, second: Position): number =>
   second.score - first.score || Number(first.id) - Number(second.id);
 
-/** A few obscure matches may be accidental, and hide the popular name that was mistyped. */
-const isConclusive = (matches: Match<Candidate>[]): boolean =>
+/** A few obscure matches of a short query may be accidental, and hide the popular name that was mistyped. */
+const isConclusive = (
+  { words }: ParsedQuery,
+  matches: Match<Candidate>[],
+): boolean =>
   matches.length >= CONCLUSIVE_MATCH_COUNT ||
-  matches.some(({ row }) => row.tier === 0);
+  matches.some(
+    ({ row }) => row.tier === 0 || words.length >= CONCLUSIVE_WORD_COUNT,
+  );
 
 /** Tries the query as typed, then corrected, then partially. Returns the sorted matches and the last tsquery. */
 const rankMatches = async <Row extends Candidate>(
@@ -71,8 +78,11 @@ const rankMatches = async <Row extends Candidate>(
     penalty: number,
   ): Promise<Match<Row>[]> => {
     const candidates = selectTopCandidates(
-      target.tableName,
-      tokenQuery,
+      {
+        tableName: target.tableName,
+        tokenQuery,
+        wordCount: query.words.length,
+      },
       exactIds,
     );
     const { rows } = await target
@@ -87,7 +97,7 @@ const rankMatches = async <Row extends Candidate>(
 
   let tokenQuery = buildLiteralQuery(query);
   let matches = await findMatches(tokenQuery, 0);
-  if (!isConclusive(matches)) {
+  if (!isConclusive(query, matches)) {
     tokenQuery = await buildCorrectedQuery(db, query);
     const literalIds = matches.map(match => match.id);
     const correctedMatches = await findMatches(
@@ -128,10 +138,13 @@ export const searchRanked = async <Row extends Candidate, Item>(
   );
   if (pageMatches.length <= limit && matches.length >= RANKED_MATCH_COUNT) {
     const candidates = selectRemainingCandidates(
-      target.tableName,
-      tokenQuery,
+      {
+        tableName: target.tableName,
+        tokenQuery,
+        wordCount: query.words.length,
+      },
       matches.map(match => match.id),
-      score === UNRANKED_SCORE ? id : '0',
+      { tier: UNRANKED_SCORES.indexOf(score), id },
       limit + 1,
     );
     const { rows } = await target
@@ -139,7 +152,7 @@ export const searchRanked = async <Row extends Candidate, Item>(
       .execute(db);
     pageMatches.push(
       ...rows
-        .map(row => ({ id: row.id, score: UNRANKED_SCORE, row }))
+        .map(row => ({ id: row.id, score: UNRANKED_SCORES[row.tier]!, row }))
         .sort(comparePositions),
     );
   }

@@ -8,6 +8,8 @@ import { isWithinOneEdit, listEdits, listSplits } from './spelling';
 import { buildWordQuery, joinWithAnd, joinWithOr } from './tokens';
 
 const YEAR = /^(19|20)\d\d$/;
+const CORRECTABLE_MIN_LENGTH = 3;
+const CORRECTED_MAX_WORD_COUNT = 3;
 const PARTIAL_MATCH_MIN_WORD_COUNT = 3;
 
 const findKnownWords = async (
@@ -48,14 +50,18 @@ export const buildCorrectedQuery = async (
   );
   const words = requiredWords.length > 0 ? requiredWords : query.words;
 
-  const hasUnknownWord = query.words.some(word => !knownWords.has(word));
-  const shouldCorrect = (word: string): boolean =>
-    DICTIONARY_WORD.test(word) && !(hasUnknownWord && knownWords.has(word));
+  const correctableWords = query.words.filter(
+    word => word.length >= CORRECTABLE_MIN_LENGTH && DICTIONARY_WORD.test(word),
+  );
+  const unknownWords = correctableWords.filter(word => !knownWords.has(word));
+  const correctedWords = (
+    unknownWords.length > 0 ? unknownWords : correctableWords
+  ).slice(0, CORRECTED_MAX_WORD_COUNT);
   const alternatives = words.map(word => ({
     word,
     corrections: [
       ...listJoinedForms(word, words).map(joinedForm => [joinedForm]),
-      ...(shouldCorrect(word) ? listCorrections(word) : []),
+      ...(correctedWords.includes(word) ? listCorrections(word) : []),
     ],
   }));
   const knownCorrections = await findKnownWords(

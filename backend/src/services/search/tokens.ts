@@ -82,3 +82,12 @@ export const buildWordQuery = (
       return quoteToken(characters.join('')) + (needsPrefixScan ? ':*' : '');
     }),
   );
+
+const PREFIX_SCAN = new RegExp(
+  `'([a-z0-9]{${INDEXED_PREFIX_MAX_LENGTH}})[a-z0-9]+':\\*`,
+  'g',
+);
+
+/** Replaces each prefix scan in `tokenQuery` with its longest indexed prefix. The result matches a superset. */
+export const removePrefixScans = (tokenQuery: string): string =>
+  tokenQuery.replace(PREFIX_SCAN, "'$1'");
