@@ -4,6 +4,7 @@ import {
 } from '../../backend/test/support/chat';
 import { postBlock } from '../../backend/test/support/socialFactory';
 import { expect, test } from '../support/fixtures';
+import { dragByTouch } from '../support/touch';
 
 const NOT_SENT_LABEL = 'Not sent – tap to retry';
 
@@ -146,6 +147,21 @@ test('a message sent during a disconnection appears after it', async ({
   await app.goOnline();
 
   await expect(page.getByText('You missed this')).toBeVisible();
+});
+
+test('scrolling up loads older messages', async ({ api, app, page }) => {
+  for (let number = 1; number <= 55; number++) {
+    await createMessage(api, sender, threadId, `Track ${number}`);
+  }
+  await app.open(`/messages/${threadId}`, recipient);
+  await expect(page.getByText('Track 55')).toBeVisible();
+
+  await expect(async () => {
+    await dragByTouch(page.locator('body'), { y: 400 });
+    await expect(page.getByText('Track 1', { exact: true })).toBeVisible({
+      timeout: 100,
+    });
+  }).toPass({ intervals: [0] });
 });
 
 test('a notification toggle is saved', async ({ app, page }) => {

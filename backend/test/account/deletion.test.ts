@@ -124,6 +124,18 @@ const createMemberWithAllRecords = async () => {
     platform: 'ios',
   });
   await member.post('/imports', historyFile);
+  await api.db
+    .insertInto('import_matches')
+    .values({ user_id: member.id, reference_key: 'a/b', album_id: album.id })
+    .execute();
+  await api.db
+    .insertInto('hidden_targets')
+    .values({
+      target_type: 'profile',
+      target_id: member.id,
+      target_user_id: member.id,
+    })
+    .execute();
   return member;
 };
 

@@ -7,7 +7,7 @@ import { useAppNavigation } from './useAppNavigation';
 import { useAppSelector } from './useAppStore';
 import { useToast } from './useToast';
 
-/** Shows each incoming notification, unless it is for the chat that is on screen. */
+/** Shows each incoming notification, unless it is for a thread that is on screen. */
 export const useNotificationBanner = (): void => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -27,20 +27,19 @@ export const useNotificationBanner = (): void => {
     }
   };
 
-  const isChatOnScreen = (threadId: string): boolean => {
+  const isThreadOnScreen = (threadId: string): boolean => {
     const { routes, index } = navigation.getState();
-    const params = routes[index]?.params;
+    const { name, params = {} } = routes[index] ?? {};
     return (
-      params !== undefined &&
-      'threadId' in params &&
-      params.threadId === threadId
+      name === 'Conversations' ||
+      ('threadId' in params && params.threadId === threadId)
     );
   };
 
   const showBanner = useEffectEvent((notification: Notification) => {
     if (
       notification.type !== 'message' ||
-      !isChatOnScreen(notification.threadId)
+      !isThreadOnScreen(notification.threadId)
     ) {
       showToast(
         t(`notifications.${notification.type}`, {
