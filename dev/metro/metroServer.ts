@@ -5,6 +5,8 @@ import { mergeConfig, runServer, Terminal, TerminalReporter } from 'metro';
 import { LOOPBACK_HOST } from '../ports';
 import { loadMetroConfig } from './config';
 
+const BANNER_EVENT_TYPES = ['initialize_started', 'dep_graph_loading'];
+
 /** Starts Metro for the browser and for phones, with the endpoints that debug builds and DevTools use. */
 export const startMetroServer = async (
   port: number,
@@ -20,8 +22,7 @@ export const startMetroServer = async (
     transformer: { publicPath: '/assets/?unstable_path=.' },
     reporter: {
       update: event => {
-        // This event only prints Metro's logo.
-        if (event.type !== 'initialize_started') {
+        if (!BANNER_EVENT_TYPES.includes(event.type)) {
           reporter.update(event);
         }
       },
