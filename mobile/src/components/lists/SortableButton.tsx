@@ -30,7 +30,9 @@ const SortableButton = ({
       onTouchStart={() => setIsPressed(true)}
       onTouchEnd={event => {
         // The tap has been handled, and must not also reach what it opened.
-        event.preventDefault();
+        if (event.cancelable) {
+          event.preventDefault();
+        }
         setIsPressed(false);
       }}
       onTouchCancel={() => setIsPressed(false)}

@@ -1,6 +1,6 @@
 import { LIMITS } from '@fullspin/contract/limits';
 import { saveTierListSchema, type TierList } from '@fullspin/contract/lists';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -63,9 +63,11 @@ const TierListForm = ({ artistId, artistName, list }: Props): ReactElement => {
     },
   });
   const { title, tiers } = form.values;
-  const setTiers = (value: DraftTier[]): void => {
-    void form.setFieldValue('tiers', value);
-  };
+  const { setFieldValue } = form;
+  const setTiers = useCallback(
+    (value: DraftTier[]) => setFieldValue('tiers', value),
+    [setFieldValue],
+  );
 
   return (
     <Screen

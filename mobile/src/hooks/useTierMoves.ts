@@ -1,0 +1,86 @@
+import type { Album } from '@fullspin/contract/albums';
+import { LIMITS } from '@fullspin/contract/limits';
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type DraftTier,
+  getTierAlbums,
+  moveAlbumToTier,
+  type TierTarget,
+} from '../utils/listEdits';
+import { useDialog } from './useDialog';
+import { useToast } from './useToast';
+
+export interface TierMoves {
+  trackHover(target: TierTarget, isHovered: boolean): void;
+  /** Moves `album` to the hovered target, or else to `index` within `source`. */
+  dropAlbum(album: Album, source: TierTarget, index?: number): void;
+  openMoveMenu(album: Album, source: TierTarget): Promise<void>;
+}
+
+/** Moves albums between the tiers and the pool, by drag and drop or through a menu. */
+export const useTierMoves = (
+  tiers: DraftTier[],
+  onChange: (tiers: DraftTier[]) => void,
+): TierMoves => {
+  const { t } = useTranslation();
+  const { showMenu } = useDialog();
+  const showToast = useToast();
+  const hoveredTargets = useRef(new Set<TierTarget>()).current;
+
+  return useMemo(() => {
+    const moveAlbum = (
+      album: Album,
+      target: TierTarget,
+      index?: number,
+    ): void => {
+      const movedTiers = moveAlbumToTier(tiers, album, target, index);
+      const limit = LIMITS.tierListAlbumMaxCount;
+      if (getTierAlbums(movedTiers).length > limit) {
+        showToast(t('lists.listFull', { limit }));
+      } else {
+        onChange(movedTiers);
+      }
+    };
+
+    const trackHover = (target: TierTarget, isHovered: boolean): void => {
+      if (isHovered) {
+        hoveredTargets.add(target);
+      } else {
+        hoveredTargets.delete(target);
+      }
+    };
+
+    const dropAlbum = (
+      album: Album,
+      source: TierTarget,
+      index?: number,
+    ): void => {
+      // A tier that is scrolled behind the pool is hovered too.
+      const [target = source] = hoveredTargets.has('pool')
+        ? (['pool'] as const)
+        : hoveredTargets;
+      hoveredTargets.clear();
+      moveAlbum(album, target, target === source ? index : undefined);
+    };
+
+    const openMoveMenu = async (
+      album: Album,
+      source: TierTarget,
+    ): Promise<void> => {
+      const target = await showMenu<TierTarget>(
+        album.title,
+        [
+          ...tiers.map(({ label }, value) => ({ value, label })),
+          { value: 'pool' as const, label: t('lists.pool') },
+        ].map(option => ({ ...option, isSelected: option.value === source })),
+      );
+      if (target !== undefined && target !== source) {
+        moveAlbum(album, target);
+      }
+    };
+
+    return { trackHover, dropAlbum, openMoveMenu };
+  }, [tiers, onChange, hoveredTargets, showMenu, showToast, t]);
+};
