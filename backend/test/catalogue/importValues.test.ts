@@ -18,6 +18,7 @@ test.each([
   ['Folk, World, & Country; Bluegrass', 'country'],
   ['Folk, World, & Country; Rock; Folk; Folk Rock', 'folk'],
   ['Pop; Disco', 'pop'],
+  ['Funk / Soul; Hip Hop; Conscious; Contemporary R&B', 'hip-hop'],
   ['Folk, World, & Country', null],
   ['seen live; constructor', null],
 ])('the tags "%s" give the genre %s', (tags, expected) => {

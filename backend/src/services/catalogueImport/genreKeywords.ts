@@ -10,7 +10,7 @@ export const GENERAL_TAGS = [
   'classical',
   'latin',
   'reggae',
-  'funk soul',
+  'funk / soul',
 ];
 
 /** Tags that hint at a genre but are common in others too. A general tag outweighs them. */
