@@ -7,6 +7,7 @@ import {
 } from '../../backend/test/support/socialFactory';
 import { expect, test } from '../support/fixtures';
 import { completeOnboarding, signInWithCode } from '../support/signIn';
+import { waitForStorageWrites } from '../support/storage';
 
 const REVIEW_TEXT = 'A whole side lost at sea.';
 
@@ -26,6 +27,7 @@ const openFilledFeed = async (api, app) => {
   await postFollow(reader, author);
   await app.open('/feed', reader);
   await expect(app.page.getByRole('article')).toContainText(REVIEW_TEXT);
+  await waitForStorageWrites(app.page);
   return author;
 };
 

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAlbum } from '../support/albumFactory';
+import { createMessage } from '../support/chat';
 import { createMember, postLog, updateProfileRow } from '../support/factories';
 import { postRanking, postTierList } from '../support/listFactory';
+import { postResolution } from '../support/reportFactory';
 import {
   createMembers,
   postApprovedFollow,
@@ -28,7 +30,12 @@ const createContent = async (api, { owner, follower, moderator }, genre) => {
   const album = await createAlbum(api, { genre });
   const postReviewedLog = () =>
     postLog(owner, album, { stars: 5, review: { body: randomUUID() } });
+  const { body: thread } = await owner.post('/threads', {
+    userId: follower.id,
+  });
   const content = {
+    thread,
+    message: await createMessage(api, owner, thread.id, randomUUID()),
     album,
     bio: randomUUID(),
     listenLaterNote: randomUUID(),
@@ -52,7 +59,7 @@ const createContent = async (api, { owner, follower, moderator }, genre) => {
     ['profile', content.suspendedMember],
   ]) {
     const report = await postReport(follower, targetType, target.id);
-    await moderator.post(`/moderation/reports/${report.id}/resolution`, {
+    await postResolution(moderator, report, {
       hideContent: true,
       suspendAuthor: targetType === 'profile',
     });

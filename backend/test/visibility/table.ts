@@ -20,6 +20,7 @@ const MEMBER_CONTENT = createAudience(['follower', 'owner'], UNBLOCKED_MEMBERS);
 const FOLLOWERS = createAudience(['follower'], ['requester', 'follower']);
 const NON_FOLLOWERS = createAudience(['stranger', 'moderator']);
 const OWNER = createAudience(['owner']);
+const THREAD_MEMBERS = createAudience(['follower', 'owner']);
 const MODERATOR = createAudience(['moderator']);
 const NOBODY = createAudience([]);
 
@@ -65,6 +66,9 @@ export const VISIBILITY_TABLE = [
   ['/diary', '{log.id}', OWNER],
   ['/ratings', '{album.title}', OWNER],
   ['/listen-later', '{listenLaterNote}', OWNER],
+  ['/threads', '{thread.id}', THREAD_MEMBERS],
+  ['/threads/{thread.id}', '{thread.id}', THREAD_MEMBERS],
+  ['/threads/{thread.id}/messages', '{message.body}', THREAD_MEMBERS],
   ['/moderation/reports', '{log.review.body}', MODERATOR],
   ['/moderation/hidden', '{hiddenReview.body}', MODERATOR],
   [
@@ -90,7 +94,9 @@ export const PATHS_WITHOUT_OTHER_USERS_CONTENT = [
   '/imports/{id}/unmatched-albums',
   // An avatar's random key is known only from a profile that the viewer may see.
   '/media/{directory}/{fileName}',
+  '/notification-settings',
   '/openapi.json',
   '/profile',
   '/ratings/summary',
+  '/threads/unread',
 ];
