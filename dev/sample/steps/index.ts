@@ -1,6 +1,7 @@
 import type { SampleStep } from '../types';
 import { addChats } from './chats';
 import { addDiaries } from './diaries';
+import { changeFavouriteGenres } from './discover';
 import { addFollows } from './follows';
 import { addListenLater } from './listenLater';
 import { addLists } from './lists';
@@ -12,6 +13,7 @@ export const SAMPLE_STEPS: SampleStep[] = [
   addReviews,
   addChats,
   addFollows,
+  changeFavouriteGenres,
   addLists,
   addListenLater,
   addReports,

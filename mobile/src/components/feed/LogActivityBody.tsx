@@ -20,7 +20,7 @@ import Touchable from '../Touchable';
 const COVER_WIDTH_RATIO = 0.38;
 const STAR_SIZE = 19;
 /** A longer review would run far below the cover, so it takes the card's full width. */
-const SHORT_REVIEW_MAX_LENGTH = 90;
+const SHORT_REVIEW_MAX_LENGTH = 140;
 
 interface Props {
   activity: LogActivity;
