@@ -86,3 +86,31 @@ test('a write whose response is dropped still reaches the API', async ({
     { id: log.id },
   ]);
 });
+
+test('going offline closes an open socket and refuses new ones', async ({
+  api,
+  app,
+  page,
+}) => {
+  const { accessToken } = await createMember(api);
+  const connectSocket = () =>
+    page.evaluate(
+      token =>
+        new Promise(resolve => {
+          const socket = (window.testSocket = new WebSocket('/api/chat'));
+          socket.onopen = () =>
+            socket.send(JSON.stringify({ type: 'auth', accessToken: token }));
+          socket.onmessage = socket.onclose = event => resolve(event.type);
+        }),
+      accessToken,
+    );
+  await app.open();
+  expect(await connectSocket()).toBe('message');
+
+  await app.goOffline();
+
+  await page.waitForFunction(
+    () => window.testSocket.readyState === WebSocket.CLOSED,
+  );
+  expect(await connectSocket()).toBe('close');
+});
