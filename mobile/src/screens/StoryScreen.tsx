@@ -80,14 +80,14 @@ const StoryScreen = ({ route }: StackScreenProps<'Story'>): ReactElement => {
               multiline
             />
           )}
-          <StoryActions
-            story={story}
-            assets={assets.data}
-            isValid={!excerptError}
-            onExported={() => setExportedExcerpt(excerpt)}
-          />
         </ScrollContent>
       )}
+      <StoryActions
+        story={story}
+        assets={assets.data}
+        isValid={!excerptError}
+        onExported={() => setExportedExcerpt(excerpt)}
+      />
     </Screen>
   );
 };

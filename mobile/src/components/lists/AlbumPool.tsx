@@ -106,7 +106,7 @@ const AlbumPool = ({
           />
         </ScrollView>
       )}
-      <View style={styles.padded}>
+      <View style={[styles.padded, albums.length === 0 && styles.empty]}>
         {isIncomplete && error && (
           <InlineRetry
             message={getErrorMessage(error)}
@@ -116,7 +116,7 @@ const AlbumPool = ({
         )}
         {isIncomplete && !error && albums.length === 0 && <LoadingState />}
         {!isIncomplete && albums.length === 0 && (
-          <AppText style={styles.empty}>{t('lists.poolEmpty')}</AppText>
+          <AppText>{t('lists.poolEmpty')}</AppText>
         )}
       </View>
     </View>

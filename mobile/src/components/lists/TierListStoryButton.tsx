@@ -18,7 +18,7 @@ const TierListStoryButton = ({ list }: Props): ReactElement => {
   return (
     <IconButton
       icon={Share}
-      label={t('story.title')}
+      label={t('story.open')}
       isDisabled={getTierAlbums(tiers).length === 0}
       onPress={() =>
         navigation.navigate('Story', {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDevice } from '../../hooks/useDevice';
 import { useToast } from '../../hooks/useToast';
 import { renderStoryPng, type Story } from '../../utils/story/renderStory';
@@ -30,6 +31,7 @@ const StoryActions = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { photoLibrary, shareSheet } = useDevice();
+  const paddingBottom = useBottomInset();
   const showToast = useToast();
   const [pendingAction, setPendingAction] = useState<StoryAction>();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -65,7 +67,7 @@ const StoryActions = ({
 
   const isDisabled = !assets || !isValid || pendingAction !== undefined;
   return (
-    <View style={styles.actions}>
+    <View style={[styles.actions, { paddingBottom }]}>
       <ErrorText message={errorMessage} />
       <View style={styles.buttons}>
         <Button
@@ -93,7 +95,11 @@ const StoryActions = ({
 export default StoryActions;
 
 const styles = StyleSheet.create({
-  actions: { gap: SPACING.sm, marginTop: 'auto' },
+  actions: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.row,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 export default {
-  title: 'Share story',
+  open: 'Share story',
+  title: 'Your story',
   preview: 'Preview of your story',
   attribution: 'on Fullspin',
   excerpt: 'Excerpt',

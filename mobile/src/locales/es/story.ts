@@ -1,7 +1,8 @@
 import type en from '../en/story';
 
 export default {
-  title: 'Compartir historia',
+  open: 'Compartir historia',
+  title: 'Tu historia',
   preview: 'Vista previa de tu historia',
   attribution: 'en Fullspin',
   excerpt: 'Fragmento',
@@ -9,7 +10,7 @@ export default {
   spoilerHint: 'Tu reseña tiene spoilers, así que no se ha incluido.',
   coverMissing:
     'No se ha podido cargar una portada y se muestra una funda sencilla.',
-  save: 'Guardar imagen',
+  save: 'Guardar',
   share: 'Compartir',
   saved: 'Guardada en tus fotos',
   accessDenied:
