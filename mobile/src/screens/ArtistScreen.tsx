@@ -46,14 +46,13 @@ const ArtistScreen = ({
     );
   }
 
-  const { name, albumCount } = details.data;
   const viewerStars = projectArtistStars(
     artistId,
     details.data.viewerStars,
     details.localWrites,
   );
   return (
-    <Screen title={name}>
+    <Screen>
       <PagedList
         testID="artist-albums"
         resource={{ ...albums, refetch }}
@@ -68,9 +67,7 @@ const ArtistScreen = ({
           />
         )}
         ListHeaderComponent={
-          albumCount > 0 ? (
-            <ArtistHeader artist={{ ...details.data, viewerStars }} />
-          ) : null
+          <ArtistHeader artist={{ ...details.data, viewerStars }} />
         }
         emptyState={
           <EmptyState

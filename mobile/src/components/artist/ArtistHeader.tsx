@@ -25,8 +25,18 @@ const ArtistHeader = ({ artist }: Props): ReactElement => {
       navigation.push('TierListEditor', { artistId: artist.id }),
     );
 
+  const heading = (
+    <AppText role="heading" variant="figure" style={styles.name}>
+      {artist.name}
+    </AppText>
+  );
+  if (artist.albumCount === 0) {
+    return heading;
+  }
+
   return (
     <>
+      {heading}
       <View style={styles.summary}>
         <DiscographyProgress
           albumCount={artist.albumCount}
@@ -58,6 +68,7 @@ const ArtistHeader = ({ artist }: Props): ReactElement => {
 export default ArtistHeader;
 
 const styles = StyleSheet.create({
+  name: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   summary: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
