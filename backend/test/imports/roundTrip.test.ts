@@ -203,3 +203,33 @@ test('an invalid record is refused by name', async () => {
     await listReportedRows(member, historyImport, 'refused'),
   ).toMatchObject([{ title: 'Twice', reason: 'invalid_record' }]);
 });
+
+test('a log that the file repeats is imported once', async () => {
+  const original = await createMember(api);
+  await postLog(original, albums[0]);
+  const { json } = await downloadExport(original);
+  json.logs.push(json.logs[0]);
+
+  const { result } = await importHistory(
+    api,
+    await createMember(api),
+    JSON.stringify(json),
+  );
+
+  expect(result).toMatchObject({ logCount: 1, refusedRowCount: 1 });
+});
+
+test('an album that is already saved gains the exported note', async () => {
+  const original = await createMember(api);
+  const member = await createMember(api);
+  await original.put(`/listen-later/${albums[0].id}`, {
+    note: 'For the train',
+  });
+  await member.put(`/listen-later/${albums[0].id}`, {});
+
+  await importHistory(api, member, (await downloadExport(original)).zip);
+
+  expect((await member.get('/listen-later')).body.items).toMatchObject([
+    { note: 'For the train' },
+  ]);
+});

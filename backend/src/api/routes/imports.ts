@@ -49,7 +49,12 @@ export const registerImportRoutes: RouteRegistrar = (server, { db }) => {
     },
     (request, reply) => {
       const { userId } = request.caller;
-      reply.raw.setTimeout(UPLOAD_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
+      reply.raw.setTimeout(UPLOAD_IDLE_TIMEOUT_MS, () => {
+        // The socket is also idle while a complete upload is parsed.
+        if (!request.raw.complete) {
+          reply.raw.destroy();
+        }
+      });
       return runLimited(userId, async () => {
         const upload = await readUpload(request, LIMITS.historyFileMaxBytes);
         return createImport(db, userId, upload.fileName, upload.content);

@@ -1,7 +1,5 @@
-import { LIMITS } from '@fullspin/contract/limits';
-
-import { AppError } from '../../core/errors';
 import type { Database } from '../../db/database';
+import { assertRowCount } from './reading/tableLimits';
 import type { HistoryRecord, IndexedRecord } from './types';
 
 /** A batch is one transaction, during which the user's other writes wait. */
@@ -27,15 +25,10 @@ export const saveRecordBatches = async (
       .execute();
 
   for await (const record of records) {
-    if (rowCount === LIMITS.historyMaxRowCount) {
-      throw new AppError(
-        'payload_too_large',
-        `file must have at most ${LIMITS.historyMaxRowCount} rows`,
-      );
-    }
     onRecord(record);
     pendingRecords.push({ ...record, rowIndex: rowCount });
     rowCount += 1;
+    assertRowCount(rowCount);
     if (pendingRecords.length === BATCH_SIZE) {
       await savePendingRecords();
     }

@@ -66,14 +66,31 @@ const assertSupportedExport = (metadata: Record<string, unknown>): void => {
   }
 };
 
+/** Invalidates `record` if its log's id is in `logIds`, and otherwise adds the id. */
+const rejectRepeatedLog = (
+  record: ExportRecord,
+  logIds: Set<string>,
+): ExportRecord => {
+  const logId = record.entry?.log?.id;
+  if (logId === undefined) {
+    return record;
+  }
+  if (logIds.has(logId)) {
+    return { ...record, entry: null };
+  }
+  logIds.add(logId);
+  return record;
+};
+
 async function* readExportRecords(
   chunks: AsyncIterable<Buffer>,
 ): AsyncGenerator<ExportRecord, void> {
   const metadata: Record<string, unknown> = {};
+  const logIds = new Set<string>();
   try {
     for await (const [name, value] of readJsonMembers(chunks)) {
       if (isRestoredSection(name)) {
-        yield parseExportRecord(name, value);
+        yield rejectRepeatedLog(parseExportRecord(name, value), logIds);
       } else if (name === 'format' || name === 'version') {
         metadata[name] = value;
       }

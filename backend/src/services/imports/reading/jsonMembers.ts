@@ -1,7 +1,11 @@
 import { Assembler } from 'stream-json/core/assembler.js';
 import { jsonParser } from 'stream-json/core/parser.js';
 
+import { AppError } from '../../../core/errors';
 import { RECORD_MAX_BYTES } from './byteChunks';
+
+/** Bounds the CPU time that a small archive can cost. An exported log has about 45 tokens. */
+const MAX_TOKEN_COUNT = 15_000_000;
 
 export type JsonMember = [name: string, value: unknown];
 
@@ -30,11 +34,19 @@ export async function* readJsonMembers(
   const parseTokens = jsonParser({ streamValues: false });
   const assembler = new Assembler<object>();
   let valueByteCount = 0;
+  let tokenCount = 0;
 
   for await (const chunk of chunks) {
     // The parser returns a symbol if the chunk completes no token.
     const result = parseTokens(decoder.decode(chunk, { stream: true }));
     const tokens = typeof result === 'symbol' ? [] : result.values;
+    tokenCount += tokens.length;
+    if (tokenCount > MAX_TOKEN_COUNT) {
+      throw new AppError(
+        'payload_too_large',
+        `file must have at most ${MAX_TOKEN_COUNT} JSON tokens`,
+      );
+    }
     const members = tokens.flatMap(token =>
       takeMembers(assembler.consume(token)),
     );

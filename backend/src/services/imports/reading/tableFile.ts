@@ -4,30 +4,14 @@ import { type CsvRow, readCsvTable } from '../../../core/csvTable';
 import { AppError } from '../../../core/errors';
 import { deriveId } from '../derivedIds';
 import type { Fields, HistoryFile, TableRecord } from '../types';
-import { RECORD_MAX_BYTES, splitIntoChunks } from './byteChunks';
+import { splitIntoChunks } from './byteChunks';
 import { createExcerpt } from './excerpts';
 import { TABLE_FORMATS, type TableFormat } from './tableFormats';
 import { parseTableHeader, type TableHeader } from './tableHeader';
+import { assertTableLimits } from './tableLimits';
 
 const IGNORED_COLUMN_MAX_COUNT = 30;
 const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
-
-async function* limitLineLength(
-  chunks: AsyncIterable<Buffer>,
-): AsyncGenerator<Buffer, void> {
-  let lineByteCount = 0;
-  for await (const chunk of chunks) {
-    const hasLineBreak = chunk.includes('\n') || chunk.includes('\r');
-    lineByteCount = hasLineBreak ? 0 : lineByteCount + chunk.length;
-    if (lineByteCount > RECORD_MAX_BYTES) {
-      throw new AppError(
-        'payload_too_large',
-        `Each line of file must be at most ${RECORD_MAX_BYTES / 1024} KB`,
-      );
-    }
-    yield chunk;
-  }
-}
 
 const decodeCell = (cell: string, format: TableFormat): string => {
   const text = format.hasHtmlEntities ? decodeHTMLStrict(cell).trim() : cell;
@@ -58,8 +42,9 @@ async function* readTableRecords(
 }
 
 export const openTableFile = async (content: Buffer): Promise<HistoryFile> => {
+  await assertTableLimits(content);
   const table = await readCsvTable(
-    limitLineLength(splitIntoChunks(content)),
+    splitIntoChunks(content),
     columnNames => parseTableHeader(columnNames) !== undefined,
   );
   const header = table && parseTableHeader(table.columnNames);

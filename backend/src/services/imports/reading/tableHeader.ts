@@ -8,6 +8,7 @@ import { createNameKey } from '@fullspin/contract/searchText';
 import type { FieldName } from '../types';
 import { TABLE_FORMATS } from './tableFormats';
 
+const SEARCHED_COLUMN_COUNT = 200;
 // What follows the name in "Artist(s)", "Score /10", "Rating out of 5" and "Rating 1-10".
 const COLUMN_NAME_SUFFIX = /(\(|\/_?\d|_out_of_|_[01]_\d).*/;
 
@@ -34,7 +35,9 @@ const getDeclaredScale = (scoreColumnName = ''): ScoreScale | undefined => {
 export const parseTableHeader = (
   columnNames: string[],
 ): TableHeader | undefined => {
-  const columnKeys = columnNames.map(getColumnKey);
+  const columnKeys = columnNames
+    .slice(0, SEARCHED_COLUMN_COUNT)
+    .map(getColumnKey);
   const findColumn = (name: string): string | undefined =>
     columnNames[columnKeys.indexOf(createNameKey(name))];
 

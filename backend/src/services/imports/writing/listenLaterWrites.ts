@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../../db/database';
 import type { MatchedRow } from '../types';
 
-/** Inserts the Listen Later items that the user lacks, and returns the indexes of their rows. */
+/** Inserts the Listen Later items and notes that the user lacks, and returns the indexes of their rows. */
 export const saveListenLaterItems = async (
   transaction: DatabaseTransaction,
   userId: string,
@@ -21,9 +21,10 @@ export const saveListenLaterItems = async (
         as item ("rowIndex" int, "albumId" bigint, note text, "addedAt" timestamptz)
       order by "albumId", "rowIndex"
     ), inserted as (
-      insert into listen_later_items (user_id, album_id, note, added_at)
+      insert into listen_later_items as saved (user_id, album_id, note, added_at)
       select ${userId}, "albumId", note, "addedAt" from items
-      on conflict do nothing
+      on conflict (user_id, album_id) do update set note = excluded.note
+        where saved.note is null and excluded.note is not null
       returning album_id
     )
     select "rowIndex" from items join inserted on album_id = "albumId"

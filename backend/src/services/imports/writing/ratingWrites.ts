@@ -25,7 +25,9 @@ const selectProposedRatings = async (
   const { rows } = await sql<ProposedRating>`
     select album_id as "albumId", row_index as "rowIndex", rating, has_conflict as "hasConflict",
       (select stars from ratings where user_id = ${userId} and album_id = latest.album_id) as "existingStars",
-      (select stars from logs where id = (rating ->> 'sourceLogId')::uuid) as "sourceLogStars"
+      (
+        select stars from logs where id = (rating ->> 'sourceLogId')::uuid and album_id = latest.album_id
+      ) as "sourceLogStars"
     from (
       select distinct on (album_id) album_id, row_index, rating,
         min(rating ->> 'stars') over album_rows <> max(rating ->> 'stars') over album_rows as has_conflict
