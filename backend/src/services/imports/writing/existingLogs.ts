@@ -45,6 +45,7 @@ const selectSameDayLogs = async (
   importId: string,
   logs: IncomingLog[],
 ): Promise<Map<string, ExistingLog[]>> => {
+  // `offset 0` forces the index on album: the one on date is slow if many logs share a day.
   const { rows } = await sql<ExistingLog>`
     select ${LOG_COLUMNS}
     from (
@@ -53,8 +54,10 @@ const selectSameDayLogs = async (
       )
     ) as listen (album_id, listened_on),
     lateral (
-      select * from logs
-      where user_id = ${userId} and album_id = listen.album_id and listened_on = listen.listened_on
+      select * from (
+        select * from logs where user_id = ${userId} and album_id = listen.album_id offset 0
+      ) as logs
+      where listened_on = listen.listened_on
         and ${importId} <> all(array(select import_id from import_rows where log_id = logs.id))
       order by sequence_number limit ${logs.length}
     ) as logs
