@@ -40,7 +40,6 @@ const DEPLOYED_PATHS = [
 const installDirectory = await mkdtemp(path.join(tmpdir(), 'fullspin-api-'));
 
 beforeAll(async () => {
-  await runProcess('npm', ['run', 'build'], { cwd: resolveRepositoryPath() });
   for (const relativePath of DEPLOYED_PATHS) {
     await cp(
       resolveRepositoryPath(relativePath),
