@@ -1,6 +1,6 @@
 import type { AlbumDetails } from '@fullspin/contract/albumDetails';
 import type { Album } from '@fullspin/contract/albums';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { isAccessError } from '../api/apiError';
 import { albumsApi } from '../redux/api/albums';
@@ -18,7 +18,9 @@ export interface AlbumResource extends Resource<AlbumDetails> {
 export const useAlbum = (albumId: string): AlbumResource => {
   const { getState } = useAppStore();
   const resource = useResource(albumsApi.endpoints.getAlbum, albumId);
-  const { data, error, localWrites } = resource;
+  const { data, error } = resource;
+  // Deferred, so that the tapped star or Save responds before the totals render.
+  const localWrites = useDeferredValue(resource.localWrites);
   const album = useMemo(
     () => data ?? findCachedAlbum(getState(), albumId),
     [albumId, data, getState],

@@ -1,5 +1,5 @@
 import type { Page } from '@fullspin/contract/pages';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { reviewsApi, type ReviewSort } from '../redux/api/reviews';
 import {
@@ -20,7 +20,8 @@ export const useAlbumReviews = (
     albumId,
     sort,
   });
-  const { data, localWrites } = resource;
+  const { data } = resource;
+  const localWrites = useDeferredValue(resource.localWrites);
   return {
     ...resource,
     data: useMemo(

@@ -1,5 +1,5 @@
 import { type FormikErrors, useFormik } from 'formik';
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
 import type { AlbumHistory } from '../redux/albumHistory';
 import {
@@ -105,19 +105,21 @@ export const useLogForm = (
     },
   });
 
-  const changeValues = (changes: Draft): void => {
-    if (savedValues.current) {
-      return;
-    }
-    void setValues({ ...values, ...changes });
-    // A new log's draft keeps its date, so that finishing it tomorrow does not move the listen.
-    const pinnedDate = subject.type === 'newLog' && {
-      listenedOn: values.listenedOn,
-    };
-    dispatch(
-      draftChanged({ draftKey, changes: { ...pinnedDate, ...changes } }),
-    );
-  };
+  // A new log's draft keeps its date, so that finishing it tomorrow does not move the listen.
+  const draftDate = subject.type === 'newLog' && initialValues.listenedOn;
+  const changeValues = useCallback(
+    (changes: Draft) => {
+      if (savedValues.current) {
+        return;
+      }
+      void setValues(current => ({ ...current, ...changes }));
+      const draft =
+        getState().drafts[draftKey] ??
+        (draftDate ? { listenedOn: draftDate } : {});
+      dispatch(draftChanged({ draftKey, changes: { ...draft, ...changes } }));
+    },
+    [dispatch, draftDate, draftKey, getState, setValues],
+  );
 
   return {
     subject,
@@ -127,7 +129,10 @@ export const useLogForm = (
     isValid,
     hasDraft,
     changeValues,
-    discardDraft: () => dispatch(draftCleared(draftKey)),
+    discardDraft: useCallback(
+      () => dispatch(draftCleared(draftKey)),
+      [dispatch, draftKey],
+    ),
     submitForm,
   };
 };

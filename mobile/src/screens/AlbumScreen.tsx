@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,6 +17,7 @@ import { useAlbumReviews } from '../hooks/useAlbumReviews';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { baseApi } from '../redux/api/baseApi';
 import type { ReviewSort } from '../redux/api/reviews';
+import type { LocalReview } from '../redux/outbox/albumProjections';
 import type { StackScreenProps } from '../types/navigation';
 
 const AlbumScreen = ({ route }: StackScreenProps<'Album'>): ReactElement => {
@@ -26,6 +27,11 @@ const AlbumScreen = ({ route }: StackScreenProps<'Album'>): ReactElement => {
   const [sort, setSort] = useState<ReviewSort>('popular');
   const { album, ...details } = useAlbum(albumId);
   const reviews = useAlbumReviews(albumId, sort);
+  const renderReview = useCallback(
+    ({ item }: { item: LocalReview }) =>
+      album ? <ReviewCard album={album} review={item} /> : null,
+    [album],
+  );
 
   if (!album) {
     return (
@@ -48,7 +54,7 @@ const AlbumScreen = ({ route }: StackScreenProps<'Album'>): ReactElement => {
         resource={{ ...(hasDetails ? reviews : details), refetch }}
         items={hasDetails ? reviews.data : undefined}
         keyExtractor={({ id, logId }) => logId ?? id}
-        renderItem={({ item }) => <ReviewCard album={album} review={item} />}
+        renderItem={renderReview}
         errorTitle={t(
           hasDetails ? 'album.reviewsLoadFailed' : 'album.ratingsLoadFailed',
         )}

@@ -1,7 +1,7 @@
 import type { Album } from '@fullspin/contract/albums';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,7 +36,7 @@ const AlbumActions = ({ album }: Props): ReactElement => {
   );
 };
 
-export default AlbumActions;
+export default memo(AlbumActions);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },

@@ -1,7 +1,7 @@
 import type { Album } from '@fullspin/contract/albums';
 import Scale from 'lucide-react-native/icons/scale';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -54,4 +54,4 @@ const AlbumHeaderButtons = ({ album }: Props): ReactElement => {
   );
 };
 
-export default AlbumHeaderButtons;
+export default memo(AlbumHeaderButtons);

@@ -1,5 +1,5 @@
 import { type Album, getReleaseYear } from '@fullspin/contract/albums';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -60,7 +60,7 @@ const AlbumHeading = ({ album, trackCount }: Props): ReactElement => {
   );
 };
 
-export default AlbumHeading;
+export default memo(AlbumHeading);
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.lg },

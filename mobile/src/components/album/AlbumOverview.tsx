@@ -1,6 +1,6 @@
 import type { AlbumDetails } from '@fullspin/contract/albumDetails';
 import type { Album } from '@fullspin/contract/albums';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -30,7 +30,7 @@ const AlbumOverview = ({ album, details }: Props): ReactElement => (
   </>
 );
 
-export default AlbumOverview;
+export default memo(AlbumOverview);
 
 const styles = StyleSheet.create({
   sections: {

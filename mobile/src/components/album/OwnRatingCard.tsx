@@ -1,6 +1,6 @@
 import type { Album } from '@fullspin/contract/albums';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -60,7 +60,7 @@ const OwnRatingCard = ({ album }: Props): ReactElement => {
   );
 };
 
-export default OwnRatingCard;
+export default memo(OwnRatingCard);
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.xl, backgroundColor: COLORS.well },

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -45,7 +45,7 @@ const ReviewSortButton = ({ value, onChange }: Props): ReactElement => {
   );
 };
 
-export default ReviewSortButton;
+export default memo(ReviewSortButton);
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -53,7 +53,7 @@ const DraftStatus = ({ onDiscard }: Props): ReactElement => {
   );
 };
 
-export default DraftStatus;
+export default memo(DraftStatus);
 
 const styles = StyleSheet.create({
   button: {

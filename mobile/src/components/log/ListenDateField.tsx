@@ -1,11 +1,12 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
+import type { Draft } from '../../redux/drafts';
 import { addDays } from '../../utils/dates';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
@@ -15,7 +16,7 @@ import Calendar from './Calendar';
 interface Props {
   value: string;
   error: string | undefined;
-  onChange: (date: string) => void;
+  onChange: (changes: Draft) => void;
 }
 
 const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
@@ -29,7 +30,7 @@ const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
 
   const selectDate = (date: string): void => {
     setIsCalendarOpen(false);
-    onChange(date);
+    onChange({ listenedOn: date });
   };
   const toggleCalendar = (): void => {
     Keyboard.dismiss();
@@ -69,7 +70,7 @@ const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
   );
 };
 
-export default ListenDateField;
+export default memo(ListenDateField);
 
 const styles = StyleSheet.create({
   chips: { marginHorizontal: -SPACING.lg },

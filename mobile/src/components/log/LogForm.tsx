@@ -1,20 +1,15 @@
-import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useLogForm } from '../../hooks/useLogForm';
 import type { LogSheetRequest } from '../../hooks/useLogSheet';
 import { useRejectionReason } from '../../hooks/useRejectionReason';
-import StarInput from '../StarInput';
-import SwitchRow from '../SwitchRow';
-import DraftStatus from './DraftStatus';
+import FlagFields from './FlagFields';
 import ListenDateField from './ListenDateField';
 import LogFormFooter from './LogFormFooter';
-import RatingHint from './RatingHint';
 import ReviewField from './ReviewField';
-
-const STAR_SIZE = 48;
+import StarsField from './StarsField';
 
 interface Props {
   request: LogSheetRequest;
@@ -22,26 +17,27 @@ interface Props {
   onDiscarded: () => void;
 }
 
+/** The fields are memoized, because Formik renders several times for each change and each submit. */
 const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const form = useLogForm(request, onSaved);
+  const { subject, values, errors, changeValues, discardDraft, ...form } =
+    useLogForm(request, onSaved);
   const rejectionReason = useRejectionReason(request.rejection?.write);
-  const { subject, values, errors, changeValues } = form;
   const hasLog = subject.type !== 'review';
 
   // The keyboard shrinks the scroll view, which would leave the review out of sight.
   const scrollRef = useRef<ScrollView>(null);
-  const reviewField = useRef({ y: 0, isFocused: false }).current;
+  const reviewOffset = useRef(0);
+  const [isReviewFocused, setIsReviewFocused] = useState(false);
   const revealReviewField = (): void => {
-    if (reviewField.isFocused) {
-      scrollRef.current?.scrollTo({ y: reviewField.y });
+    if (isReviewFocused) {
+      scrollRef.current?.scrollTo({ y: reviewOffset.current, animated: false });
     }
   };
 
-  const discardDraft = (): void => {
-    form.discardDraft();
+  const handleDiscard = useCallback(() => {
+    discardDraft();
     onDiscarded();
-  };
+  }, [discardDraft, onDiscarded]);
 
   return (
     <>
@@ -54,53 +50,38 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
       >
         {hasLog && (
           <>
-            <View style={styles.stars}>
-              <StarInput
-                label={t('log.stars')}
-                size={STAR_SIZE}
-                value={values.stars}
-                onChange={stars => changeValues({ stars })}
-              />
-              <RatingHint
-                history={form.history}
-                editedLog={subject.type === 'log' ? subject.log : undefined}
-                stars={values.stars}
-              />
-            </View>
+            <StarsField
+              history={form.history}
+              editedLog={subject.type === 'log' ? subject.log : undefined}
+              stars={values.stars}
+              onChange={changeValues}
+            />
             <ListenDateField
               value={values.listenedOn}
               error={errors.listenedOn}
-              onChange={listenedOn => changeValues({ listenedOn })}
+              onChange={changeValues}
             />
           </>
         )}
         <View
-          onLayout={event => (reviewField.y = event.nativeEvent.layout.y)}
+          onLayout={event =>
+            (reviewOffset.current = event.nativeEvent.layout.y)
+          }
           style={styles.review}
         >
           <ReviewField
             value={values.body}
             error={errors.body}
-            status={form.hasDraft && <DraftStatus onDiscard={discardDraft} />}
-            onChange={body => changeValues({ body })}
-            onFocusChange={isFocused => (reviewField.isFocused = isFocused)}
+            hasDraft={form.hasDraft}
+            onChange={changeValues}
+            onFocusChange={setIsReviewFocused}
+            onDiscard={handleDiscard}
           />
         </View>
-        {hasLog && (
-          <View style={styles.relisten}>
-            <SwitchRow
-              label={t('log.relisten')}
-              value={values.isRelisten}
-              onChange={isRelisten => changeValues({ isRelisten })}
-            />
-          </View>
-        )}
-        <SwitchRow
-          label={t('log.spoilerFree')}
-          value={!values.hasSpoilers}
-          onChange={isSpoilerFree =>
-            changeValues({ hasSpoilers: !isSpoilerFree })
-          }
+        <FlagFields
+          isRelisten={hasLog ? values.isRelisten : undefined}
+          hasSpoilers={values.hasSpoilers}
+          onChange={changeValues}
         />
       </ScrollView>
       <LogFormFooter
@@ -116,7 +97,5 @@ export default LogForm;
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg },
-  stars: { alignItems: 'center', paddingVertical: SPACING.row },
   review: { paddingTop: SPACING.sm },
-  relisten: { borderBottomWidth: 1, borderBottomColor: COLORS.control },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -28,7 +28,7 @@ const LogFormFooter = ({ error, canSave, onSave }: Props): ReactElement => {
   );
 };
 
-export default LogFormFooter;
+export default memo(LogFormFooter);
 
 const styles = StyleSheet.create({
   footer: {

@@ -1,6 +1,6 @@
 import type { Album } from '@fullspin/contract/albums';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -58,7 +58,7 @@ const LogSheetHeader = ({ album, onClose }: Props): ReactElement => {
   );
 };
 
-export default LogSheetHeader;
+export default memo(LogSheetHeader);
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingVertical: SPACING.sm },

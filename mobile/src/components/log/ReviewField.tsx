@@ -1,14 +1,16 @@
 import { LIMITS } from '@fullspin/contract/limits';
 import { countCharacters } from '@fullspin/contract/text';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useDevice } from '../../hooks/useDevice';
+import type { Draft } from '../../redux/drafts';
 import AppText from '../AppText';
 import TextField from '../TextField';
+import DraftStatus from './DraftStatus';
 
 // The height is fixed, so that a long review scrolls inside the input and its caret stays above the keyboard.
 const INPUT_HEIGHT_RATIO = 0.22;
@@ -17,17 +19,18 @@ const MAX_INPUT_HEIGHT = 190;
 interface Props {
   value: string;
   error: string | undefined;
-  /** Shown beside the character count. */
-  status: ReactNode;
-  onChange: (body: string) => void;
+  hasDraft: boolean;
+  onChange: (changes: Draft) => void;
+  onDiscard: () => void;
   onFocusChange: (isFocused: boolean) => void;
 }
 
 const ReviewField = ({
   value,
   error,
-  status,
+  hasDraft,
   onChange,
+  onDiscard,
   onFocusChange,
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -46,13 +49,13 @@ const ReviewField = ({
         multiline
         value={value}
         error={error}
-        onChangeText={onChange}
+        onChangeText={body => onChange({ body })}
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}
         style={[TYPOGRAPHY.body, { height }]}
       />
       <View style={styles.footer}>
-        {status}
+        {hasDraft && <DraftStatus onDiscard={onDiscard} />}
         <AppText
           variant="label"
           color={error ? 'danger' : 'secondary'}
@@ -68,7 +71,7 @@ const ReviewField = ({
   );
 };
 
-export default ReviewField;
+export default memo(ReviewField);
 
 const styles = StyleSheet.create({
   footer: {
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: SPACING.md,
   },
   count: { marginLeft: 'auto' },

@@ -1,15 +1,22 @@
 import type { Log } from '@fullspin/contract/logs';
 import { applyLogStarsRemoval } from '@fullspin/contract/ratings';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import type { AlbumHistory } from '../../redux/albumHistory';
+import type { Draft } from '../../redux/drafts';
 import AppText from '../AppText';
+import StarInput from '../StarInput';
+
+const STAR_SIZE = 48;
 
 interface Props {
   history: AlbumHistory;
   editedLog: Log | undefined;
   stars: number | null;
+  onChange: (changes: Draft) => void;
 }
 
 const getStarsAfterSave = ({
@@ -27,8 +34,8 @@ const getStarsAfterSave = ({
   return rating?.stars;
 };
 
-/** The line under the sheet's stars. It says so if saving will change an existing rating. */
-const RatingHint = (props: Props): ReactElement => {
+/** The stars, over a line that says whether saving will change an existing rating. */
+const StarsField = (props: Props): ReactElement => {
   const { t } = useTranslation();
   const oldStars = props.history.rating?.stars;
   const newStars = getStarsAfterSave(props);
@@ -46,10 +53,22 @@ const RatingHint = (props: Props): ReactElement => {
   };
 
   return (
-    <AppText aria-live="polite" variant="label" color="secondary" isCentered>
-      {getMessage()}
-    </AppText>
+    <View style={styles.field}>
+      <StarInput
+        label={t('log.stars')}
+        size={STAR_SIZE}
+        value={props.stars}
+        onChange={stars => props.onChange({ stars })}
+      />
+      <AppText aria-live="polite" variant="label" color="secondary" isCentered>
+        {getMessage()}
+      </AppText>
+    </View>
   );
 };
 
-export default RatingHint;
+export default memo(StarsField);
+
+const styles = StyleSheet.create({
+  field: { alignItems: 'center', paddingVertical: SPACING.row },
+});
