@@ -126,7 +126,7 @@ test('an album is logged with the keyboard alone', async ({
   await pressKeys('Tab', 'ArrowRight', 'ArrowRight', 'ArrowRight');
   await pressKeys('Tab', 'Tab', 'Enter', 'Tab', 'Tab');
   await page.keyboard.type('Icy');
-  await pressKeys('Tab', 'Tab', 'Enter', 'Tab', 'Enter');
+  await pressKeys('Tab', 'Tab', 'Tab', 'Enter', 'Tab', 'Enter');
 
   await expect
     .poll(() => listLogs(member))
