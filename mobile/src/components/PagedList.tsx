@@ -4,18 +4,16 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {
-  type ReactElement,
-  type ReactNode,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { isUnreachableError } from '../api/apiError';
 import { COLORS } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
+import {
+  type Pagination,
+  useNextPageRequest,
+} from '../hooks/useNextPageRequest';
 import { useRefresh } from '../hooks/useRefresh';
 import type { Resource } from '../hooks/useResource';
 import ResourceFallback from './ResourceFallback';
@@ -23,19 +21,11 @@ import ResourceFallback from './ResourceFallback';
 // By default FlashList anchors the first visible row, which would hide a row added above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-interface ListResource extends Pick<
-  Resource<unknown>,
-  'data' | 'error' | 'isFetching' | 'refetch'
-> {
-  hasNextPage?: boolean;
-  fetchNextPage?: () => void;
-}
-
 interface Props<Item> extends Omit<
   FlashListProps<Item>,
   'data' | 'ListEmptyComponent' | 'ListFooterComponent'
 > {
-  resource: ListResource;
+  resource: Pagination & Pick<Resource<unknown>, 'data' | 'refetch'>;
   /** The rows to show: `resource.data`, or what the screen derives from it. */
   items: Item[] | undefined;
   keyExtractor: (item: Item) => string;
@@ -71,16 +61,8 @@ const PagedList = <Item,>({
     }
   }, [scrollResetKey]);
 
-  const { error, hasNextPage = false, isFetching, fetchNextPage } = resource;
-
-  // The end can be reached during a refetch, so the request waits until that has settled.
-  const [isNextPageRequested, setIsNextPageRequested] = useState(false);
-  useEffect(() => {
-    if (isNextPageRequested && !isFetching && !error) {
-      setIsNextPageRequested(false);
-      fetchNextPage?.();
-    }
-  }, [isNextPageRequested, isFetching, error, fetchNextPage]);
+  const requestNextPage = useNextPageRequest(resource);
+  const { error, hasNextPage, fetchNextPage } = resource;
 
   const renderFooter = (): ReactNode => {
     if (
@@ -114,7 +96,7 @@ const PagedList = <Item,>({
     <FlashList
       ref={listRef}
       data={items}
-      onEndReached={() => setIsNextPageRequested(hasNextPage)}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={1.5}
       refreshControl={
         <RefreshControl

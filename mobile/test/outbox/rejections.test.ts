@@ -15,7 +15,7 @@ import {
   FORM_VALUES,
   OK,
   startTestApp,
-} from './testStore';
+} from '../support/testStore';
 
 const REJECTION = buildErrorResponse(400, 'validation_failed');
 

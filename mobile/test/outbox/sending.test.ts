@@ -12,7 +12,7 @@ import {
   NO_RESPONSE,
   OK,
   startTestApp,
-} from './testStore';
+} from '../support/testStore';
 
 let app;
 let server;

@@ -11,7 +11,7 @@ import {
   FORM_VALUES,
   NO_RESPONSE,
   startTestApp,
-} from './testStore';
+} from '../support/testStore';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,19 +1,26 @@
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useNextPageRequest } from '../../hooks/useNextPageRequest';
 import { usePagedResource } from '../../hooks/usePagedResource';
 import { chatApi } from '../../redux/api/chat';
-import { buildChatItems } from '../../redux/chat/chatItems';
+import { buildChatItems, type ChatItem } from '../../redux/chat/chatItems';
 import { selectLiveMessages } from '../../redux/chat/chatSlice';
 import { selectQueuedWrites } from '../../redux/outbox/outboxSlice';
 import AppText from '../AppText';
-import PagedList from '../PagedList';
+import ResourceFallback from '../ResourceFallback';
 import StoredMessage from './StoredMessage';
 import UnsentMessage from './UnsentMessage';
 import { useMarkRead } from './useMarkRead';
+
+const BOTTOM_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+};
 
 interface Props {
   threadId: string;
@@ -31,11 +38,35 @@ const ChatHistory = ({ threadId, onEditUnsent }: Props): ReactElement => {
   });
   useMarkRead(threadId, items);
 
+  const requestOlderMessages = useNextPageRequest(messages);
+
+  // Sending a message reveals it, wherever the history is scrolled to.
+  const listRef = useRef<FlashListRef<ChatItem>>(null);
+  const lastWriteId = items[items.length - 1]?.write?.id;
+  useEffect(() => {
+    if (lastWriteId) {
+      listRef.current?.scrollToEnd();
+    }
+  }, [lastWriteId]);
+
+  if (items.length === 0) {
+    return (
+      <View style={styles.placeholder}>
+        {messages.data ? (
+          <AppText color="secondary" isCentered>
+            {t('chat.emptyThread')}
+          </AppText>
+        ) : (
+          <ResourceFallback resource={messages} />
+        )}
+      </View>
+    );
+  }
+
   return (
-    <PagedList
-      inverted
-      resource={messages}
-      items={items}
+    <FlashList
+      ref={listRef}
+      data={items}
       keyExtractor={({ message }) => message.id}
       renderItem={({ item, index }) =>
         item.write ? (
@@ -45,15 +76,26 @@ const ChatHistory = ({ threadId, onEditUnsent }: Props): ReactElement => {
             onEdit={onEditUnsent}
           />
         ) : (
-          <StoredMessage message={item.message} isLatest={index === 0} />
+          <StoredMessage
+            message={item.message}
+            isLatest={index === items.length - 1}
+          />
         )
       }
-      emptyState={
-        <AppText color="secondary" isCentered>
-          {t('chat.emptyThread')}
-        </AppText>
+      ListHeaderComponent={
+        messages.hasNextPage ? (
+          <ResourceFallback
+            resource={{
+              error: messages.error,
+              refetch: async () => messages.fetchNextPage(),
+            }}
+          />
+        ) : null
       }
-      refreshControl={undefined}
+      onStartReached={requestOlderMessages}
+      onStartReachedThreshold={1}
+      maintainVisibleContentPosition={BOTTOM_ANCHORING}
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );
@@ -62,5 +104,6 @@ const ChatHistory = ({ threadId, onEditUnsent }: Props): ReactElement => {
 export default ChatHistory;
 
 const styles = StyleSheet.create({
+  placeholder: { flex: 1, justifyContent: 'center', padding: SPACING.lg },
   content: { paddingVertical: SPACING.sm },
 });

@@ -15,6 +15,7 @@ export const useMarkRead = (threadId: string, items: ChatItem[]): void => {
   const isFocused = useIsFocused();
   const sequenceNumber = items
     .flatMap(item => (item.write ? [] : item.message))
+    .reverse()
     .find(
       ({ senderId, readAt }) => senderId !== userId && readAt === null,
     )?.sequenceNumber;

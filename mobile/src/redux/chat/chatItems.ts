@@ -13,7 +13,7 @@ interface Sources {
   queuedWrites: Write[];
 }
 
-/** Merges a thread's stored, live and unsent messages, newest first and without duplicates. */
+/** Merges a thread's stored, live and unsent messages, oldest first and without duplicates. */
 export const buildChatItems = ({
   threadId,
   loadedMessages,
@@ -28,7 +28,7 @@ export const buildChatItems = ({
         message.sequenceNumber > lastLoadedNumber,
     ),
     ...loadedMessages,
-  ].sort((a, b) => b.sequenceNumber - a.sequenceNumber);
+  ].sort((a, b) => a.sequenceNumber - b.sequenceNumber);
   const storedIds = new Set(messages.map(({ id }) => id));
 
   const items: ChatItem[] = messages.map(message => ({ message }));
@@ -39,7 +39,7 @@ export const buildChatItems = ({
       operation.message.threadId === threadId &&
       !storedIds.has(operation.message.id)
     ) {
-      items.unshift({ message: operation.message, write });
+      items.push({ message: operation.message, write });
     }
   }
   return items;
