@@ -1,7 +1,9 @@
+import { createAlbum } from '../../backend/test/support/albumFactory';
 import {
   createConversation,
   createMessage,
 } from '../../backend/test/support/chat';
+import { postLog } from '../../backend/test/support/factories';
 import { postBlock } from '../../backend/test/support/socialFactory';
 import { expect, test } from '../support/fixtures';
 import { dragByTouch } from '../support/touch';
@@ -84,20 +86,25 @@ test('Conversations opens a thread', async ({ api, app, page }) => {
   await expect(page.getByRole('heading', { name: 'b_sides' })).toBeVisible();
 });
 
-test('acceptance 10: a blocked member can no longer send', async ({
+test("acceptance 10: a blocked member can no longer send, or see the blocker's review", async ({
+  api,
   app,
   page,
 }) => {
-  await openChat(app, sender);
-  await getComposer(page).fill('Hello?');
+  const album = await createAlbum(api);
+  await postLog(recipient, album, { review: { body: 'A quiet triumph.' } });
+  await postLog(sender, album, { review: { body: 'Too quiet.' } });
+
   await postBlock(recipient, sender);
 
-  await app.open(`/messages/${threadId}`);
-
+  await app.open(`/messages/${threadId}`, sender);
   await expect(
     page.getByText("You can't send messages in this conversation."),
   ).toBeVisible();
   await expect(getComposer(page)).toHaveCount(0);
+  await app.open(`/albums/${album.id}`);
+  await expect(page.getByText('Too quiet.')).toBeVisible();
+  await expect(page.getByText('A quiet triumph.')).toHaveCount(0);
 });
 
 test('a queued message that the server refuses keeps its text and the reason', async ({
@@ -117,12 +124,22 @@ test('a queued message that the server refuses keeps its text and the reason', a
   expect(await listStoredBodies()).toEqual([]);
 });
 
-test('acceptance 11: offline messages are marked, survive a restart and arrive once, in order', async ({
+test('acceptance 11: an offline start shows the cached feed, and messages are marked until they arrive once, in order', async ({
+  api,
   app,
   page,
 }) => {
-  await openChat(app, sender);
+  await postLog(recipient, await createAlbum(api, { title: 'Pink Moon' }));
+  await app.open('/feed', sender);
+  await expect(page.getByRole('article')).toContainText('Pink Moon');
+  await openChat(app);
   await app.goOffline();
+
+  await app.open('/feed');
+  await expect(page.getByRole('status')).toContainText("You're offline");
+  await expect(page.getByRole('article')).toContainText('Pink Moon');
+
+  await openChat(app);
   await sendText(page, 'First');
   await sendText(page, 'Second');
   await app.open(`/messages/${threadId}`);

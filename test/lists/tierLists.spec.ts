@@ -43,7 +43,7 @@ const openDraftEditor = async (api, app) => {
   return { member, list };
 };
 
-test("three dragged albums are published to the profile and a follower's feed", async ({
+test("acceptance 6: three dragged albums are published to the profile and a follower's feed", async ({
   api,
   app,
   page,

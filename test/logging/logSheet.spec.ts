@@ -15,7 +15,7 @@ import {
   test,
 } from './logSheet';
 
-test('a first rating sets the average and appears in this month of the Diary', async ({
+test('acceptance 2: a first rating sets the average and appears in this month of the Diary', async ({
   app,
   page,
   member,
@@ -39,7 +39,7 @@ test('a first rating sets the average and appears in this month of the Diary', a
     .toMatchObject([{ stars: 4, listenedOn: '2026-06-15', isRelisten: false }]);
 });
 
-test('a second log replaces the rating and adds a Diary entry', async ({
+test('acceptance 3: a second log replaces the rating and adds a Diary entry', async ({
   app,
   page,
   member,
@@ -61,7 +61,7 @@ test('a second log replaces the rating and adds a Diary entry', async ({
   await expect(getButton(page, 'Options for Homogenic')).toHaveCount(2);
 });
 
-test('a future date or an overlong review disables Save with an error', async ({
+test('acceptance 4: a future date or an overlong review disables Save with an error', async ({
   app,
   page,
   member,

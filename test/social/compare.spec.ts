@@ -21,7 +21,11 @@ const createSharedRatings = async (api, friendStars) => {
   return { viewer, friend, albums };
 };
 
-test('star differences of 0, 1 and 2 show 75%', async ({ api, app, page }) => {
+test('acceptance 8: star differences of 0, 1 and 2 show 75%', async ({
+  api,
+  app,
+  page,
+}) => {
   const { viewer, friend } = await createSharedRatings(api, [5, 4, 3]);
   await app.open(`/users/${friend.id}`, viewer);
 
