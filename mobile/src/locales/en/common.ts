@@ -8,7 +8,6 @@ export default {
   delete: 'Delete',
   remove: 'Remove',
   discard: 'Discard',
-  done: 'Done',
   retry: 'Retry',
   undo: 'Undo',
   loading: 'Loading',

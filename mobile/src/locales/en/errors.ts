@@ -23,7 +23,8 @@ export default {
   invalid_refresh_token: 'Your session has ended. Sign in again.',
   forbidden: "You can't do that.",
   profile_required: 'Finish setting up your profile first.',
-  follow_required: 'You can start a chat once one of you follows the other.',
+  follow_required:
+    'You can start a conversation once one of you follows the other.',
   thread_frozen: "You can't send messages in this conversation.",
   account_suspended: "Your account is suspended, so you can't make changes.",
   account_deleting: 'This account is being deleted.',

@@ -4,7 +4,7 @@ export default {
   tagline: 'Un diario de álbumes, de principio a fin.',
   promise: 'Todo gratis. Sin anuncios ni rastreadores.',
   sessionExpired:
-    'Tu sesión ha terminado. Vuelve a entrar y encontrarás todo lo que guardaste en este teléfono.',
+    'Tu sesión ha terminado. Vuelve a iniciarla y encontrarás todo lo que guardaste en este teléfono.',
   email: 'Correo electrónico',
   emailHint: '¿Primera vez? Con un código creas tu cuenta.',
   password: 'Contraseña',

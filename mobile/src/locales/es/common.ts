@@ -10,7 +10,6 @@ export default {
   delete: 'Eliminar',
   remove: 'Quitar',
   discard: 'Descartar',
-  done: 'Listo',
   retry: 'Reintentar',
   undo: 'Deshacer',
   loading: 'Cargando',

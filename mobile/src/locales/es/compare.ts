@@ -10,7 +10,7 @@ export default {
   agreement_other: 'Afinidad en {{count, number}} álbumes',
   notEnough: 'No hay suficiente en común',
   notEnoughMessage:
-    'Habrá una puntuación cuando ambos hayáis valorado {{limit}} álbumes iguales.',
+    'Verás vuestra afinidad cuando tengáis {{limit}} álbumes valorados en común.',
   pair: '{{handle}} y tú',
   notRated: 'Sin valorar',
   noFriendsTitle: 'Aún no hay con quién comparar',

@@ -22,11 +22,12 @@ export default {
   invalid_code:
     'El código no es correcto o ha caducado. Revísalo o pide uno nuevo.',
   invalid_credentials:
-    'El correo y la contraseña no coinciden. También puedes entrar con un código.',
+    'El correo y la contraseña no coinciden. También puedes iniciar sesión con un código.',
   invalid_refresh_token: 'Tu sesión ha terminado. Vuelve a iniciarla.',
   forbidden: 'No puedes hacer eso.',
   profile_required: 'Termina primero de crear tu perfil.',
-  follow_required: 'Para empezar un chat, uno de los dos debe seguir al otro.',
+  follow_required:
+    'Para empezar una conversación, uno de los dos debe seguir al otro.',
   thread_frozen: 'No puedes enviar mensajes en esta conversación.',
   account_suspended: 'Tu cuenta está suspendida y no puedes hacer cambios.',
   account_deleting: 'Esta cuenta se está eliminando.',

@@ -14,5 +14,5 @@ export default {
   invalid_date: 'Esa fecha no existe.',
   date_too_early: 'Elige una fecha a partir de 1900.',
   date_in_future: 'La fecha no puede ser futura.',
-  invalid_year: 'Escribe el año de publicación, como 1997.',
+  invalid_year: 'Escribe el año de lanzamiento, como 1997.',
 } satisfies typeof en;

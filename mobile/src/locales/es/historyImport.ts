@@ -23,7 +23,7 @@ export default {
     rateyourmusic: 'Tu exportación de música, con o sin reseñas.',
     albumoftheyear: 'Tu exportación de valoraciones.',
     spreadsheet:
-      'En CSV o TSV, con las columnas Artista y Álbum y, si quieres, Año, Puntuación, Fecha y Reseña.',
+      'En CSV o TSV, con las columnas Artista y Álbum y, si quieres, Año, Valoración, Fecha y Reseña.',
     fullspin: 'El archivo ZIP de Ajustes.',
   },
   rows_one: '{{count, number}} fila',
@@ -48,7 +48,7 @@ export default {
     countsRatingDatesAsListens: 'Contar las fechas de valoración como escuchas',
     countsRatingDatesAsListensHint:
       'Añade cada álbum a tu Diario en el día en que lo valoraste.',
-    savesBareRowsForLater: 'Guardar el resto para escuchar más tarde',
+    savesBareRowsForLater: 'Guardar el resto en Para escuchar',
     savesBareRowsForLaterHint:
       'Para los álbumes sin puntuación, fecha ni reseña, que si no se omiten.',
   },
@@ -56,7 +56,7 @@ export default {
   scoreRange: '{{minScore}} a {{maxScore}}',
   samplesTitle: 'Las primeras filas',
   listenedOn: 'Escuchado el {{date}}',
-  goesToListenLater: 'Se guarda para más tarde',
+  goesToListenLater: 'Se guarda en Para escuchar',
   refusedTitle_one: 'Se omitirá {{count, number}} fila',
   refusedTitle_other: 'Se omitirán {{count, number}} filas',
   moreRefusedRows: 'Tendrás la lista completa después de importar.',
@@ -68,9 +68,9 @@ export default {
   progress_one: '{{processedRowCount, number}} de {{count, number}} fila',
   progress_other: '{{processedRowCount, number}} de {{count, number}} filas',
   savingRatings: 'Guardando tus valoraciones',
-  failedTitle: 'La importación se detuvo',
+  failedTitle: 'La importación se ha detenido',
   failedMessage:
-    'Lo que ya se importó está guardado. Vuelve a elegir {{fileName}} para terminar: nada se añade dos veces.',
+    'Lo que ya se ha importado está guardado. Vuelve a elegir {{fileName}} para terminar: nada se añade dos veces.',
   doneTitle: 'Importación terminada',
   outcomes: {
     importedRowCount: 'Importadas',
@@ -84,10 +84,11 @@ export default {
   },
   tabHints: {
     unmatched:
-      'No tenían una coincidencia segura en el catálogo, así que los añadimos con el nombre de tu archivo. Tus entradas están a salvo y puedes asociar cada uno.',
+      'No tenían una coincidencia segura en el catálogo, así que los hemos añadido con el nombre de tu archivo. Tus entradas están a salvo y puedes asociar cada uno.',
     refused:
       'Corrige estas filas en tu archivo y vuelve a importarlo. Nada se añade dos veces.',
-    notices: 'Estas filas se leyeron, pero el resultado difiere de tu archivo.',
+    notices:
+      'Estas filas se han leído, pero el resultado difiere de tu archivo.',
   },
   line: 'Línea {{lineNumber}}',
   reasons: {

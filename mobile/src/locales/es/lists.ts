@@ -2,7 +2,7 @@ import type en from '../en/lists';
 
 export default {
   draft: 'Borrador',
-  hidden: 'Ocultada por un moderador. Solo tú puedes verla.',
+  hidden: 'Un moderador la ha ocultado. Solo tú puedes verla.',
   albumCount_one: '{{count, number}} álbum',
   albumCount_other: '{{count, number}} álbumes',
   tabs: {

@@ -42,7 +42,7 @@ export default {
   },
   suspendTitle: '¿Suspender a {{handle}}?',
   suspendMessage:
-    'Podrá seguir leyendo, pero no publicar, puntuar ni enviar mensajes hasta que un moderador reactive su cuenta.',
+    'Podrá seguir leyendo, pero no publicar, valorar ni enviar mensajes hasta que un moderador reactive su cuenta.',
   restore: 'Dejar de ocultar',
   restored: 'Ya no está oculto',
   reinstate: 'Reactivar',

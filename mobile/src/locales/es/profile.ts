@@ -13,7 +13,7 @@ export default {
   followsYou: 'Te sigue',
   hidden:
     'Un moderador ha ocultado tu foto y tu biografía. Solo tú puedes verlas.',
-  edit: 'Editar el perfil',
+  edit: 'Editar perfil',
   bio: 'Biografía',
   favouriteAlbums: 'Álbumes favoritos',
   pinHint: 'Fija hasta {{limit}} en tu perfil.',

@@ -33,7 +33,7 @@ export default {
   unsentWork_other:
     'Hay {{count, number}} cambios o borradores solo en este teléfono. Al cerrar sesión se borrarán.',
   passwordIntro:
-    'La contraseña es opcional: siempre puedes entrar con un código enviado a {{email}}. Al guardarla se cierra la sesión en tus otros dispositivos.',
+    'La contraseña es opcional: siempre puedes iniciar sesión con un código enviado a {{email}}. Al guardarla se cierra la sesión en tus otros dispositivos.',
   currentPassword: 'Contraseña actual',
   newPassword: 'Contraseña nueva',
   newPasswordHint: 'Al menos {{limit}} caracteres',

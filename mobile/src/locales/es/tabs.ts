@@ -1,7 +1,7 @@
 import type en from '../en/tabs';
 
 export default {
-  Feed: 'Inicio',
+  Feed: 'Feed',
   Search: 'Buscar',
   Diary: 'Diario',
   ListenLater: 'Para escuchar',
