@@ -118,7 +118,7 @@ test('a story of eight tiers shows every tier, clear of the top and bottom', asy
   await app.open(`/tier-lists/${list.id}`, member);
 
   await openComposer(page);
-  const image = await exportStory(page, 'Share');
+  const image = await exportStory(page, 'Save to device');
 
   expect(countGroups(await findPixels(image, COVER_COLOR), 'y')).toBe(8);
   await expectClearOfStoryControls(image);
