@@ -6,7 +6,7 @@ import { reportSchema, targetTypeSchema } from './reports';
 const targetContentSchema = z.object({
   /** The album of a review, or the title of a list. */
   title: z.string().nullable(),
-  /** The text of a review or message, a bio, or a tier list's labels. */
+  /** The text of a review or message, a bio, or a list with one line per tier or ranked album. */
   body: z.string(),
   isHidden: z.boolean(),
 });

@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import { createMember, updateProfileRow } from '../support/factories';
+import { createDiscography, postTierList } from '../support/listFactory';
 import { listOperations } from '../support/openapi';
 import {
   createModerator,
@@ -22,7 +23,13 @@ test.each([
   ['review', { body: REPORTED_TEXT, title: expect.stringMatching(/^Album/) }],
   ['message', { body: REPORTED_TEXT, title: null }],
   ['profile', { body: REPORTED_TEXT, title: null }],
-  ['list', { body: '', title: REPORTED_TEXT }],
+  [
+    'list',
+    {
+      body: expect.stringMatching(/^1\. Album \w+ \(Artist \w+\)$/),
+      title: REPORTED_TEXT,
+    },
+  ],
 ])('the queue shows a reported %s', async (targetType, content) => {
   const { author, reporter, report } = await createOpenReport(api, targetType);
 
@@ -33,6 +40,32 @@ test.each([
       reporterHandle: reporter.handle,
       content,
     },
+  ]);
+});
+
+test('the queue shows the albums in each tier of a reported tier list', async () => {
+  const [debut, post, vespertine] = await createDiscography(
+    api,
+    ['Debut', 'Post', 'Vespertine'],
+    'Björk',
+  );
+  const tierList = await postTierList(await createMember(api), {
+    S: [vespertine, debut],
+    A: [],
+    B: [post],
+  });
+
+  await moderator.post('/reports', {
+    targetType: 'list',
+    targetId: tierList.id,
+    reason: 'other',
+  });
+
+  const [{ content }] = await getQueue();
+  expect(content.body.split('\n')).toEqual([
+    'S: Vespertine (Björk), Debut (Björk)',
+    'A:',
+    'B: Post (Björk)',
   ]);
 });
 
