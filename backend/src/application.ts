@@ -3,6 +3,7 @@ import { createLogger, type Logger } from './core/logger';
 import { createSmtpMailer } from './core/mailer';
 import { createTokenCodec } from './core/tokens';
 import { connectDatabase } from './db/database';
+import { isDatabaseUnavailable } from './db/errors';
 import { migrateDatabase } from './db/migrate';
 import { startWorker } from './jobs/worker';
 import { buildServer } from './server';
@@ -35,6 +36,13 @@ export const startApplication = async (
   await migrateDatabase(context, context.logger);
   const server = await buildServer(context, config.TRUST_PROXY);
   const url = await server.listen({ host: config.HOST, port: config.PORT });
+  // graphile-worker does not await the query that releases a job, so an outage would end the process.
+  process.on('unhandledRejection', (error: Error) => {
+    if (!isDatabaseUnavailable(error)) {
+      throw error;
+    }
+    context.logger.warn({ err: error }, 'Background query failed');
+  });
   const worker = await startWorker(context);
   return {
     url,

@@ -1,7 +1,9 @@
 import pg from 'pg';
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+// SQLSTATE classes: connection exception, invalid authorization, invalid catalog name, insufficient
+// resources and operator intervention. 25006 is a write to a standby, as during a failover.
+const UNAVAILABLE_SQLSTATE = /^(08|28|3D|53|57|25006)/;
+const CONNECTION_SYSCALLS = ['connect', 'getaddrinfo'];
 const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
 // pg raises these without a code.
 const CONNECTION_ERROR_MESSAGE =
@@ -19,6 +21,6 @@ export const isForeignKeyViolation = (error: unknown): boolean =>
 export const isDatabaseUnavailable = (error: NodeJS.ErrnoException): boolean =>
   error instanceof pg.DatabaseError
     ? UNAVAILABLE_SQLSTATE.test(error.code ?? '')
-    : error.syscall === 'connect' ||
+    : CONNECTION_SYSCALLS.includes(error.syscall ?? '') ||
       SOCKET_ERROR_CODES.includes(error.code ?? '') ||
       CONNECTION_ERROR_MESSAGE.test(error.message);

@@ -2,6 +2,7 @@ import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { type Migration, Migrator, sql } from 'kysely';
 
 import type { Logger } from '../core/logger';
+import { acquireLock } from './advisoryLock';
 import type { Database, DatabaseConnection } from './database';
 import { createQueueLogger } from './jobQueue';
 import { MIGRATION_SCRIPTS } from './migrations';
@@ -38,9 +39,7 @@ export const migrateDatabase = async (
 ): Promise<void> => {
   await assertUtf8Encoding(db);
   await db.transaction().execute(async lockTransaction => {
-    await sql`select pg_advisory_xact_lock(hashtext('fullspin_migrations'))`.execute(
-      lockTransaction,
-    );
+    await acquireLock(lockTransaction, 'migrations');
     await migrateJobQueue({ pgPool: pool, logger: createQueueLogger(logger) });
     const { error } = await new Migrator({
       db,

@@ -10,7 +10,7 @@ export const ACCOUNT_JOBS: JobDefinition[] = [
   {
     name: ACCOUNT_DELETION_JOB,
     schedule: '* * * * *',
-    runsAtStart: true,
+    runsOnConnect: true,
     run: processAccountDeletions,
   },
   {

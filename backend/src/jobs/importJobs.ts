@@ -11,7 +11,7 @@ export const IMPORT_JOBS: JobDefinition[] = [
   {
     name: 'resume_imports',
     schedule: '* * * * *',
-    runsAtStart: true,
+    runsOnConnect: true,
     run: ({ db }) => resumeImports(db),
   },
   {

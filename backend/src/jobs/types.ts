@@ -5,8 +5,8 @@ export interface JobDefinition {
   name: string;
   /** A cron expression in UTC. Without it, the task runs only through `enqueueJob`. */
   schedule?: string;
-  /** Also runs the task when a worker starts, to continue work that a restart interrupted. */
-  runsAtStart?: boolean;
+  /** Also runs the task whenever a worker connects, to continue work that a restart or an outage interrupted. */
+  runsOnConnect?: boolean;
   /** `id` is the one passed to `enqueueJob`; a scheduled run has none. */
   run(context: AppContext, payload: { id: string }): Promise<void>;
 }

@@ -1,6 +1,13 @@
-import { parseCronItems, run, type Runner } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
 
-import { createQueueLogger } from '../db/jobQueue';
+import {
+  parseCronItems,
+  run,
+  type Runner,
+  type WorkerEvents,
+} from 'graphile-worker';
+
+import { createQueueLogger, enqueueJob } from '../db/jobQueue';
 import type { AppContext } from '../services/context';
 import { ACCOUNT_JOBS } from './accountJobs';
 import { CATALOGUE_JOBS } from './catalogueJobs';
@@ -9,8 +16,19 @@ import { IMPORT_JOBS } from './importJobs';
 const JOBS = [...ACCOUNT_JOBS, ...CATALOGUE_JOBS, ...IMPORT_JOBS];
 const JOB_CONCURRENCY = 3;
 
-export const startWorker = async (context: AppContext): Promise<Runner> => {
-  const runner = await run({
+const enqueueRecoveryJobs = ({ db, logger }: AppContext): void => {
+  for (const { name } of JOBS.filter(job => job.runsOnConnect)) {
+    enqueueJob(db, name, 'all').catch((error: unknown) =>
+      logger.warn({ err: error }, `Enqueuing ${name} failed`),
+    );
+  }
+};
+
+export const startWorker = (context: AppContext): Promise<Runner> => {
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:listen:success', () => enqueueRecoveryJobs(context));
+  return run({
+    events,
     pgPool: context.pool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
@@ -30,8 +48,4 @@ export const startWorker = async (context: AppContext): Promise<Runner> => {
       ),
     ),
   });
-  for (const { name } of JOBS.filter(job => job.runsAtStart)) {
-    await runner.addJob(name, {}, { jobKey: name, maxAttempts: 1 });
-  }
-  return runner;
 };

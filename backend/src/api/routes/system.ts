@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { checkDatabase } from '../../services/health';
 import type { RouteRegistrar } from '../types';
 
-export const registerSystemRoutes: RouteRegistrar = (server, { db }) => {
+export const registerSystemRoutes: RouteRegistrar = (server, { pool }) => {
   server.get(
     '/health',
     {
@@ -14,7 +14,7 @@ export const registerSystemRoutes: RouteRegistrar = (server, { db }) => {
       },
     },
     async () => {
-      await checkDatabase(db);
+      await checkDatabase(pool);
       return { status: 'ok' as const };
     },
   );
