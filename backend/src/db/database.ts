@@ -6,7 +6,12 @@ import { PreparingClient } from './preparingClient';
 import type { Tables } from './tables';
 
 const POOL_SIZE = 20;
-export const CONNECTION_TIMEOUT_MS = 5000;
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 5000,
+  // Without keep-alive probes, a query to a host that has vanished waits forever.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+} satisfies pg.ClientConfig;
 
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
@@ -31,11 +36,13 @@ export const connectDatabase = (
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     Client: PreparingClient,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...CONNECTION_OPTIONS,
     max: POOL_SIZE,
     types,
     // JIT compilation of an overestimated plan takes far longer than running it.
-    onConnect: client => client.query('set jit = off'),
+    // The type parsers require ISO dates and a UTC offset without seconds, whatever the server's defaults.
+    onConnect: client =>
+      client.query("set jit = off; set datestyle = iso; set timezone = 'UTC'"),
   });
   pool.on('error', error =>
     logger.warn({ err: error }, 'Idle database connection failed'),

@@ -2,7 +2,7 @@ import type { ServerFrame } from '@fullspin/contract/chat';
 import { sql } from 'kysely';
 import pg from 'pg';
 
-import { CONNECTION_TIMEOUT_MS, type Database } from '../db/database';
+import { CONNECTION_OPTIONS, type Database } from '../db/database';
 
 const REALTIME_CHANNEL = 'fullspin_realtime';
 
@@ -33,9 +33,7 @@ export const subscribeToEvents = async (
 ): Promise<EventSubscription> => {
   const client = new pg.Client({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 30_000,
+    ...CONNECTION_OPTIONS,
   });
   client.on('error', () => client.end());
   client.on('notification', ({ payload = '' }) =>
