@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 import { createContext, startApplication } from './application';
 import { configSchema, parseConfig } from './core/config';
 import { runCommand } from './core/runCommand';
@@ -9,10 +7,10 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 await runCommand(async () => {
   const config = parseConfig(configSchema, process.env);
   const context = createContext(config);
-  const stopSignal = Promise.race([
-    once(process, 'SIGINT'),
-    once(process, 'SIGTERM'),
-  ]);
+  // The listeners stay, because npm forwards a signal that the process group has already received.
+  const stopSignal = new Promise(resolve =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
   const application = await startApplication(context, config);
 
   await stopSignal;

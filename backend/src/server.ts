@@ -15,6 +15,7 @@ import { registerAccessControl } from './api/hooks/access';
 import { handleError } from './api/hooks/errors';
 import { registerJsonBodyParser } from './api/hooks/jsonBody';
 import { registerOpenApi } from './api/hooks/openapi';
+import { registerConnectionDraining } from './api/hooks/shutdown';
 import { ROUTE_REGISTRARS } from './api/routes';
 import type { ApiServer } from './api/types';
 import { createNotFoundError } from './core/errors';
@@ -32,6 +33,8 @@ export const buildServer = async (
     bodyLimit: LIMITS.jsonBodyMaxBytes,
     trustProxy: (_address, hopIndex) => hopIndex < trustedProxyCount,
     frameworkErrors: handleError,
+    // Fastify's own 503 is not in the error envelope, so a late request is served instead.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);
@@ -41,6 +44,7 @@ export const buildServer = async (
     handleError(createNotFoundError('Route'), request, reply),
   );
   registerJsonBodyParser(server);
+  registerConnectionDraining(server);
 
   await server.register(helmet);
   await server.register(multipart, {
