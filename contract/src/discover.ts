@@ -2,6 +2,14 @@ import { z } from 'zod';
 
 import { albumSchema } from './albums';
 import { genreSchema } from './genres';
+import { pageQuerySchema } from './pages';
+
+export const RECOMMENDATION_MAX_COUNT = 30;
+
+/** By default, one page holds every recommendation. */
+export const discoverQuerySchema = pageQuerySchema.extend({
+  limit: pageQuerySchema.shape.limit.default(RECOMMENDATION_MAX_COUNT),
+});
 
 export const recommendationSchema = z.object({
   album: albumSchema,

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import { createAlbum } from '../support/albumFactory';
 import { createMember, postLog } from '../support/factories';
+import { fetchAllItems } from '../support/fetchAllItems';
 import { createMembers, postFollow, putRating } from '../support/socialFactory';
 import { createTestApi } from '../support/testApi';
 
@@ -111,4 +112,14 @@ test.each([
   await excludeAlbum(viewer, excludedAlbum);
 
   expect(await getAlbums()).toEqual([remainingAlbum]);
+});
+
+test('limit and cursor page the recommendations', async () => {
+  const { viewer, addAlbum, getItems } = await createScenario(0);
+  await Promise.all(Array.from({ length: 5 }, () => addAlbum()));
+
+  expect((await viewer.get('/discover?limit=2')).body.items).toHaveLength(2);
+  expect(await fetchAllItems(viewer, '/discover?limit=2')).toEqual(
+    await getItems(),
+  );
 });

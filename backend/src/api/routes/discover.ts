@@ -1,4 +1,7 @@
-import { recommendationSchema } from '@fullspin/contract/discover';
+import {
+  discoverQuerySchema,
+  recommendationSchema,
+} from '@fullspin/contract/discover';
 import { albumIdParamsSchema } from '@fullspin/contract/ids';
 import { createPageSchema } from '@fullspin/contract/pages';
 
@@ -12,11 +15,12 @@ export const registerDiscoverRoutes: RouteRegistrar = (server, { db }) => {
     '/discover',
     {
       schema: {
-        summary: 'List up to 30 recommended albums, as one page',
+        summary: 'List up to 30 recommended albums',
+        querystring: discoverQuerySchema,
         response: { 200: createPageSchema(recommendationSchema) },
       },
     },
-    ({ caller }) => listRecommendations(db, caller.userId),
+    ({ caller, query }) => listRecommendations(db, caller.userId, query),
   );
 
   server.put(

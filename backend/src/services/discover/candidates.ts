@@ -1,10 +1,11 @@
+import { RECOMMENDATION_MAX_COUNT } from '@fullspin/contract/discover';
 import type { Genre } from '@fullspin/contract/genres';
 import { type RawBuilder, sql } from 'kysely';
 
 import { selectFriendIds } from '../follows/friendIds';
 import { isAlbumListed } from '../visibility';
 
-export const RECOMMENDATION_LIMIT = sql.lit(30);
+export const RECOMMENDATION_LIMIT = sql.lit(RECOMMENDATION_MAX_COUNT);
 const FRIEND_MIN_STARS = sql.lit(4);
 /** Bounds the scan for a rare genre. Past it, the catalogue's popularity supplies the candidates. */
 const MOST_RATED_SCAN_LIMIT = sql.lit(5000);
