@@ -21,6 +21,8 @@ export const createDiskStorage = (mediaDirectory: string): MediaStorage => {
         await writeFile(temporaryPath, content, { flush: true });
         await rename(temporaryPath, filePath);
       } catch (cause) {
+        // A partial file, as on a full disk, would outlive its owner's account.
+        await rm(temporaryPath, { force: true }).catch(() => {});
         throw new AppError(
           'storage_unavailable',
           'Media storage is not writable',

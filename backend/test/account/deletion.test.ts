@@ -1,7 +1,6 @@
 import { readdir } from 'node:fs/promises';
 
 import pg from 'pg';
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import { startWorker } from '../../src/jobs/worker';
@@ -15,6 +14,7 @@ import {
   postLog,
   updateProfileRow,
 } from '../support/factories';
+import { SMALL_PNG } from '../support/images';
 import { createTestApi } from '../support/testApi';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -79,16 +79,11 @@ const createMemberWithAllRecords = async () => {
     new Blob([`artist,album,rating,review\nA,B,5,${PERSONAL_TEXT}`]),
     'history.csv',
   );
-  const photo = await sharp({
-    create: { width: 8, height: 8, channels: 3, background: 'red' },
-  })
-    .png()
-    .toBuffer();
 
   await createMessage(api, member, threadId, PERSONAL_TEXT);
   await member.patch('/profile', {
     bio: PERSONAL_TEXT,
-    ...(await storeAvatar(api.context, member.id, photo)),
+    ...(await storeAvatar(api.context, member.id, SMALL_PNG)),
   });
   await member.post('/auth/code', { email: member.email });
   await member.post(
@@ -234,4 +229,16 @@ test('after the purge, no row or file holds the id, address or text', async () =
     withFileTypes: true,
   });
   expect(mediaEntries.filter(entry => entry.isFile())).toEqual([]);
+});
+
+test('the avatar stops being served before the purge', async () => {
+  const member = await createMember(api);
+  const { avatarKey } = await storeAvatar(api.context, member.id, SMALL_PNG);
+  await requestDeletion(member);
+
+  await processAccountDeletions(api.context);
+
+  expect((await api.guest.get(`/media/avatars/${avatarKey}.jpg`)).status).toBe(
+    404,
+  );
 });

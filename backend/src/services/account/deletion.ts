@@ -82,8 +82,8 @@ const removeFromTotals = async (
   );
 };
 
-/** Deletes the user's files, then the account row, from which all their other rows cascade. */
-const purgeAccount = async (
+/** An avatar is served without authentication, so only deleting its file hides it. */
+const deleteAvatarFiles = async (
   { db, mediaStorage }: AppContext,
   userId: string,
 ): Promise<void> => {
@@ -95,6 +95,10 @@ const purgeAccount = async (
   for (const { key } of avatars) {
     await mediaStorage.deleteFile(getAvatarStorageKey(key));
   }
+};
+
+/** Deletes the account row, from which the user's other rows cascade. */
+const purgeAccount = async (db: Database, userId: string): Promise<void> => {
   await db
     .deleteFrom('sign_in_codes')
     .where(
@@ -126,8 +130,9 @@ export const processAccountDeletions = async (
       await runUserTransaction(context.db, id, transaction =>
         removeFromTotals(transaction, id),
       );
+      await deleteAvatarFiles(context, id);
       if (isDue) {
-        await purgeAccount(context, id);
+        await purgeAccount(context.db, id);
       }
     } catch (error) {
       context.logger.error(
