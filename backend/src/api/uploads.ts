@@ -1,3 +1,6 @@
+import { buffer } from 'node:stream/consumers';
+
+import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 
 import { AppError } from '../core/errors';
@@ -7,28 +10,38 @@ export interface Upload {
   content: Buffer;
 }
 
+/** Returns null as soon as the size limit is passed. `toBuffer` would first wait for the end of the upload. */
+const readContent = ({ file }: MultipartFile): Promise<Buffer | null> =>
+  new Promise((resolve, reject) => {
+    file.once('limit', () => resolve(null));
+    buffer(file).then(resolve, reject);
+  });
+
+const throwMalformedBody = (): never => {
+  throw new AppError(
+    'invalid_file',
+    'The body must be multipart/form-data with a part named file',
+  );
+};
+
 /** Buffers the first file of a multipart request, up to `maxBytes`. */
 export const readUpload = async (
   request: FastifyRequest,
   maxBytes: number,
 ): Promise<Upload> => {
-  try {
-    const file = await request.file({ limits: { fileSize: maxBytes } });
-    if (file) {
-      return { fileName: file.filename, content: await file.toBuffer() };
-    }
-  } catch (error) {
-    if (
-      error instanceof request.server.multipartErrors.RequestFileTooLargeError
-    ) {
-      throw new AppError(
-        'payload_too_large',
-        `file must be at most ${maxBytes / 2 ** 20} MB`,
-      );
-    }
+  const part = await request
+    .file({ limits: { fileSize: maxBytes } })
+    .catch(throwMalformedBody);
+  if (!part) {
+    return throwMalformedBody();
   }
-  throw new AppError(
-    'invalid_file',
-    'The body must be multipart/form-data with a part named file',
-  );
+  const content = await readContent(part).catch(throwMalformedBody);
+  if (!content) {
+    throw new AppError(
+      'payload_too_large',
+      `file must be at most ${maxBytes / 2 ** 20} MB`,
+    );
+  }
+  // Despite its type, `filename` is undefined if the part's header has none.
+  return { fileName: part.filename ?? '', content };
 };

@@ -1,7 +1,14 @@
-import { type ClientFrame, clientFrameSchema } from '@fullspin/contract/chat';
+import type { WebSocket } from '@fastify/websocket';
+import {
+  type ClientFrame,
+  clientFrameSchema,
+  type ServerFrame,
+} from '@fullspin/contract/chat';
 import { z } from 'zod';
 
 import { createValidationError } from '../../core/errors';
+
+const SEND_BUFFER_MAX_BYTES = 2 ** 20;
 
 const identifiedFrameSchema = z.object({ id: z.string() });
 
@@ -31,4 +38,13 @@ export const validateFrame = (json: unknown): ClientFrame => {
     );
   }
   return result.data;
+};
+
+/** Disconnects a peer that has stopped reading, whose frames would otherwise accumulate in memory. */
+export const sendFrame = (socket: WebSocket, frame: ServerFrame): void => {
+  if (socket.bufferedAmount > SEND_BUFFER_MAX_BYTES) {
+    socket.terminate();
+  } else {
+    socket.send(JSON.stringify(frame));
+  }
 };

@@ -1,7 +1,7 @@
 import { on } from 'node:events';
 
 import type { WebSocket } from '@fastify/websocket';
-import type { ClientFrame, ServerFrame } from '@fullspin/contract/chat';
+import type { ClientFrame } from '@fullspin/contract/chat';
 
 import { AppError, createValidationError } from '../../core/errors';
 import {
@@ -13,7 +13,7 @@ import {
 import { markMessagesRead, sendMessage } from '../../services/chat/messages';
 import type { AppContext } from '../../services/context';
 import { convertToAppError } from '../hooks/errors';
-import { decodeFrame, getFrameId, validateFrame } from './frames';
+import { decodeFrame, getFrameId, sendFrame, validateFrame } from './frames';
 import { CLOSE_CODES, type SocketHub } from './socketHub';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
@@ -70,8 +70,6 @@ export const serveSocket = async (
   dependencies: Dependencies,
   socket: WebSocket,
 ): Promise<void> => {
-  const sendFrame = (frame: ServerFrame): void =>
-    socket.send(JSON.stringify(frame));
   const closeSocket = (): void => socket.close(CLOSE_CODES.policyViolation);
   const authenticationTimer = setTimeout(
     closeSocket,
@@ -94,14 +92,14 @@ export const serveSocket = async (
           validateFrame(json),
         );
         clearTimeout(authenticationTimer);
-        sendFrame({ type: 'ready' });
+        sendFrame(socket, { type: 'ready' });
       }
     } catch (error) {
       const appError = convertToAppError(error as Error);
       if (appError.code === 'internal_error') {
         dependencies.context.logger.error({ err: error }, 'Frame failed');
       }
-      sendFrame({
+      sendFrame(socket, {
         type: 'error',
         id: getFrameId(json),
         error: appError.toErrorBody(),

@@ -6,6 +6,7 @@ import {
   type RealtimeEvent,
   subscribeToEvents,
 } from '../../services/realtime';
+import { sendFrame } from './frames';
 
 export const CLOSE_CODES = { policyViolation: 1008, serviceRestart: 1012 };
 
@@ -23,11 +24,10 @@ export const createSocketHub = (databaseUrl: string): SocketHub => {
 
   const handleEvent = (event: RealtimeEvent): void => {
     if (event.type === 'frame') {
-      const text = JSON.stringify(event.frame);
       for (const userId of event.userIds) {
         socketsByUserId
           .get(userId)
-          ?.forEach((_sessionId, socket) => socket.send(text));
+          ?.forEach((_sessionId, socket) => sendFrame(socket, event.frame));
       }
       return;
     }
