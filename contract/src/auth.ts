@@ -4,7 +4,7 @@ import { createFieldError } from './errors';
 import { languageSchema } from './languages';
 import { LIMITS } from './limits';
 import { profileSchema } from './profiles';
-import { countCharacters } from './text';
+import { countCharacters, isStorableText } from './text';
 
 export const SIGN_IN_CODE_TTL_MINUTES = 10;
 
@@ -29,6 +29,7 @@ export const signInCodeSchema = z
 // Passwords are not trimmed: whitespace is significant.
 export const passwordSchema = z
   .string()
+  .refine(isStorableText, createFieldError('invalid_characters'))
   .refine(password => password !== '', createFieldError('required'))
   .refine(
     password => countCharacters(password) <= LIMITS.passwordMaxLength,

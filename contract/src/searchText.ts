@@ -20,7 +20,8 @@ const REPLACED_LETTERS = new RegExp(
 );
 const APOSTROPHES = /['`´‘’ʻʼ]/g;
 const ACCENTS_AND_FORMAT_CHARACTERS = /[\u0300-\u036f\p{Cf}]/gu;
-const DOLLAR_AS_LETTER = /\$(?=\$*[a-z])|(?<=[a-z]\$*)\$/g;
+// A run is matched only from its start, which keeps the time linear in its length.
+const DOLLARS_AS_LETTERS = /(?<=[a-z])\$+|(?<!\$)\$+(?=[a-z])/g;
 const INITIAL_WITH_DOT = /\b([a-z])\.(?=[a-z]\b)/g;
 const PLAIN_WORD = /^[A-Za-z0-9]+$/;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
@@ -37,7 +38,7 @@ const foldToPlainLetters = (text: string): string =>
 /** Returns the words of each whitespace-delimited chunk. A symbol-only chunk, such as "!!!", is one word. */
 const splitChunks = (text: string): string[][] => {
   const foldedText = foldToPlainLetters(text.replace(APOSTROPHES, ''))
-    .replace(DOLLAR_AS_LETTER, 's')
+    .replace(DOLLARS_AS_LETTERS, run => 's'.repeat(run.length))
     .replace(INITIAL_WITH_DOT, '$1')
     .replace(/&/g, ' and ');
   return (foldedText.match(/\S+/g) ?? []).map(

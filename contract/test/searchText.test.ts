@@ -13,6 +13,7 @@ test.each([
   ['R.E.M.', ['rem']],
   ['Vol.2', ['vol', '2']],
   ['Joey Bada$$', ['joey', 'badass']],
+  ['$uicideboy$ $$$', ['suicideboys', '$$$']],
   ['!!!', ['!!!']],
   ['はっぴいえんど', ['はっぴいえんど']],
   ['ＹＭＯ', ['ymo']],

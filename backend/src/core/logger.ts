@@ -10,12 +10,14 @@ const serializeError = (error: NodeJS.ErrnoException): object => ({
   cause: error.cause instanceof Error ? serializeError(error.cause) : undefined,
 });
 
+const removeQuery = (url: string): string => url.replace(/\?.*/, '');
+
 const serializeRequest = (request: {
   method: string;
   url: string;
 }): object => ({
   method: request.method,
-  path: request.url.split('?')[0],
+  path: removeQuery(request.url),
 });
 
 export const createLogger = (
@@ -23,6 +25,13 @@ export const createLogger = (
   destination?: DestinationStream,
 ): Logger =>
   pino(
-    { level, serializers: { err: serializeError, req: serializeRequest } },
+    {
+      level,
+      serializers: {
+        err: serializeError,
+        req: serializeRequest,
+        path: removeQuery,
+      },
+    },
     destination,
   );

@@ -259,3 +259,13 @@ describe('rate limits', () => {
     expect((await sendRequest()).statusCode).toBe(429);
   });
 });
+
+// Hashing encodes every lone surrogate as U+FFFD, so distinct passwords would match.
+test('a password with a lone surrogate is a 400', async () => {
+  const credentials = {
+    email: createUniqueEmail(),
+    password: 'password\uD800',
+  };
+
+  expect((await postVerify(credentials)).status).toBe(400);
+});

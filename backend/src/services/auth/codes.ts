@@ -15,13 +15,22 @@ const MAX_ATTEMPT_COUNT = 5;
 const hashCode = (context: AppContext, email: string, code: string): string =>
   context.tokenCodec.hashSecret(`${email}:${code}`);
 
-/** Mails a new code to `email`, replacing any earlier one. */
+/** Mails a new code to `email`. It replaces any earlier one only once the mail is accepted. */
 export const sendSignInCode = async (
   context: AppContext,
   { email, language }: RequestCodeInput,
 ): Promise<void> => {
   await consumeSignInLimit(context, 'codeRequest', email);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  try {
+    await context.mailer.sendMail({
+      to: email,
+      ...SIGN_IN_MAIL_TEMPLATES[language](code),
+    });
+  } catch (error) {
+    await refundSignInLimit(context, 'codeRequest', email);
+    throw error;
+  }
   const columns = {
     code_hash: hashCode(context, email, code),
     attempt_count: 0,
@@ -34,15 +43,6 @@ export const sendSignInCode = async (
     .values({ email, ...columns })
     .onConflict(conflict => conflict.column('email').doUpdateSet(columns))
     .execute();
-  try {
-    await context.mailer.sendMail({
-      to: email,
-      ...SIGN_IN_MAIL_TEMPLATES[language](code),
-    });
-  } catch (error) {
-    await refundSignInLimit(context, 'codeRequest', email);
-    throw error;
-  }
 };
 
 /** Consumes the code of `email`. Throws `invalid_code` unless `code` matches it. */
