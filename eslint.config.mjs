@@ -111,6 +111,8 @@ export default [
   {
     files: ['mobile/**/*.{ts,tsx}'],
     rules: {
+      // A browser renders a string outside a Text, and a phone does not.
+      'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {

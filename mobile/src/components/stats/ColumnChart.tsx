@@ -85,7 +85,6 @@ const ColumnChart = ({
               </AppText>
             )}
             <View style={styles.barSlot}>
-              {' '}
               <View
                 style={[
                   styles.bar,
