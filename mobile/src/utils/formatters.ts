@@ -34,6 +34,7 @@ const createFormatters = (locale: string): Formatters => {
   const timeFormat = new Intl.DateTimeFormat(locale, {
     hour: 'numeric',
     minute: '2-digit',
+    timeZone: 'UTC',
   });
   const decimalSeparator = numberFormat.format(1.5).charAt(1);
   const formatDate = createDateFormatter({
@@ -57,7 +58,13 @@ const createFormatters = (locale: string): Formatters => {
     formatMonthAndYear: createDateFormatter({ month: 'long', year: 'numeric' }),
     formatShortMonth: createDateFormatter({ month: 'short' }),
     formatWeekday: createDateFormatter({ weekday: 'short' }),
-    formatTime: timestamp => timeFormat.format(new Date(timestamp)),
+    // A formatter keeps the time zone of its construction, so the current offset is applied here.
+    formatTime: timestamp => {
+      const instant = new Date(timestamp);
+      return timeFormat.format(
+        instant.getTime() - instant.getTimezoneOffset() * 60_000,
+      );
+    },
   };
 };
 
