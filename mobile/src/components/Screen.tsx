@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '../constants/theme';
 import Header, { type HeaderProps } from './Header';
@@ -19,12 +19,19 @@ const Screen = ({
   ...headerProps
 }: Props): ReactElement => {
   const isFocused = useIsFocused();
+  // The native SafeAreaView applies its padding a frame late, so a new screen would jump.
+  const { top, left, right } = useSafeAreaInsets();
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
       {hasHeader && <Header {...headerProps} />}
       {isFocused && <StatusBanner />}
       {children}
-    </SafeAreaView>
+    </View>
   );
 };
 

@@ -50,7 +50,12 @@ const RootStack = (): ReactElement => {
   return (
     <Stack.Navigator
       initialRouteName={isMember || isGuest ? 'Tabs' : 'Welcome'}
-      screenOptions={{ headerShown: false, ...stackScreenOptions }}
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a swipe anywhere goes back by default, which competes with a drag across the stars.
+        fullScreenGestureEnabled: false,
+        ...stackScreenOptions,
+      }}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Album" component={AlbumScreen} />
