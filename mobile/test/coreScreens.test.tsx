@@ -5,7 +5,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import { Linking, NativeModules } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 
 import App from '../App';
 import { createPhoneDevice } from '../src/device/phoneDevice';
@@ -50,7 +50,11 @@ test.each([
 test('the Search tab opens from the Feed', async () => {
   openLink('fullspin://feed');
 
-  await userEvent.press(await screen.findByRole('tab', { name: 'Search' }));
+  await userEvent.press(
+    await screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', {
+      name: 'Search',
+    }),
+  );
 
   expect(
     await screen.findByLabelText('Albums, artists, people'),

@@ -8,7 +8,8 @@ const LoadingState = (): ReactElement => {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={COLORS.text}
       style={styles.indicator}
     />

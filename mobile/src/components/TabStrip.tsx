@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TAB_LIST_ROLE, TAB_ROLE } from '../constants/roles';
 import { CHROME_MAX_FONT_SCALE, COLORS, SIZES } from '../constants/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -16,13 +17,13 @@ const TabStrip = <Value extends string>({
   value,
   onChange,
 }: Props<Value>): ReactElement => (
-  <View role="tablist" style={styles.strip}>
+  <View {...TAB_LIST_ROLE} style={styles.strip}>
     {tabs.map(tab => {
       const isSelected = tab.value === value;
       return (
         <Touchable
           key={tab.value}
-          role="tab"
+          {...TAB_ROLE}
           aria-selected={isSelected}
           onPress={() => onChange(tab.value)}
           style={[styles.tab, isSelected && styles.selected]}

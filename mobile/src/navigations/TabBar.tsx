@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Touchable from '../components/Touchable';
+import { TAB_LIST_ROLE, TAB_ROLE } from '../constants/roles';
 import { COLORS, RADII, SIZES, SPACING } from '../constants/theme';
 import type { TabParamList } from '../types/navigation';
 
@@ -30,7 +31,7 @@ const TabBar = ({
 
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_ROLE}
       style={[styles.bar, { bottom: insets.bottom + SPACING.md }]}
     >
       {state.routes.map((route, index) => {
@@ -52,7 +53,7 @@ const TabBar = ({
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            {...TAB_ROLE}
             aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
             onPress={selectTab}

@@ -60,7 +60,12 @@ const StarsField = (props: Props): ReactElement => {
         value={props.stars}
         onChange={stars => props.onChange({ stars })}
       />
-      <AppText aria-live="polite" variant="label" color="secondary" isCentered>
+      <AppText
+        accessibilityLiveRegion="polite"
+        variant="label"
+        color="secondary"
+        isCentered
+      >
         {getMessage()}
       </AppText>
     </View>
