@@ -36,7 +36,8 @@ export const createLogSchema = z.object({
   albumId: catalogueIdSchema,
   listenedOn: listenDateSchema,
   stars: starsSchema.nullable().optional(),
-  isRelisten: z.boolean().optional(),
+  /** With null, the server sets it to whether the user has already logged or rated the album. */
+  isRelisten: z.boolean().nullable().optional(),
   review: logReviewSchema.optional(),
 });
 export type CreateLogInput = z.infer<typeof createLogSchema>;
@@ -44,5 +45,6 @@ export type CreateLogInput = z.infer<typeof createLogSchema>;
 /** An absent field is unchanged. A null `stars` or `review` is removed. */
 export const updateLogSchema = createLogSchema
   .omit({ id: true, albumId: true })
+  .extend({ isRelisten: z.boolean() })
   .partial();
 export type UpdateLogInput = z.infer<typeof updateLogSchema>;

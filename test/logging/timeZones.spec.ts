@@ -39,7 +39,7 @@ for (const { timezoneId, offset } of ZONES) {
 
       await openSheet(page, 'Log Homogenic');
       await getButton(page, 'Pick a date').tap();
-      await getButton(page, 'Prev').tap();
+      await getButton(page, 'Previous month').tap();
       await getButton(page, '1').tap();
       await saveSheet(page);
 

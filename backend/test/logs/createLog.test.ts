@@ -140,3 +140,24 @@ test.each([
     expect(Object.keys(response.body.error.fields)).toEqual([fieldPath]);
   },
 );
+
+test.each([
+  ['no history', () => {}, false],
+  ['an earlier log', album => postLog(member, album), true],
+  ['a rating', album => member.put(`/ratings/${album.id}`, { stars: 3 }), true],
+  [
+    "another member's log",
+    async album => postLog(await createMember(api), album, { stars: 3 }),
+    false,
+  ],
+])(
+  'a null isRelisten is derived from %s',
+  async (_name, createHistory, expected) => {
+    const album = await createAlbum(api);
+    await createHistory(album);
+
+    const log = await postLog(member, album, { isRelisten: null });
+
+    expect(log.isRelisten).toBe(expected);
+  },
+);

@@ -5,9 +5,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 interface PreferencesState {
   /** Null follows the device's language. */
   language: Language | null;
+  isRatingsGrid: boolean;
 }
 
-const initialState: PreferencesState = { language: null };
+const initialState: PreferencesState = { language: null, isRatingsGrid: false };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { LogFormValues, LogSubject } from '../utils/logForm';
 import { type AlbumHistory, selectAlbumHistory } from './albumHistory';
-import { draftCleared, getDraftKey } from './drafts';
+import { type Draft, draftCleared, getDraftKey } from './drafts';
 import {
   buildCreateLog,
   buildOverwriteLog,
@@ -17,6 +17,7 @@ const buildOperations = (
   history: AlbumHistory,
   subject: LogSubject,
   values: LogFormValues,
+  draft: Draft | undefined,
 ): (Operation | null)[] => {
   switch (subject.type) {
     case 'newLog': {
@@ -27,10 +28,12 @@ const buildOperations = (
         rejectedLogId ?? randomUUID(),
         values,
       );
+      const isRelistenUnknown =
+        !values.isRelisten && draft?.isRelisten === undefined;
       // An attempt before the rejection may have been stored. The server then ignores the creation.
       return rejectedLogId
         ? [creation, buildOverwriteLog(creation.log)]
-        : [creation];
+        : [{ ...creation, isRelistenUnknown }];
     }
     case 'log':
       return [buildUpdateLog(history, subject.log, values)];
@@ -51,10 +54,12 @@ export const saveLogForm =
   ): AppThunk<string | undefined> =>
   (dispatch, getState) => {
     const history = selectAlbumHistory(getState(), subject.album.id);
-    const [writeId] = buildOperations(history, subject, values)
+    const draftKey = getDraftKey(subject);
+    const draft = getState().drafts[draftKey];
+    const [writeId] = buildOperations(history, subject, values, draft)
       .filter(operation => operation !== null)
       .map(operation => dispatch(writeQueued(operation)).payload.id);
-    dispatch(draftCleared(getDraftKey(subject)));
+    dispatch(draftCleared(draftKey));
     if (rejectedWriteId) {
       dispatch(writeDiscarded(rejectedWriteId));
     }

@@ -10,6 +10,7 @@ import IconButton from '../components/IconButton';
 import LogPickerButton from '../components/log/LogPickerButton';
 import Screen from '../components/Screen';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useCloseOnBack } from '../hooks/useCloseOnBack';
 import { selectUserId } from '../redux/session';
 
 const DiaryScreen = (): ReactElement => {
@@ -22,6 +23,7 @@ const DiaryScreen = (): ReactElement => {
     setTab('listens');
     setIsSearching(!isSearching);
   };
+  useCloseOnBack(isSearching, toggleSearch);
   const changeTab = (nextTab: DiaryTab): void => {
     setTab(nextTab);
     setIsSearching(false);

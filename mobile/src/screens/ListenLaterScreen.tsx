@@ -12,6 +12,7 @@ import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useCloseOnBack } from '../hooks/useCloseOnBack';
 import { selectUserId } from '../redux/session';
 import { NO_FILTERS } from '../utils/listenLaterView';
 
@@ -27,6 +28,7 @@ const ListenLaterScreen = (): ReactElement => {
     setIsSearchOpen(!isSearchOpen);
     setQuery('');
   };
+  useCloseOnBack(isSearchOpen, toggleSearch);
 
   if (!isMember) {
     return (

@@ -20,3 +20,10 @@ export const addDays = (date: string, dayCount: number): string => {
   result.setUTCDate(result.getUTCDate() + dayCount);
   return result.toISOString().slice(0, 10);
 };
+
+/** `month` and the result are `YYYY-MM`. */
+export const addMonths = (month: string, monthCount: number): string => {
+  const result = toUtcMidnight(`${month}-01`);
+  result.setUTCMonth(result.getUTCMonth() + monthCount);
+  return result.toISOString().slice(0, 7);
+};

@@ -1,7 +1,7 @@
 import type { CreateLogInput, Log } from '@fullspin/contract/logs';
 import { applyLogStars } from '@fullspin/contract/ratings';
 import { buildSearchText } from '@fullspin/contract/searchText';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import { AppError } from '../../core/errors';
 import type { Database } from '../../db/database';
@@ -14,6 +14,10 @@ import {
   type RatingRow,
 } from '../rows/ratingRow';
 import { findOwnLog } from './logQueries';
+
+const hasHeardAlbum = (userId: string, albumId: string): RawBuilder<boolean> =>
+  sql`exists (select from logs where user_id = ${userId} and album_id = ${albumId})
+    or exists (select from ratings where user_id = ${userId} and album_id = ${albumId})`;
 
 /**
  * Inserts the log, its review and its activity in one round trip, and returns the log
@@ -35,7 +39,10 @@ const insertLog = (
           listened_on: input.listenedOn,
           stars: input.stars ?? null,
           stars_given_at: input.stars ? new Date().toISOString() : null,
-          is_relisten: input.isRelisten ?? false,
+          is_relisten:
+            input.isRelisten === null
+              ? hasHeardAlbum(userId, input.albumId)
+              : Boolean(input.isRelisten),
         })
         .onConflict(conflict => conflict.column('id').doNothing())
         .returningAll(),

@@ -32,7 +32,6 @@ const DiaryTabs = ({ tab, onChangeTab, isSearching }: Props): ReactElement => {
   const totals = useDiaryTotals();
   const [year, setYear] = useState<number | null>(null);
   const [ratingFilter, setRatingFilter] = useState(INITIAL_RATING_FILTER);
-  const [isGrid, setIsGrid] = useState(false);
   const years = totals.data?.years.map(yearTotals => yearTotals.year) ?? [];
 
   return (
@@ -50,12 +49,7 @@ const DiaryTabs = ({ tab, onChangeTab, isSearching }: Props): ReactElement => {
         <ListenList year={year} query="" totals={totals} />
       )}
       {tab === 'ratings' && (
-        <RatingsTab
-          filter={ratingFilter}
-          onChangeFilter={setRatingFilter}
-          isGrid={isGrid}
-          onToggleGrid={() => setIsGrid(!isGrid)}
-        />
+        <RatingsTab filter={ratingFilter} onChangeFilter={setRatingFilter} />
       )}
       {tab === 'stats' && <StatsTab year={year} />}
     </>

@@ -5,9 +5,11 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useRatedAlbums } from '../../hooks/useRatedAlbums';
 import type { RatingFilter } from '../../redux/api/diary';
 import { matchesRatingFilter } from '../../redux/outbox/ratingProjections';
+import { preferencesChanged } from '../../redux/preferences';
 import Button from '../Button';
 import CoverTile, { GRID_COLUMN_COUNT } from '../CoverTile';
 import EmptyState from '../EmptyState';
@@ -28,17 +30,12 @@ const renderTile: ListRenderItem<RatedAlbum> = ({ item }) => (
 interface Props {
   filter: RatingFilter;
   onChangeFilter: (filter: RatingFilter) => void;
-  isGrid: boolean;
-  onToggleGrid: () => void;
 }
 
-const RatingsTab = ({
-  filter,
-  onChangeFilter,
-  isGrid,
-  onToggleGrid,
-}: Props): ReactElement => {
+const RatingsTab = ({ filter, onChangeFilter }: Props): ReactElement => {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isGrid = useAppSelector(state => state.preferences.isRatingsGrid);
   const { resource, ratings, groups } = useRatedAlbums(filter);
   const isFiltered =
     filter.stars !== null || filter.genre !== null || filter.decade !== null;
@@ -70,7 +67,9 @@ const RatingsTab = ({
                 matchesRatingFilter(group, filter),
               )}
               isGrid={isGrid}
-              onToggleGrid={onToggleGrid}
+              onToggleGrid={() =>
+                dispatch(preferencesChanged({ isRatingsGrid: !isGrid }))
+              }
             />
           ) : null
         }

@@ -5,11 +5,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useRemoveFromListenLater } from '../../hooks/useRemoveFromListenLater';
-import { useRequireMember } from '../../hooks/useRequireMember';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useToggleBookmark } from '../../hooks/useToggleBookmark';
 import { selectListenLaterItem } from '../../redux/listenLater';
-import { writeQueued } from '../../redux/outbox/outboxSlice';
 import Button from '../Button';
 import IconButton from '../IconButton';
 
@@ -26,19 +24,10 @@ const BookmarkButton = ({
   style,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const requireMember = useRequireMember();
-  const removeItem = useRemoveFromListenLater();
+  const toggleBookmark = useToggleBookmark();
   const savedItem = useAppSelector(state =>
     selectListenLaterItem(state, album.id),
   );
-
-  const saveAlbum = (): void => {
-    const item = { album, note: null, addedAt: new Date().toISOString() };
-    dispatch(writeQueued({ type: 'saveListenLater', item }));
-  };
-  const toggleBookmark = (): void =>
-    requireMember(savedItem ? () => removeItem(savedItem) : saveAlbum);
 
   const label = t(
     savedItem ? 'listenLater.removeAlbum' : 'listenLater.saveAlbum',
@@ -49,7 +38,7 @@ const BookmarkButton = ({
       icon={Bookmark}
       label={label}
       isFilled={savedItem !== undefined}
-      onPress={toggleBookmark}
+      onPress={() => toggleBookmark(album)}
     />
   ) : (
     <Button
@@ -57,7 +46,7 @@ const BookmarkButton = ({
       label={t(savedItem ? 'listenLater.saved' : 'tabs.ListenLater')}
       accessibilityLabel={label}
       variant="secondary"
-      onPress={toggleBookmark}
+      onPress={() => toggleBookmark(album)}
       style={style}
     />
   );

@@ -1,6 +1,8 @@
 export default {
   saveAlbum: 'Add {{title}} to Listen Later',
   removeAlbum: 'Remove {{title}} from Listen Later',
+  add: 'Add to Listen Later',
+  remove: 'Remove from Listen Later',
   saved: 'Saved',
   removed: 'Removed from Listen Later',
   promptTitle: 'Remove from Listen Later?',

@@ -3,6 +3,8 @@ import type en from '../en/listenLater';
 export default {
   saveAlbum: 'Añadir {{title}} a Para escuchar',
   removeAlbum: 'Quitar {{title}} de Para escuchar',
+  add: 'Añadir a Para escuchar',
+  remove: 'Quitar de Para escuchar',
   saved: 'Guardado',
   removed: 'Se quitó de Para escuchar',
   promptTitle: '¿Quitar de Para escuchar?',

@@ -22,7 +22,13 @@ export interface RatingChange {
 
 /** A write about one album, sent over HTTP. */
 export type AlbumOperation =
-  | { type: 'createLog'; log: Log; ratingChange?: RatingChange }
+  | {
+      type: 'createLog';
+      log: Log;
+      ratingChange?: RatingChange;
+      /** The server decides `log.isRelisten`, as the device may not hold the album's whole history. */
+      isRelistenUnknown?: boolean;
+    }
   | {
       type: 'updateLog';
       log: Log;
@@ -109,7 +115,10 @@ export const getOperationRequest = (
       return {
         method: 'POST',
         url: '/logs',
-        data: toCreateLogInput(operation.log),
+        data: {
+          ...toCreateLogInput(operation.log),
+          ...(operation.isRelistenUnknown && { isRelisten: null }),
+        },
       };
     case 'updateLog':
       return getUpdateLogRequest(operation.previousLog, operation.changes);
