@@ -52,6 +52,9 @@ export const buildServer = async (
   });
   await server.register(websocket, {
     options: { maxPayload: LIMITS.socketFrameMaxBytes },
+    // On a protocol error, such as an oversized frame, ws has already sent the matching close code.
+    errorHandler: error =>
+      context.logger.debug({ err: error }, 'Socket protocol error'),
   });
   await registerOpenApi(server);
   registerAccessControl(server, context);

@@ -17,12 +17,9 @@ export const registerChatRoutes: RouteRegistrar = (server, context) => {
     },
     socket => {
       startHeartbeat(socket);
-      // On a protocol error, such as an oversized frame, ws has already sent the matching close code.
-      serveSocket(
+      return serveSocket(
         { context, hub, consumeWriteLimit: server.consumeWriteLimit },
         socket,
-      ).catch((error: unknown) =>
-        context.logger.debug({ err: error }, 'Socket protocol error'),
       );
     },
   );

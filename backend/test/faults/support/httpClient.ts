@@ -1,0 +1,39 @@
+import { createClientAddress } from '../../support/isolatedApi';
+
+/** `body` is sent as it is if it is a Buffer or FormData, and otherwise as JSON. */
+const sendRequest = async (url, { method, accessToken, body, headers }) => {
+  const isForm = body instanceof FormData;
+  const response = await fetch(url, {
+    method: method.toUpperCase(),
+    headers: {
+      'x-forwarded-for': createClientAddress(),
+      ...(!isForm && { 'content-type': 'application/json' }),
+      ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      ...headers,
+    },
+    body: isForm || Buffer.isBuffer(body) ? body : JSON.stringify(body),
+  });
+  const content = Buffer.from(await response.arrayBuffer());
+  const isJson = response.headers.get('content-type')?.includes('json');
+  return {
+    status: response.status,
+    headers: Object.fromEntries(response.headers),
+    body: isJson ? JSON.parse(content) : content,
+  };
+};
+
+/** Has the interface of the in-process test client, so that the same factories work over HTTP. */
+export const createHttpClient = (apiUrl, accessToken) =>
+  Object.fromEntries(
+    ['get', 'post', 'put', 'patch', 'delete'].map(method => [
+      method,
+      (path, body, headers) =>
+        sendRequest(apiUrl + path, { method, accessToken, body, headers }),
+    ]),
+  );
+
+export const buildFileForm = (content, fileName = 'upload') => {
+  const form = new FormData();
+  form.append('file', new Blob([content]), fileName);
+  return form;
+};
