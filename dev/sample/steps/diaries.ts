@@ -6,8 +6,8 @@ import { setDirectRating } from '@fullspin/backend/services/ratings/directRating
 import { type Album, getReleaseYear } from '@fullspin/contract/albums';
 import { LIMITS } from '@fullspin/contract/limits';
 
+import { hashToFraction } from '../hashToFraction';
 import { SAMPLE_MEMBERS, type SampleMember } from '../members';
-import { hashToFraction } from '../random';
 import { SAMPLE_REVIEWS } from '../reviews';
 import { getDateDaysAgo } from '../timeline';
 import type { Sample, SampleStep } from '../types';

@@ -3,8 +3,8 @@ import {
   followUser,
 } from '@fullspin/backend/services/follows/followEdits';
 
+import { hashToFraction } from '../hashToFraction';
 import { SAMPLE_MEMBERS, type SampleHandle } from '../members';
-import { hashToFraction } from '../random';
 import type { SampleStep } from '../types';
 
 // The follows predate the other steps' chats, and every account predates the follows.

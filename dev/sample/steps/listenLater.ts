@@ -1,7 +1,7 @@
 import { saveListenLaterItem } from '@fullspin/backend/services/listenLater';
 
+import { hashToFraction } from '../hashToFraction';
 import type { SampleHandle } from '../members';
-import { hashToFraction } from '../random';
 import type { SampleStep } from '../types';
 
 const ITEM_COUNTS: [SampleHandle, number][] = [

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { createLog } from '@fullspin/backend/services/logs/createLog';
 import { setReviewLike } from '@fullspin/backend/services/reviews/likes';
 
+import { hashToFraction } from '../hashToFraction';
 import { SAMPLE_MEMBERS, type SampleHandle } from '../members';
-import { hashToFraction } from '../random';
 import { SAMPLE_REVIEWS, type SampleReview } from '../reviews';
 import type { SampleStep } from '../types';
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import ListenCard from '../components/album/ListenCard';
 import StarTrend from '../components/album/StarTrend';
+import { useAlbum } from '../components/album/useAlbum';
 import AlbumRow from '../components/AlbumRow';
 import EmptyState from '../components/EmptyState';
 import LogButton from '../components/log/LogButton';
 import RejectedWrites from '../components/log/RejectedWrites';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
-import { useAlbum } from '../hooks/useAlbum';
 import { useAlbumHistory } from '../hooks/useAlbumHistory';
 import { useResource } from '../hooks/useResource';
 import { albumsApi } from '../redux/api/albums';

@@ -33,7 +33,7 @@ const ChatScreen = ({
 
   // The cached list supplies the header for a thread that is first opened offline.
   const listedThread = usePagedResource(
-    chatApi.endpoints.listThreads,
+    chatApi.endpoints.getThreads,
     undefined,
   ).data?.find(({ id }) => id === threadId);
   const { data: thread = listedThread, error } = useResource(

@@ -18,7 +18,7 @@ const ConversationsScreen = ({
 }: StackScreenProps<'Conversations'>): ReactElement => {
   const { t } = useTranslation();
   const userId = useAppSelector(selectUserId);
-  const threads = usePagedResource(chatApi.endpoints.listThreads, undefined);
+  const threads = usePagedResource(chatApi.endpoints.getThreads, undefined);
 
   return (
     <Screen title={t('chat.title')}>

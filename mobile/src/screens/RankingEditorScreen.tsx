@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import RankingForm from '../components/lists/RankingForm';
+import { useList } from '../components/lists/useList';
 import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
-import { useList } from '../hooks/useList';
 import type { StackScreenProps } from '../types/navigation';
 
 const RankingEditorScreen = ({

@@ -8,9 +8,9 @@ import BookmarkButton from '../components/listenLater/BookmarkButton';
 import ListActions from '../components/lists/ListActions';
 import ListHeading from '../components/lists/ListHeading';
 import RankedCover from '../components/lists/RankedCover';
+import { useList } from '../components/lists/useList';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
-import { useList } from '../hooks/useList';
 import type { StackScreenProps } from '../types/navigation';
 
 const RankingScreen = ({

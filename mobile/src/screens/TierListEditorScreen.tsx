@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import TierListForm from '../components/lists/TierListForm';
+import { useList } from '../components/lists/useList';
 import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
-import { useList } from '../hooks/useList';
 import { useResource } from '../hooks/useResource';
 import { artistsApi } from '../redux/api/artists';
 import type { StackScreenProps } from '../types/navigation';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import ListActions from '../components/lists/ListActions';
 import ListHeading from '../components/lists/ListHeading';
 import TierRow from '../components/lists/TierRow';
+import { useList } from '../components/lists/useList';
+import { useTierLayout } from '../components/lists/useTierLayout';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
-import { useList } from '../hooks/useList';
-import { useTierLayout } from '../hooks/useTierLayout';
 import type { StackScreenProps } from '../types/navigation';
 
 const MAX_COLUMN_COUNT = 4;

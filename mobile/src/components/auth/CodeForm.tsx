@@ -10,13 +10,13 @@ import { z } from 'zod';
 import { CODE_INPUT } from '../../constants/inputs';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useForm } from '../../hooks/useForm';
-import { useSignIn } from '../../hooks/useSignIn';
 import { useToast } from '../../hooks/useToast';
 import { useRequestCodeMutation } from '../../redux/api/auth';
 import AppText from '../AppText';
 import Button from '../Button';
 import ErrorText from '../ErrorText';
 import TextField from '../TextField';
+import { useSignIn } from './useSignIn';
 
 const formSchema = z.object({ code: signInCodeSchema });
 

@@ -5,11 +5,11 @@ import { z } from 'zod';
 
 import { EMAIL_INPUT, PASSWORD_INPUT } from '../../constants/inputs';
 import { useForm } from '../../hooks/useForm';
-import { useSignIn } from '../../hooks/useSignIn';
 import { useRequestCodeMutation } from '../../redux/api/auth';
 import Button from '../Button';
 import ErrorText from '../ErrorText';
 import TextField from '../TextField';
+import { useSignIn } from './useSignIn';
 
 const codeFormSchema = z.object({ email: emailSchema, password: z.string() });
 const passwordFormSchema = codeFormSchema.extend({ password: passwordSchema });

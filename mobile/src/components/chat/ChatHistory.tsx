@@ -29,7 +29,7 @@ interface Props {
 
 const ChatHistory = ({ threadId, onEditUnsent }: Props): ReactElement => {
   const { t } = useTranslation();
-  const messages = usePagedResource(chatApi.endpoints.listMessages, threadId);
+  const messages = usePagedResource(chatApi.endpoints.getMessages, threadId);
   const items = buildChatItems({
     threadId,
     loadedMessages: messages.data ?? [],

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useDiaryLogs } from '../../hooks/useDiaryLogs';
 import type { Resource } from '../../hooks/useResource';
 import type { DiaryTotals } from '../../redux/outbox/diaryProjections';
 import type { LocalLog } from '../../redux/outbox/projections';
@@ -17,6 +16,7 @@ import DiaryEmptyState from './DiaryEmptyState';
 import DiaryFigures from './DiaryFigures';
 import ListenRow from './ListenRow';
 import MonthHeader from './MonthHeader';
+import { useDiaryLogs } from './useDiaryLogs';
 
 type Row = string | LocalLog;
 

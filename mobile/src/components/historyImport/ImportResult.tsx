@@ -47,11 +47,11 @@ const ImportResult = ({ historyImport, result }: Props): ReactElement => {
 
   const importId = historyImport.id;
   const albums = usePagedResource(
-    importsApi.endpoints.listUnmatchedAlbums,
+    importsApi.endpoints.getUnmatchedAlbums,
     tab === 'unmatched' ? importId : skipToken,
   );
   const rows = usePagedResource(
-    importsApi.endpoints.listReportedRows,
+    importsApi.endpoints.getReportedRows,
     tab && tab !== 'unmatched' ? { importId, filter: tab } : skipToken,
   );
   const resource = tab === 'unmatched' ? albums : rows;

@@ -5,14 +5,14 @@ import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 
 import { RADII, SPACING } from '../../constants/theme';
-import type { TierLayout } from '../../hooks/useTierLayout';
-import type { TierMoves } from '../../hooks/useTierMoves';
 import type { DraftTier } from '../../utils/listEdits';
 import Cover from '../Cover';
 import AlbumSortGrid from './AlbumSortGrid';
 import DropZone from './DropZone';
 import SortableButton from './SortableButton';
 import TierLabel from './TierLabel';
+import type { TierLayout } from './useTierLayout';
+import type { TierMoves } from './useTierMoves';
 
 /** Lets a drag scroll past its own tier to any other. */
 const MAX_OVERSCROLL = 3000;

@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useTierLayout } from '../../hooks/useTierLayout';
 import { useTileSize } from '../../hooks/useTileSize';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 import CoverStrip from './CoverStrip';
 import ListStatus from './ListStatus';
 import TierLabel from './TierLabel';
+import { useTierLayout } from './useTierLayout';
 
 interface Props {
   list: ListSummary;

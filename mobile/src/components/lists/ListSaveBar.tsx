@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import type { ListSubmission } from '../../hooks/useListForm';
 import Button from '../Button';
 import ErrorText from '../ErrorText';
+import type { ListSubmission } from './useListForm';
 
 interface Props {
   submission: ListSubmission;

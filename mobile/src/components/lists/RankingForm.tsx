@@ -4,12 +4,12 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useListForm } from '../../hooks/useListForm';
 import TabStrip from '../TabStrip';
 import ListNameField from './ListNameField';
 import ListSaveBar from './ListSaveBar';
 import RankingAlbumPicker from './RankingAlbumPicker';
 import RankingBoard from './RankingBoard';
+import { useListForm } from './useListForm';
 
 interface Values {
   title: string;

@@ -5,13 +5,13 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { SPACING } from '../../constants/theme';
-import { useTierLayout } from '../../hooks/useTierLayout';
-import { useTierMoves } from '../../hooks/useTierMoves';
 import { type DraftTier, getTierAlbums } from '../../utils/listEdits';
 import AppText from '../AppText';
 import AlbumPool from './AlbumPool';
 import DropZone from './DropZone';
 import EditableTier from './EditableTier';
+import { useTierLayout } from './useTierLayout';
+import { useTierMoves } from './useTierMoves';
 
 const MAX_COLUMN_COUNT = 5;
 

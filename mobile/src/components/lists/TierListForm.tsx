@@ -4,7 +4,6 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useListForm } from '../../hooks/useListForm';
 import { truncateText } from '../../utils/excerpts';
 import {
   DEFAULT_TIERS,
@@ -18,6 +17,7 @@ import ListSaveBar from './ListSaveBar';
 import TierBoard from './TierBoard';
 import TierListStoryButton from './TierListStoryButton';
 import TierSettings from './TierSettings';
+import { useListForm } from './useListForm';
 
 const TABS = ['albums', 'tiers'] as const;
 

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { TierLayout } from '../../hooks/useTierLayout';
 import Touchable from '../Touchable';
 import CaptionedCover from './CaptionedCover';
 import TierLabel from './TierLabel';
+import type { TierLayout } from './useTierLayout';
 
 interface Props {
   tier: Tier;

@@ -5,13 +5,13 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
 import type { Draft } from '../../redux/drafts';
 import { addDays } from '../../utils/dates';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import ErrorText from '../ErrorText';
 import Calendar from './Calendar';
+import { useToday } from './useToday';
 
 interface Props {
   value: string;

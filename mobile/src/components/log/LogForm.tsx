@@ -2,14 +2,14 @@ import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useLogForm } from '../../hooks/useLogForm';
 import type { LogSheetRequest } from '../../hooks/useLogSheet';
-import { useRejectionReason } from '../../hooks/useRejectionReason';
 import FlagFields from './FlagFields';
 import ListenDateField from './ListenDateField';
 import LogFormFooter from './LogFormFooter';
 import ReviewField from './ReviewField';
 import StarsField from './StarsField';
+import { useLogForm } from './useLogForm';
+import { useRejectionReason } from './useRejectionReason';
 
 interface Props {
   request: LogSheetRequest;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { LogSheetRequest } from '../../hooks/useLogSheet';
 import { useToast } from '../../hooks/useToast';
+import ModalSheet from '../overlays/ModalSheet';
 import LogForm from './LogForm';
 import LogSheetHeader from './LogSheetHeader';
-import ModalSheet from './ModalSheet';
 
 const LOG_SHEET_HEIGHT = 660;
 const REVIEW_SHEET_HEIGHT = 460;

@@ -13,12 +13,12 @@ import {
   type LogSheetRequest,
   toCorrectionRequest,
 } from '../../hooks/useLogSheet';
-import { useRejectionToast } from '../../hooks/useRejectionToast';
 import { getDraftKey } from '../../redux/drafts';
 import { waitForImmediateRejection } from '../../redux/outbox/firstAttempt';
 import { selectRejectedWrites } from '../../redux/outbox/outboxSlice';
 import { selectUserId } from '../../redux/session';
 import LogSheet from './LogSheet';
+import { useRejectionToast } from './useRejectionToast';
 
 /** Hosts the app's one Log sheet. Save closes it without waiting, and a rejection opens it again. */
 const LogSheetProvider = ({ children }: PropsWithChildren): ReactElement => {

@@ -6,7 +6,6 @@ import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
 import { toCorrectionRequest, useLogSheet } from '../../hooks/useLogSheet';
-import { useRejectionReason } from '../../hooks/useRejectionReason';
 import { draftCleared, getDraftKey } from '../../redux/drafts';
 import { getOperationAlbum } from '../../redux/outbox/operations';
 import {
@@ -17,6 +16,7 @@ import {
 import AppText from '../AppText';
 import Button from '../Button';
 import Cover from '../Cover';
+import { useRejectionReason } from './useRejectionReason';
 
 interface Props {
   write: AlbumWrite;

@@ -2,6 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { usePagedResource } from '../../hooks/usePagedResource';
 import {
   moderationApi,
@@ -11,7 +12,6 @@ import Button from '../Button';
 import EmptyState from '../EmptyState';
 import PagedList from '../PagedList';
 import TargetCard from './TargetCard';
-import { useOutcomeToast } from './useOutcomeToast';
 
 const HiddenContentList = (): ReactElement => {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { type DialogOption, useDialog } from '../../hooks/useDialog';
+import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { useResolveReportMutation } from '../../redux/api/moderation';
 import Button from '../Button';
-import { useOutcomeToast } from './useOutcomeToast';
 
 const RESOLUTIONS = {
   hide: { hideContent: true, suspendAuthor: false },

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { usePagedResource } from '../../hooks/usePagedResource';
 import {
   moderationApi,
@@ -11,7 +12,6 @@ import Button from '../Button';
 import EmptyState from '../EmptyState';
 import MemberRow from '../MemberRow';
 import PagedList from '../PagedList';
-import { useOutcomeToast } from './useOutcomeToast';
 
 const SuspendedUserList = (): ReactElement => {
   const { t } = useTranslation();

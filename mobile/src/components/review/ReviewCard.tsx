@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useReviewMenu } from '../../hooks/useReviewMenu';
 import type { LocalReview } from '../../redux/outbox/albumProjections';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
@@ -17,6 +16,7 @@ import Stars from '../Stars';
 import Touchable from '../Touchable';
 import LikeButton from './LikeButton';
 import ReviewText from './ReviewText';
+import { useReviewMenu } from './useReviewMenu';
 
 const AVATAR_SIZE = 38;
 

@@ -7,7 +7,7 @@ const MESSAGE_PAGE_SIZE = 50;
 
 export const chatApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    listThreads: build.infiniteQuery<Page<Thread>, void, string | null>({
+    getThreads: build.infiniteQuery<Page<Thread>, void, string | null>({
       infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({ pageParam: cursor }) => ({
         url: '/threads',
@@ -23,7 +23,7 @@ export const chatApi = baseApi.injectEndpoints({
       query: threadId => ({ url: `/threads/${threadId}` }),
       providesTags: ['Threads'],
     }),
-    listMessages: build.infiniteQuery<Page<Message>, string, string | null>({
+    getMessages: build.infiniteQuery<Page<Message>, string, string | null>({
       infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({ queryArg: threadId, pageParam: cursor }) => ({
         url: `/threads/${threadId}/messages`,

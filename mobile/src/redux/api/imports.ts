@@ -26,7 +26,7 @@ export const importsApi = baseApi.injectEndpoints({
       query: () => ({ url: '/imports/latest' }),
       providesTags: ['Imports'],
     }),
-    listReportedRows: build.infiniteQuery<
+    getReportedRows: build.infiniteQuery<
       Page<ReportedRow>,
       { importId: string; filter: ReportedRowsQuery['filter'] },
       string | null
@@ -37,18 +37,16 @@ export const importsApi = baseApi.injectEndpoints({
         params: { filter, cursor },
       }),
     }),
-    listUnmatchedAlbums: build.infiniteQuery<
-      Page<Album>,
-      string,
-      string | null
-    >({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: importId, pageParam: cursor }) => ({
-        url: `/imports/${importId}/unmatched-albums`,
-        params: { cursor },
-      }),
-      providesTags: ['Imports'],
-    }),
+    getUnmatchedAlbums: build.infiniteQuery<Page<Album>, string, string | null>(
+      {
+        infiniteQueryOptions: CURSOR_PAGINATION,
+        query: ({ queryArg: importId, pageParam: cursor }) => ({
+          url: `/imports/${importId}/unmatched-albums`,
+          params: { cursor },
+        }),
+        providesTags: ['Imports'],
+      },
+    ),
     uploadHistoryFile: build.mutation<HistoryImport, PickedFile>({
       query: file => createUploadRequest('/imports', file),
     }),

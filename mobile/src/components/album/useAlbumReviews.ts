@@ -1,14 +1,17 @@
 import type { Page } from '@fullspin/contract/pages';
 import { useDeferredValue, useMemo } from 'react';
 
-import { reviewsApi, type ReviewSort } from '../redux/api/reviews';
+import { useAppSelector } from '../../hooks/useAppStore';
+import {
+  type PagedResource,
+  usePagedResource,
+} from '../../hooks/usePagedResource';
+import { reviewsApi, type ReviewSort } from '../../redux/api/reviews';
 import {
   type LocalReview,
   projectReviews,
-} from '../redux/outbox/albumProjections';
-import { selectProfile } from '../redux/session';
-import { useAppSelector } from './useAppStore';
-import { type PagedResource, usePagedResource } from './usePagedResource';
+} from '../../redux/outbox/albumProjections';
+import { selectProfile } from '../../redux/session';
 
 /** An album's reviews, with the user's unsynced additions, edits and deletions. */
 export const useAlbumReviews = (

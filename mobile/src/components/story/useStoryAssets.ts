@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { type ApiError, toApiError } from '../api/apiError';
-import { downloadStoryCovers, type StoryCovers } from '../api/storyCovers';
-import type { StorySubject } from '../types/story';
-import type { StoryAssets } from '../utils/story/types';
-import { useDevice } from './useDevice';
-import type { Resource } from './useResource';
+import { type ApiError, toApiError } from '../../api/apiError';
+import { downloadStoryCovers, type StoryCovers } from '../../api/storyCovers';
+import { useDevice } from '../../hooks/useDevice';
+import type { Resource } from '../../hooks/useResource';
+import type { StorySubject } from '../../types/story';
+import type { StoryAssets } from '../../utils/story/types';
 
 /** Loads the fonts and covers of a story. Skia objects are not serializable, so they stay out of the store. */
 export const useStoryAssets = (

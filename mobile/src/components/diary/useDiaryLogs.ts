@@ -4,12 +4,15 @@ import type { Page } from '@fullspin/contract/pages';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 
-import { diaryApi, type ListenFilter } from '../redux/api/diary';
-import { type LocalLog, projectLogs } from '../redux/outbox/projections';
-import { getListenYear } from '../utils/diaryRows';
-import { matchesDiarySearch } from '../utils/diarySearch';
-import { type PagedResource, usePagedResource } from './usePagedResource';
-import { useRefetchAfterManyWrites } from './useRefetchAfterManyWrites';
+import {
+  type PagedResource,
+  usePagedResource,
+} from '../../hooks/usePagedResource';
+import { useRefetchAfterManyWrites } from '../../hooks/useRefetchAfterManyWrites';
+import { diaryApi, type ListenFilter } from '../../redux/api/diary';
+import { type LocalLog, projectLogs } from '../../redux/outbox/projections';
+import { getListenYear } from '../../utils/diaryRows';
+import { matchesDiarySearch } from '../../utils/diarySearch';
 
 const NO_FILTER: ListenFilter = { year: null, q: '' };
 

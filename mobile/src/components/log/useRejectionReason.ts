@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Write } from '../redux/outbox/outboxSlice';
-import { useErrorMessage } from './useErrorMessage';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import type { Write } from '../../redux/outbox/outboxSlice';
 
 /** Returns the reason that the server rejected `write`, in the user's language. */
 export const useRejectionReason = (

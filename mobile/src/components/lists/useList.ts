@@ -1,8 +1,8 @@
 import type { List, ListType } from '@fullspin/contract/lists';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 
-import { listsApi } from '../redux/api/lists';
-import { type Resource, useResource } from './useResource';
+import { type Resource, useResource } from '../../hooks/useResource';
+import { listsApi } from '../../redux/api/lists';
 
 /** Reads a tier list or a ranking, or nothing if `id` is undefined. */
 export const useList = <Type extends ListType>(

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { getToday } from '../utils/dates';
+import { getToday } from '../../utils/dates';
 
 const POLL_INTERVAL_MS = 1000;
 

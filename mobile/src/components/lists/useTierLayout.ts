@@ -1,6 +1,6 @@
-import { SPACING } from '../constants/theme';
-import { hasLongTierLabel } from '../utils/tierLabels';
-import { useTileSize } from './useTileSize';
+import { SPACING } from '../../constants/theme';
+import { useTileSize } from '../../hooks/useTileSize';
+import { hasLongTierLabel } from '../../utils/tierLabels';
 
 const LONG_LABEL_WIDTH = 96;
 

@@ -2,10 +2,10 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
-import { getOperationAlbum } from '../redux/outbox/operations';
-import { selectRejectedWrites } from '../redux/outbox/outboxSlice';
-import { useAppSelector } from './useAppStore';
-import { useToast } from './useToast';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useToast } from '../../hooks/useToast';
+import { getOperationAlbum } from '../../redux/outbox/operations';
+import { selectRejectedWrites } from '../../redux/outbox/outboxSlice';
 
 /** Announces each rejected write, since the user may be on a screen that does not list it. */
 export const useRejectionToast = (): void => {

@@ -6,14 +6,17 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { selectAlbumHistory } from '../redux/albumHistory';
-import { selectUserId } from '../redux/session';
-import { useAppNavigation } from './useAppNavigation';
-import { useAppStore } from './useAppStore';
-import { type ReviewSubject, useDeleteReview } from './useDeleteReview';
-import { type DialogOption, useDialog } from './useDialog';
-import { useLogSheet } from './useLogSheet';
-import { useRequireMember } from './useRequireMember';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppStore } from '../../hooks/useAppStore';
+import {
+  type ReviewSubject,
+  useDeleteReview,
+} from '../../hooks/useDeleteReview';
+import { type DialogOption, useDialog } from '../../hooks/useDialog';
+import { useLogSheet } from '../../hooks/useLogSheet';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import { selectAlbumHistory } from '../../redux/albumHistory';
+import { selectUserId } from '../../redux/session';
 
 type MenuOption = DialogOption<() => void>;
 

@@ -2,12 +2,12 @@ import type { AlbumDetails } from '@fullspin/contract/albumDetails';
 import type { Album } from '@fullspin/contract/albums';
 import { useDeferredValue, useMemo } from 'react';
 
-import { isAccessError } from '../api/apiError';
-import { albumsApi } from '../redux/api/albums';
-import { findCachedAlbum } from '../redux/cachedAlbums';
-import { projectAlbumDetails } from '../redux/outbox/albumProjections';
-import { useAppStore } from './useAppStore';
-import { type Resource, useResource } from './useResource';
+import { isAccessError } from '../../api/apiError';
+import { useAppStore } from '../../hooks/useAppStore';
+import { type Resource, useResource } from '../../hooks/useResource';
+import { albumsApi } from '../../redux/api/albums';
+import { findCachedAlbum } from '../../redux/cachedAlbums';
+import { projectAlbumDetails } from '../../redux/outbox/albumProjections';
 
 /** `data` includes the user's unsynced rating. */
 export interface AlbumResource extends Resource<AlbumDetails> {

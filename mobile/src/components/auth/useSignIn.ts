@@ -1,8 +1,8 @@
 import type { VerifyInput } from '@fullspin/contract/auth';
 
-import { useVerifyCredentialMutation } from '../redux/api/auth';
-import { startSession } from '../redux/sessionThunks';
-import { useAppDispatch } from './useAppStore';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useVerifyCredentialMutation } from '../../redux/api/auth';
+import { startSession } from '../../redux/sessionThunks';
 
 export const useSignIn = (): ((input: VerifyInput) => Promise<void>) => {
   const dispatch = useAppDispatch();

@@ -18,7 +18,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
-import DialogProvider from '../overlays/DialogProvider';
+import DialogProvider from './DialogProvider';
 
 const ANIMATION = { duration: 200 };
 

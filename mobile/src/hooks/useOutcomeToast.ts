@@ -1,5 +1,5 @@
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useToast } from '../../hooks/useToast';
+import { useErrorMessage } from './useErrorMessage';
+import { useToast } from './useToast';
 
 type ShowOutcome = (
   request: Promise<{ error?: unknown }>,

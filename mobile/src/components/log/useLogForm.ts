@@ -1,25 +1,25 @@
 import { type FormikErrors, useFormik } from 'formik';
 import { useCallback, useMemo, useRef, useState } from 'react';
 
-import type { AlbumHistory } from '../redux/albumHistory';
+import { useAlbumHistory } from '../../hooks/useAlbumHistory';
+import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
+import { useFormValidator } from '../../hooks/useFormValidator';
+import type { LogSheetRequest } from '../../hooks/useLogSheet';
+import type { AlbumHistory } from '../../redux/albumHistory';
 import {
   type Draft,
   draftChanged,
   draftCleared,
   getDraftKey,
-} from '../redux/drafts';
-import { saveLogForm } from '../redux/saveLogForm';
-import { getToday } from '../utils/dates';
+} from '../../redux/drafts';
+import { saveLogForm } from '../../redux/saveLogForm';
+import { getToday } from '../../utils/dates';
 import {
   logFormSchema,
   type LogFormValues,
   type LogSubject,
   toLogFormValues,
-} from '../utils/logForm';
-import { useAlbumHistory } from './useAlbumHistory';
-import { useAppSelector, useAppStore } from './useAppStore';
-import { useFormValidator } from './useFormValidator';
-import type { LogSheetRequest } from './useLogSheet';
+} from '../../utils/logForm';
 
 interface LogForm {
   subject: LogSubject;

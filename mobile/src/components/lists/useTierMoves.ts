@@ -3,14 +3,14 @@ import { LIMITS } from '@fullspin/contract/limits';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDialog } from '../../hooks/useDialog';
+import { useToast } from '../../hooks/useToast';
 import {
   type DraftTier,
   getTierAlbums,
   moveAlbumToTier,
   type TierTarget,
-} from '../utils/listEdits';
-import { useDialog } from './useDialog';
-import { useToast } from './useToast';
+} from '../../utils/listEdits';
 
 export interface TierMoves {
   trackHover(target: TierTarget, isHovered: boolean): void;

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
-import { type SaveListInput, useSaveListMutation } from '../redux/api/lists';
-import { useAppNavigation } from './useAppNavigation';
-import { type Form, useForm } from './useForm';
-import { useRequireMember } from './useRequireMember';
-import { useToast } from './useToast';
-import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { type Form, useForm } from '../../hooks/useForm';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import { useToast } from '../../hooks/useToast';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { type SaveListInput, useSaveListMutation } from '../../redux/api/lists';
 
 interface ListFormOptions<Values> {
   /** Undefined for a new list. */
