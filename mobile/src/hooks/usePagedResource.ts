@@ -8,6 +8,7 @@ import {
 import { useCallback, useMemo } from 'react';
 
 import { type BaseQuery, getQueryKey } from '../redux/api/baseApi';
+import type { Cursor } from '../redux/api/definePagedQuery';
 import { useCachedResult } from './useCachedResult';
 import type { Resource } from './useResource';
 
@@ -18,10 +19,10 @@ interface PagedEndpoint<Arg, PageData> {
   name: string;
   Types: { QueryArg: Arg; ResultType: PageData };
   useInfiniteQueryState: NoInfer<
-    TypedUseInfiniteQueryState<PageData, Arg, string | null, BaseQuery>
+    TypedUseInfiniteQueryState<PageData, Arg, Cursor, BaseQuery>
   >;
   useInfiniteQuerySubscription: NoInfer<
-    TypedUseInfiniteQuerySubscription<PageData, Arg, string | null, BaseQuery>
+    TypedUseInfiniteQuerySubscription<PageData, Arg, Cursor, BaseQuery>
   >;
 }
 

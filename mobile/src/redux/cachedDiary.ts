@@ -3,19 +3,17 @@ import type { Page } from '@fullspin/contract/pages';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { getQueryKey } from './api/baseApi';
-import { diaryApi, type ListenFilter } from './api/diary';
+import { diaryApi, NO_LISTEN_FILTER } from './api/diary';
 import { getWritesSince } from './outbox/outboxSlice';
 import { type LocalLog, projectLogs } from './outbox/projections';
 import type { RootState } from './types';
-
-const NO_FILTER: ListenFilter = { year: null, q: '' };
 
 /** The user's latest logs, from the Diary's cached pages and the outbox. */
 export const selectCachedDiaryLogs = createSelector(
   [
     (state: RootState) =>
       state.offlineCache[
-        getQueryKey(diaryApi.endpoints.getDiary.name, NO_FILTER)
+        getQueryKey(diaryApi.endpoints.getDiary.name, NO_LISTEN_FILTER)
       ],
     (state: RootState) => state.outbox,
   ],

@@ -9,12 +9,10 @@ import {
   usePagedResource,
 } from '../../hooks/usePagedResource';
 import { useRefetchAfterManyWrites } from '../../hooks/useRefetchAfterManyWrites';
-import { diaryApi, type ListenFilter } from '../../redux/api/diary';
+import { diaryApi, NO_LISTEN_FILTER } from '../../redux/api/diary';
 import { type LocalLog, projectLogs } from '../../redux/outbox/projections';
 import { getListenYear } from '../../utils/diaryRows';
 import { matchesDiarySearch } from '../../utils/diarySearch';
-
-const NO_FILTER: ListenFilter = { year: null, q: '' };
 
 interface DiaryLogs {
   resource: PagedResource<Page<Log>>;
@@ -38,7 +36,7 @@ export const useDiaryLogs = (year: number | null, query: string): DiaryLogs => {
   const needsFallback = isFiltered && !resource.data && Boolean(resource.error);
   const unfiltered = usePagedResource(
     getDiary,
-    needsFallback ? NO_FILTER : skipToken,
+    needsFallback ? NO_LISTEN_FILTER : skipToken,
   );
 
   const { data, localWrites, hasNextPage } = needsFallback

@@ -3,7 +3,8 @@ import type { ArtistDetails } from '@fullspin/contract/artists';
 import { LIMITS } from '@fullspin/contract/limits';
 import type { Page } from '@fullspin/contract/pages';
 
-import { baseApi, CURSOR_PAGINATION } from './baseApi';
+import { baseApi } from './baseApi';
+import { type Cursor, definePagedQuery } from './definePagedQuery';
 
 const getArtistUrl = (artistId: string): string =>
   `/catalogue/artists/${encodeURIComponent(artistId)}`;
@@ -14,12 +15,11 @@ export const artistsApi = baseApi.injectEndpoints({
       query: artistId => ({ url: getArtistUrl(artistId) }),
       providesTags: ['Ratings'],
     }),
-    getArtistAlbums: build.infiniteQuery<Page<Album>, string, string | null>({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: artistId, pageParam: cursor }) => ({
+    getArtistAlbums: build.infiniteQuery<Page<Album>, string, Cursor>({
+      ...definePagedQuery(artistId => ({
         url: `${getArtistUrl(artistId)}/albums`,
-        params: { cursor, limit: LIMITS.pageMaxSize },
-      }),
+        params: { limit: LIMITS.pageMaxSize },
+      })),
       providesTags: ['Album'],
     }),
   }),

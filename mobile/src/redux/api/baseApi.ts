@@ -1,4 +1,3 @@
-import type { Page } from '@fullspin/contract/pages';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 
@@ -31,13 +30,6 @@ const baseQuery: BaseQuery = async (config, { dispatch, extra }, options) => ({
 
 export const getQueryKey = (endpointName: string, queryArg: unknown): string =>
   `${endpointName}(${JSON.stringify(queryArg)})`;
-
-/** The `infiniteQueryOptions` of every endpoint that returns a `Page`. */
-export const CURSOR_PAGINATION = {
-  initialPageParam: null,
-  getNextPageParam: (lastPage: Page<unknown>): string | null =>
-    lastPage.nextCursor,
-};
 
 const TAG_TYPES = [
   'Album',

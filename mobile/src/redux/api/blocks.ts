@@ -1,16 +1,13 @@
 import type { Page } from '@fullspin/contract/pages';
 import type { User } from '@fullspin/contract/profiles';
 
-import { ALL_TAGS, baseApi, CURSOR_PAGINATION } from './baseApi';
+import { ALL_TAGS, baseApi } from './baseApi';
+import { type Cursor, definePagedQuery } from './definePagedQuery';
 
 export const blocksApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    getBlockedUsers: build.infiniteQuery<Page<User>, void, string | null>({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({
-        url: '/blocks',
-        params: { cursor: pageParam },
-      }),
+    getBlockedUsers: build.infiniteQuery<Page<User>, void, Cursor>({
+      ...definePagedQuery(() => ({ url: '/blocks' })),
       providesTags: ['Blocks'],
     }),
     blockUser: build.mutation<void, string>({

@@ -8,18 +8,18 @@ import type {
 import type { Page } from '@fullspin/contract/pages';
 import type { User } from '@fullspin/contract/profiles';
 
-import { baseApi, CURSOR_PAGINATION } from './baseApi';
+import { baseApi } from './baseApi';
+import { type Cursor, definePagedQuery } from './definePagedQuery';
 
 export const catalogueApi = baseApi.injectEndpoints({
   endpoints: build => {
     // Each text has its own cache entry, so a late response cannot replace a newer one.
     const buildSearch = <Result>(type: SearchType) =>
-      build.infiniteQuery<Page<Result>, string, string | null>({
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg: q, pageParam: cursor }) => ({
+      build.infiniteQuery<Page<Result>, string, Cursor>({
+        ...definePagedQuery(q => ({
           url: '/catalogue/search',
-          params: { q, type, cursor },
-        }),
+          params: { q, type },
+        })),
         providesTags: [type === 'user' ? 'Blocks' : 'Catalogue'],
         extraOptions: { offlineCache: 'none' },
       });

@@ -1,28 +1,26 @@
 import type { Comparison, FollowedRating } from '@fullspin/contract/compare';
 import type { Page } from '@fullspin/contract/pages';
 
-import { baseApi, CURSOR_PAGINATION } from './baseApi';
+import { getAlbumUrl } from './albums';
+import { baseApi } from './baseApi';
+import { type Cursor, definePagedQuery } from './definePagedQuery';
 
 export const compareApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    getComparison: build.infiniteQuery<Comparison, string, string | null>({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: userId, pageParam }) => ({
+    getComparison: build.infiniteQuery<Comparison, string, Cursor>({
+      ...definePagedQuery(userId => ({
         url: `/compare/${encodeURIComponent(userId)}`,
-        params: { cursor: pageParam },
-      }),
+      })),
       providesTags: ['Ratings', 'Follows'],
     }),
     getFollowedRatings: build.infiniteQuery<
       Page<FollowedRating>,
       string,
-      string | null
+      Cursor
     >({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: albumId, pageParam }) => ({
-        url: `/catalogue/albums/${encodeURIComponent(albumId)}/followed-ratings`,
-        params: { cursor: pageParam },
-      }),
+      ...definePagedQuery(albumId => ({
+        url: `${getAlbumUrl(albumId)}/followed-ratings`,
+      })),
       providesTags: ['Follows'],
     }),
   }),

@@ -8,9 +8,13 @@ import type {
   RatingSort,
   RatingsSummary,
 } from '@fullspin/contract/ratedAlbums';
-import type { AxiosRequestConfig } from 'axios';
 
-import { baseApi, CURSOR_PAGINATION, type TagType } from './baseApi';
+import { baseApi, type TagType } from './baseApi';
+import {
+  type Cursor,
+  definePagedQuery,
+  type PagedQuery,
+} from './definePagedQuery';
 
 const PAGE_SIZE = 60;
 
@@ -20,6 +24,8 @@ export interface ListenFilter {
   q: string;
 }
 
+export const NO_LISTEN_FILTER: ListenFilter = { year: null, q: '' };
+
 export interface RatingFilter {
   sort: RatingSort;
   stars: number | null;
@@ -27,13 +33,8 @@ export interface RatingFilter {
   decade: number | null;
 }
 
-interface LongListDefinition {
-  infiniteQueryOptions: typeof CURSOR_PAGINATION;
+interface LongListDefinition extends PagedQuery<object> {
   keepUnusedDataFor: number;
-  query(arg: {
-    queryArg: object;
-    pageParam: string | null;
-  }): AxiosRequestConfig;
   providesTags(result?: { pages: unknown[] }): TagType[];
 }
 
@@ -42,23 +43,22 @@ interface LongListDefinition {
  * `syncTag`, and synced writes reach it through its projection alone.
  */
 const defineLongList = (url: string, syncTag: TagType): LongListDefinition => ({
-  infiniteQueryOptions: CURSOR_PAGINATION,
-  keepUnusedDataFor: 0,
-  query: ({ queryArg: filter, pageParam: cursor }) => ({
+  ...definePagedQuery(filter => ({
     url,
-    params: { ...filter, cursor, limit: PAGE_SIZE },
-  }),
+    params: { ...filter, limit: PAGE_SIZE },
+  })),
+  keepUnusedDataFor: 0,
   providesTags: result =>
     result && result.pages.length > 1 ? ['Diary'] : ['Diary', syncTag],
 });
 
 export const diaryApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    getDiary: build.infiniteQuery<Page<Log>, ListenFilter, string | null>({
+    getDiary: build.infiniteQuery<Page<Log>, ListenFilter, Cursor>({
       ...defineLongList('/diary', 'Logs'),
       extraOptions: { offlineCache: 'pinned' },
     }),
-    searchDiary: build.infiniteQuery<Page<Log>, ListenFilter, string | null>({
+    searchDiary: build.infiniteQuery<Page<Log>, ListenFilter, Cursor>({
       ...defineLongList('/diary', 'Logs'),
       extraOptions: { offlineCache: 'none' },
     }),
@@ -71,11 +71,9 @@ export const diaryApi = baseApi.injectEndpoints({
       query: year => ({ url: '/diary/stats', params: { year } }),
       providesTags: ['Logs', 'Ratings'],
     }),
-    getRatings: build.infiniteQuery<
-      Page<RatedAlbum>,
-      RatingFilter,
-      string | null
-    >(defineLongList('/ratings', 'Ratings')),
+    getRatings: build.infiniteQuery<Page<RatedAlbum>, RatingFilter, Cursor>(
+      defineLongList('/ratings', 'Ratings'),
+    ),
     getRatingsSummary: build.query<RatingsSummary, void>({
       query: () => ({ url: '/ratings/summary' }),
       providesTags: ['Ratings'],

@@ -3,16 +3,13 @@ import type { CommonFriend } from '@fullspin/contract/follows';
 import type { Page } from '@fullspin/contract/pages';
 import type { SuggestedUser } from '@fullspin/contract/users';
 
-import { baseApi, CURSOR_PAGINATION } from './baseApi';
+import { baseApi } from './baseApi';
+import { type Cursor, definePagedQuery } from './definePagedQuery';
 
 export const feedApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    getFeed: build.infiniteQuery<Page<FeedItem>, void, string | null>({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({
-        url: '/feed',
-        params: { cursor: pageParam },
-      }),
+    getFeed: build.infiniteQuery<Page<FeedItem>, void, Cursor>({
+      ...definePagedQuery(() => ({ url: '/feed' })),
       providesTags: ['Feed'],
       extraOptions: { offlineCache: 'pinned' },
     }),

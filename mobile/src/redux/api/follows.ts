@@ -5,7 +5,9 @@ import type {
 } from '@fullspin/contract/follows';
 import type { Page } from '@fullspin/contract/pages';
 
-import { baseApi, CURSOR_PAGINATION, type TagType } from './baseApi';
+import { baseApi, type TagType } from './baseApi';
+import { type Cursor, definePagedQuery } from './definePagedQuery';
+import { getUserUrl } from './users';
 
 /** What depends on whom the user follows. */
 const FOLLOWEE_TAGS: TagType[] = ['Follows', 'Feed', 'Discover', 'Reviews'];
@@ -15,25 +17,15 @@ export const followsApi = baseApi.injectEndpoints({
     getFollows: build.infiniteQuery<
       Page<FollowListUser>,
       { userId: string; direction: FollowDirection },
-      string | null
+      Cursor
     >({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: { userId, direction }, pageParam }) => ({
-        url: `/users/${encodeURIComponent(userId)}/${direction}`,
-        params: { cursor: pageParam },
-      }),
+      ...definePagedQuery(({ userId, direction }) => ({
+        url: `${getUserUrl(userId)}/${direction}`,
+      })),
       providesTags: ['Follows'],
     }),
-    getFollowRequests: build.infiniteQuery<
-      Page<FollowListUser>,
-      void,
-      string | null
-    >({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({
-        url: '/follow-requests',
-        params: { cursor: pageParam },
-      }),
+    getFollowRequests: build.infiniteQuery<Page<FollowListUser>, void, Cursor>({
+      ...definePagedQuery(() => ({ url: '/follow-requests' })),
       providesTags: ['Follows'],
     }),
     followUser: build.mutation<Follow, string>({

@@ -10,7 +10,8 @@ import type { Page } from '@fullspin/contract/pages';
 
 import { createUploadRequest } from '../../api/uploadRequest';
 import type { PickedFile } from '../../device/types';
-import { ALL_TAGS, baseApi, CURSOR_PAGINATION } from './baseApi';
+import { ALL_TAGS, baseApi } from './baseApi';
+import { type Cursor, definePagedQuery } from './definePagedQuery';
 
 /** The server rereads every row when an option changes. */
 const PREVIEW_TIMEOUT_MS = 60_000;
@@ -29,24 +30,19 @@ export const importsApi = baseApi.injectEndpoints({
     getReportedRows: build.infiniteQuery<
       Page<ReportedRow>,
       { importId: string; filter: ReportedRowsQuery['filter'] },
-      string | null
+      Cursor
     >({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: { importId, filter }, pageParam: cursor }) => ({
+      ...definePagedQuery(({ importId, filter }) => ({
         url: `/imports/${importId}/rows`,
-        params: { filter, cursor },
-      }),
+        params: { filter },
+      })),
     }),
-    getUnmatchedAlbums: build.infiniteQuery<Page<Album>, string, string | null>(
-      {
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg: importId, pageParam: cursor }) => ({
-          url: `/imports/${importId}/unmatched-albums`,
-          params: { cursor },
-        }),
-        providesTags: ['Imports'],
-      },
-    ),
+    getUnmatchedAlbums: build.infiniteQuery<Page<Album>, string, Cursor>({
+      ...definePagedQuery(importId => ({
+        url: `/imports/${importId}/unmatched-albums`,
+      })),
+      providesTags: ['Imports'],
+    }),
     uploadHistoryFile: build.mutation<HistoryImport, PickedFile>({
       query: file => createUploadRequest('/imports', file),
     }),

@@ -9,7 +9,9 @@ import {
 import type { Page } from '@fullspin/contract/pages';
 
 import type { AppDispatch } from '../types';
-import { baseApi, CURSOR_PAGINATION } from './baseApi';
+import { baseApi } from './baseApi';
+import { type Cursor, definePagedQuery } from './definePagedQuery';
+import { getUserUrl } from './users';
 
 export type SaveListInput = SaveTierListInput | SaveRankingInput;
 
@@ -25,13 +27,11 @@ export const listsApi = baseApi.injectEndpoints({
     getUserLists: build.infiniteQuery<
       Page<ListSummary>,
       { userId: string; type: ListType },
-      string | null
+      Cursor
     >({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: { userId, type }, pageParam }) => ({
-        url: `/users/${encodeURIComponent(userId)}${LIST_PATHS[type]}`,
-        params: { cursor: pageParam },
-      }),
+      ...definePagedQuery(({ userId, type }) => ({
+        url: `${getUserUrl(userId)}${LIST_PATHS[type]}`,
+      })),
       providesTags: [SUMMARIES_TAG],
     }),
     getList: build.query<List, ListKey>({

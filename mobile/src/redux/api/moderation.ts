@@ -7,7 +7,8 @@ import type { Page } from '@fullspin/contract/pages';
 import type { User } from '@fullspin/contract/profiles';
 import type { CreateReportInput, Report } from '@fullspin/contract/reports';
 
-import { baseApi, CURSOR_PAGINATION, type TagType } from './baseApi';
+import { baseApi, type TagType } from './baseApi';
+import { type Cursor, definePagedQuery } from './definePagedQuery';
 
 const MODERATED_TAGS: TagType[] = [
   'Reports',
@@ -19,13 +20,9 @@ const MODERATED_TAGS: TagType[] = [
 ];
 
 /** Reported content can be private, so these pages are never stored on the device. */
-const createQueueEndpoint = (url: string) =>
+const defineQueue = (url: string) =>
   ({
-    query: ({ pageParam }: { pageParam: string | null }) => ({
-      url,
-      params: { cursor: pageParam },
-    }),
-    infiniteQueryOptions: CURSOR_PAGINATION,
+    ...definePagedQuery<void>(() => ({ url })),
     extraOptions: { offlineCache: 'none' },
     providesTags: ['Reports'],
   }) as const;
@@ -36,16 +33,14 @@ export const moderationApi = baseApi.injectEndpoints({
       query: data => ({ method: 'POST', url: '/reports', data }),
       invalidatesTags: ['Reports'],
     }),
-    getOpenReports: build.infiniteQuery<Page<OpenReport>, void, string | null>(
-      createQueueEndpoint('/moderation/reports'),
+    getOpenReports: build.infiniteQuery<Page<OpenReport>, void, Cursor>(
+      defineQueue('/moderation/reports'),
     ),
-    getHiddenTargets: build.infiniteQuery<
-      Page<HiddenTarget>,
-      void,
-      string | null
-    >(createQueueEndpoint('/moderation/hidden')),
-    getSuspendedUsers: build.infiniteQuery<Page<User>, void, string | null>(
-      createQueueEndpoint('/moderation/suspensions'),
+    getHiddenTargets: build.infiniteQuery<Page<HiddenTarget>, void, Cursor>(
+      defineQueue('/moderation/hidden'),
+    ),
+    getSuspendedUsers: build.infiniteQuery<Page<User>, void, Cursor>(
+      defineQueue('/moderation/suspensions'),
     ),
     resolveReport: build.mutation<Report, Resolution & { reportId: string }>({
       query: ({ reportId, ...data }) => ({

@@ -5,7 +5,8 @@ import type {
 } from '@fullspin/contract/reviews';
 
 import { getAlbumUrl } from './albums';
-import { baseApi, CURSOR_PAGINATION } from './baseApi';
+import { baseApi } from './baseApi';
+import { type Cursor, definePagedQuery } from './definePagedQuery';
 
 export type ReviewSort = AlbumReviewsQuery['sort'];
 
@@ -14,13 +15,12 @@ export const reviewsApi = baseApi.injectEndpoints({
     getAlbumReviews: build.infiniteQuery<
       Page<AlbumReview>,
       { albumId: string; sort: ReviewSort },
-      string | null
+      Cursor
     >({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: { albumId, sort }, pageParam: cursor }) => ({
+      ...definePagedQuery(({ albumId, sort }) => ({
         url: `${getAlbumUrl(albumId)}/reviews`,
-        params: { sort, cursor },
-      }),
+        params: { sort },
+      })),
       providesTags: (_pages, _error, { albumId }) => [
         { type: 'Reviews', id: albumId },
       ],

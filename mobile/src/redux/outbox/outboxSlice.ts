@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { ApiError } from '../../api/apiError';
+import { sumBy } from '../../utils/sumBy';
 import { isSupersededBy, resolveDependentWrites } from './dependentWrites';
 import type { AlbumOperation, Operation } from './operations';
 
@@ -44,7 +45,7 @@ const initialState: OutboxState = { queue: [], synced: [], syncedCount: 0 };
 
 const trimSyncedWrites = (writes: SyncedWrite[]): SyncedWrite[] => {
   const retained = writes.slice(-MAX_SYNCED_WRITE_COUNT);
-  let totalSize = retained.reduce((sum, { size }) => sum + size, 0);
+  let totalSize = sumBy(retained, ({ size }) => size);
   while (totalSize > MAX_SYNCED_WRITES_SIZE) {
     totalSize -= retained.shift()?.size ?? totalSize;
   }

@@ -1,8 +1,9 @@
+import { sumBy } from '../sumBy';
 import type { Block } from './types';
 
 /** Combines `blocks` into one that draws them from top to bottom. */
 export const stackBlocks = (blocks: Block[]): Required<Block> => ({
-  height: blocks.reduce((sum, block) => sum + block.height, 0),
+  height: sumBy(blocks, block => block.height),
   draw: top => {
     let blockTop = top;
     for (const block of blocks) {

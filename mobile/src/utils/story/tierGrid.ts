@@ -1,5 +1,6 @@
 import { STORY_CONTENT } from '../../constants/storyTheme';
 import type { DraftTier } from '../listEdits';
+import { sumBy } from '../sumBy';
 import { hasLongTierLabel } from '../tierLabels';
 
 const LABEL_WIDTH = 150;
@@ -27,9 +28,8 @@ export const fitTierGrid = (
   const labelWidth = hasLongTierLabel(tiers) ? LONG_LABEL_WIDTH : LABEL_WIDTH;
   for (let columnCount = MIN_COLUMN_COUNT; ; columnCount++) {
     const cellSize = (STORY_CONTENT.width - labelWidth) / columnCount;
-    const rowCount = tiers.reduce(
-      (sum, tier) => sum + countTierRows(tier.albums.length, columnCount),
-      0,
+    const rowCount = sumBy(tiers, tier =>
+      countTierRows(tier.albums.length, columnCount),
     );
     if (rowCount * cellSize <= maxHeight) {
       return { labelWidth, columnCount, cellSize };
