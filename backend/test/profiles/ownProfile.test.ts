@@ -16,14 +16,12 @@ const postProfileAsNewAccount = async fields => {
     api.context,
     await findOrCreateAccount(api.db, createUniqueEmail()),
   );
-  return api
-    .createClient(accessToken)
-    .post('/profile', {
-      handle: createUniqueHandle(),
-      displayName: 'Vinyl Fan',
-      favouriteGenres: ['jazz'],
-      ...fields,
-    });
+  return api.createClient(accessToken).post('/profile', {
+    handle: createUniqueHandle(),
+    displayName: 'Vinyl Fan',
+    favouriteGenres: ['jazz'],
+    ...fields,
+  });
 };
 
 test('the handle is lower-cased', async () => {
