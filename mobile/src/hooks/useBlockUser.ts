@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useBlockUserMutation } from '../redux/api/blocks';
 import { useDialog } from './useDialog';
-import { useErrorToast } from './useErrorToast';
+import { useOutcomeToast } from './useOutcomeToast';
 import { useRequireMember } from './useRequireMember';
-import { useToast } from './useToast';
 
 type BlockUser = (user: User, onBlocked?: () => void) => void;
 
@@ -14,8 +13,7 @@ export const useBlockUser = (): BlockUser => {
   const { t } = useTranslation();
   const requireMember = useRequireMember();
   const { askConfirmation } = useDialog();
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const showOutcome = useOutcomeToast();
   const [requestBlock] = useBlockUserMutation();
 
   const confirmBlock: BlockUser = async ({ id, handle }, onBlocked) => {
@@ -25,14 +23,10 @@ export const useBlockUser = (): BlockUser => {
       confirmLabel: t('profile.block'),
       isDestructive: true,
     });
-    if (!isConfirmed) {
-      return;
-    }
-    const { error } = await requestBlock(id);
-    if (error) {
-      showError(error);
-    } else {
-      showToast(t('profile.blocked', { handle }));
+    if (
+      isConfirmed &&
+      (await showOutcome(requestBlock(id), t('profile.blocked', { handle })))
+    ) {
       onBlocked?.();
     }
   };

@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import { shareAccountExport } from '../redux/accountExport';
 import { useAppDispatch } from './useAppStore';
-import { useErrorMessage } from './useErrorMessage';
-import { useToast } from './useToast';
+import { useErrorToast } from './useErrorToast';
 
 interface DataExport {
   /** Never rejects: a failure is shown in a toast. */
@@ -13,8 +12,7 @@ interface DataExport {
 
 export const useExportData = (): DataExport => {
   const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [isExporting, setIsExporting] = useState(false);
 
   const exportData = async (): Promise<void> => {
@@ -25,7 +23,7 @@ export const useExportData = (): DataExport => {
     try {
       await dispatch(shareAccountExport());
     } catch (error) {
-      showToast(getErrorMessage(error));
+      showError(error);
     } finally {
       setIsExporting(false);
     }

@@ -11,8 +11,7 @@ import SearchField from '../components/SearchField';
 import { SPACING } from '../constants/theme';
 import { useAlbumSearch } from '../hooks/useAlbumSearch';
 import { useDialog } from '../hooks/useDialog';
-import { useErrorMessage } from '../hooks/useErrorMessage';
-import { useToast } from '../hooks/useToast';
+import { useOutcomeToast } from '../hooks/useOutcomeToast';
 import { useMoveEntriesMutation } from '../redux/api/imports';
 import type { StackScreenProps } from '../types/navigation';
 
@@ -23,8 +22,7 @@ const MoveEntriesScreen = ({
   const { albumId, artistName, title } = route.params;
   const { t } = useTranslation();
   const { askConfirmation } = useDialog();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showOutcome = useOutcomeToast();
   const [moveEntries] = useMoveEntriesMutation();
   const [text, setText] = useState(artistName);
   const search = useAlbumSearch(text);
@@ -38,16 +36,11 @@ const MoveEntriesScreen = ({
     if (!isConfirmed) {
       return;
     }
-    const { error } = await moveEntries({
-      sourceAlbumId: albumId,
-      targetAlbumId: target.id,
-    });
-    showToast(
-      error
-        ? getErrorMessage(error)
-        : t('historyImport.move.done', { title: target.title }),
+    const isMoved = await showOutcome(
+      moveEntries({ sourceAlbumId: albumId, targetAlbumId: target.id }),
+      t('historyImport.move.done', { title: target.title }),
     );
-    if (!error && navigation.isFocused()) {
+    if (isMoved && navigation.isFocused()) {
       navigation.goBack();
     }
   };

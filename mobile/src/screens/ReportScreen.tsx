@@ -6,16 +6,14 @@ import {
 } from '@fullspin/contract/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import AppText from '../components/AppText';
 import Button from '../components/Button';
-import Chip from '../components/Chip';
 import ErrorText from '../components/ErrorText';
+import RadioChips from '../components/RadioChips';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import TextField from '../components/TextField';
-import { SPACING } from '../constants/theme';
 import { useForm } from '../hooks/useForm';
 import { useToast } from '../hooks/useToast';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
@@ -50,21 +48,15 @@ const ReportScreen = ({
         <AppText variant="title">
           {t(`moderation.questions.${target.targetType}`)}
         </AppText>
-        <View
-          role="radiogroup"
-          aria-label={t('moderation.reason')}
-          style={styles.reasons}
-        >
-          {REPORT_REASONS.map(reason => (
-            <Chip
-              key={reason}
-              role="radio"
-              label={t(`moderation.reasons.${reason}`)}
-              isSelected={reason === form.values.reason}
-              onPress={() => form.setFieldValue('reason', reason)}
-            />
-          ))}
-        </View>
+        <RadioChips
+          label={t('moderation.reason')}
+          options={REPORT_REASONS.map(value => ({
+            value,
+            label: t(`moderation.reasons.${value}`),
+          }))}
+          value={form.values.reason}
+          onChange={reason => form.setFieldValue('reason', reason)}
+        />
         <TextField
           label={t('moderation.noteLabel')}
           {...form.getTextFieldProps('note')}
@@ -87,7 +79,3 @@ const ReportScreen = ({
 };
 
 export default ReportScreen;
-
-const styles = StyleSheet.create({
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-});

@@ -1,4 +1,3 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +8,9 @@ import { useLogMenu } from '../../hooks/useLogMenu';
 import type { LocalLog } from '../../redux/outbox/projections';
 import { joinDetails } from '../../utils/albums';
 import AppText from '../AppText';
-import IconButton from '../IconButton';
 import WaitingLabel from '../log/WaitingLabel';
 import ReviewText from '../review/ReviewText';
+import RowMenuButton from '../RowMenuButton';
 import Stars from '../Stars';
 
 interface Props {
@@ -52,11 +51,8 @@ const ListenCard = ({ log, previousStars }: Props): ReactElement => {
             {log.isWaitingToSync && <WaitingLabel />}
           </View>
         </View>
-        <IconButton
-          icon={EllipsisVertical}
+        <RowMenuButton
           label={t('album.listenOptions', { date })}
-          color="secondary"
-          size={20}
           onPress={() => openLogMenu(log)}
         />
       </View>

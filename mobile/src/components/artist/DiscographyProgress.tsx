@@ -7,7 +7,7 @@ import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { sumBy } from '../../utils/sumBy';
 import AppText from '../AppText';
-import ProportionBar from '../ProportionBar';
+import ProgressBar from '../ProgressBar';
 
 interface Props {
   albumCount: number;
@@ -45,20 +45,12 @@ const DiscographyProgress = ({
           </View>
         )}
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('artist.progressLabel')}
-        aria-valuemin={0}
-        aria-valuemax={albumCount}
-        aria-valuenow={ratedCount}
-      >
-        <ProportionBar
-          fraction={ratedCount / albumCount}
-          height={SPACING.sm}
-          color={ratedCount >= albumCount ? 'star' : 'accent'}
-        />
-      </View>
+      <ProgressBar
+        label={t('artist.progressLabel')}
+        value={ratedCount}
+        maxValue={albumCount}
+        color={ratedCount >= albumCount ? 'star' : 'accent'}
+      />
     </View>
   );
 };

@@ -1,4 +1,3 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,11 +9,9 @@ import { getMatchExcerpt } from '../../utils/diarySearch';
 import AlbumRow from '../AlbumRow';
 import AppText from '../AppText';
 import Cover from '../Cover';
-import IconButton from '../IconButton';
+import RowMenuButton from '../RowMenuButton';
 import ListenDay from './ListenDay';
 import ListenMarks from './ListenMarks';
-
-const MENU_ICON_SIZE = 20;
 
 interface Props {
   log: LocalLog;
@@ -37,11 +34,8 @@ const ListenRow = ({ log, searchTerms }: Props): ReactElement => {
       }
       trailing={
         <View style={styles.menu}>
-          <IconButton
-            icon={EllipsisVertical}
+          <RowMenuButton
             label={t('diary.logOptions', { title: log.album.title })}
-            color="secondary"
-            size={MENU_ICON_SIZE}
             onPress={() => openLogMenu(log)}
           />
         </View>

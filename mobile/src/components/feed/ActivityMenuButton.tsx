@@ -1,6 +1,5 @@
 import type { FeedItem } from '@fullspin/contract/feed';
 import Ban from 'lucide-react-native/icons/ban';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +9,7 @@ import { useBlockUser } from '../../hooks/useBlockUser';
 import { useDialog } from '../../hooks/useDialog';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import type { RootStackParamList } from '../../types/navigation';
-import IconButton from '../IconButton';
-
-const ICON_SIZE = 20;
+import RowMenuButton from '../RowMenuButton';
 
 /** A log without a review has no text of its own, so the report is of its author. */
 const getReportTarget = (item: FeedItem): RootStackParamList['Report'] => {
@@ -54,10 +51,8 @@ const ActivityMenuButton = ({ item }: Props): ReactElement => {
   };
 
   return (
-    <IconButton
-      icon={EllipsisVertical}
+    <RowMenuButton
       label={t('feed.postOptions', { handle })}
-      size={ICON_SIZE}
       onPress={openMenu}
     />
   );

@@ -4,10 +4,9 @@ import type {
 } from '@fullspin/contract/imports';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import {
   useConfirmImportMutation,
@@ -15,9 +14,9 @@ import {
   useUpdateImportOptionsMutation,
 } from '../../redux/api/imports';
 import { joinDetails } from '../../utils/albums';
+import ActionBar from '../ActionBar';
 import AppText from '../AppText';
 import Button from '../Button';
-import ErrorText from '../ErrorText';
 import ImportSummary from './ImportSummary';
 import PreviewDetails from './PreviewDetails';
 import PreviewQuestions from './PreviewQuestions';
@@ -28,7 +27,6 @@ interface Props {
 
 const ImportPreview = ({ historyImport }: Props): ReactElement => {
   const { t } = useTranslation();
-  const paddingBottom = useBottomInset();
   const getErrorMessage = useErrorMessage();
   const [updateOptions, update] = useUpdateImportOptionsMutation();
   const [confirmImport, { isLoading: isConfirming }] =
@@ -87,28 +85,23 @@ const ImportPreview = ({ historyImport }: Props): ReactElement => {
         )}
         <PreviewDetails historyImport={historyImport} />
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom }]}>
-        <ErrorText message={errorMessage} />
-        <View style={styles.buttons}>
-          <Button
-            label={t('common.cancel')}
-            variant="secondary"
-            isLoading={isDiscarding}
-            isDisabled={isConfirming}
-            onPress={() => showRequestError(discardPreview(importId))}
-            style={styles.button}
-          />
-          <Button
-            label={t('historyImport.confirm')}
-            isLoading={isConfirming || update.isLoading}
-            isDisabled={isDiscarding || preview.refusedRowCount === rowCount}
-            onPress={() =>
-              showRequestError(confirmImport({ importId, options }))
-            }
-            style={styles.button}
-          />
-        </View>
-      </View>
+      <ActionBar errorMessage={errorMessage} style={styles.actionBar}>
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          isLoading={isDiscarding}
+          isDisabled={isConfirming}
+          onPress={() => showRequestError(discardPreview(importId))}
+          style={styles.button}
+        />
+        <Button
+          label={t('historyImport.confirm')}
+          isLoading={isConfirming || update.isLoading}
+          isDisabled={isDiscarding || preview.refusedRowCount === rowCount}
+          onPress={() => showRequestError(confirmImport({ importId, options }))}
+          style={styles.button}
+        />
+      </ActionBar>
     </>
   );
 };
@@ -117,13 +110,6 @@ export default ImportPreview;
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, padding: SPACING.lg },
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: COLORS.control,
-  },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  actionBar: { borderTopWidth: 1, borderTopColor: COLORS.control },
   button: { flex: 1 },
 });

@@ -2,12 +2,10 @@ import type { HistoryImport } from '@fullspin/contract/imports';
 import Import from 'lucide-react-native/icons/import';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import AppText from '../AppText';
 import EmptyState from '../EmptyState';
-import ProportionBar from '../ProportionBar';
+import ProgressBar from '../ProgressBar';
 import ScrollContent from '../ScrollContent';
 
 interface Props {
@@ -25,19 +23,11 @@ const ImportProgress = ({
         title={t('historyImport.runningTitle')}
         message={t('historyImport.runningMessage')}
       />
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('historyImport.runningTitle')}
-        aria-valuemin={0}
-        aria-valuemax={rowCount}
-        aria-valuenow={processedRowCount}
-      >
-        <ProportionBar
-          fraction={processedRowCount / rowCount}
-          height={SPACING.sm}
-        />
-      </View>
+      <ProgressBar
+        label={t('historyImport.runningTitle')}
+        value={processedRowCount}
+        maxValue={rowCount}
+      />
       <AppText variant="secondary" color="secondary" isCentered>
         {processedRowCount < rowCount
           ? t('historyImport.progress', { processedRowCount, count: rowCount })

@@ -35,8 +35,8 @@ const PreviewQuestions = ({
     <ImportCard title={t('historyImport.questions.title')}>
       {questions.includes('scale') && (
         <ChoiceQuestion
-          question={t('historyImport.questions.scale')}
-          choices={SCORE_SCALES.map(scale => ({
+          label={t('historyImport.questions.scale')}
+          options={SCORE_SCALES.map(scale => ({
             value: scale,
             label: t('historyImport.questions.outOf', { scale }),
           }))}
@@ -46,10 +46,10 @@ const PreviewQuestions = ({
       )}
       {questions.includes('dateOrder') && ambiguousDate && (
         <ChoiceQuestion
-          question={t('historyImport.questions.dateOrder', {
+          label={t('historyImport.questions.dateOrder', {
             date: ambiguousDate.text,
           })}
-          choices={DATE_ORDERS.map(order => ({
+          options={DATE_ORDERS.map(order => ({
             value: order,
             label: formatDate(ambiguousDate.readings[order]),
           }))}

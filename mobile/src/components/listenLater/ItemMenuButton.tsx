@@ -1,6 +1,5 @@
 import type { ListenLaterItem } from '@fullspin/contract/listenLater';
 import BookmarkX from 'lucide-react-native/icons/bookmark-x';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDialog } from '../../hooks/useDialog';
 import { useRequireMember } from '../../hooks/useRequireMember';
-import IconButton from '../IconButton';
-
-const ICON_SIZE = 20;
+import RowMenuButton from '../RowMenuButton';
 
 interface Props {
   item: ListenLaterItem;
@@ -49,11 +46,8 @@ const ItemMenuButton = ({ item, onRemove }: Props): ReactElement => {
   };
 
   return (
-    <IconButton
-      icon={EllipsisVertical}
+    <RowMenuButton
       label={t('listenLater.itemOptions', { title: item.album.title })}
-      color="secondary"
-      size={ICON_SIZE}
       onPress={openMenu}
     />
   );

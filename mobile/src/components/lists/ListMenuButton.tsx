@@ -10,7 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { toApiError } from '../../api/apiError';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { type DialogOption, useDialog } from '../../hooks/useDialog';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import { useToast } from '../../hooks/useToast';
 import {
@@ -31,7 +32,8 @@ const ListMenuButton = ({ list }: Props): ReactElement => {
   const { showMenu, askConfirmation } = useDialog();
   const requireMember = useRequireMember();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
+  const showOutcome = useOutcomeToast();
   const [setListState, stateRequest] = useSetListStateMutation();
   const [deleteList, deleteRequest] = useDeleteListMutation();
 
@@ -48,10 +50,10 @@ const ListMenuButton = ({ list }: Props): ReactElement => {
       showToast(t('lists.albumRequired'));
       return;
     }
-    const { error } = await setListState({ type, id, state });
-    const successKey =
-      state === 'draft' ? 'lists.unpublished' : 'lists.published';
-    showToast(error ? getErrorMessage(error) : t(successKey));
+    await showOutcome(
+      setListState({ type, id, state }),
+      t(state === 'draft' ? 'lists.unpublished' : 'lists.published'),
+    );
   };
 
   const confirmDeletion = async (): Promise<void> => {
@@ -67,7 +69,7 @@ const ListMenuButton = ({ list }: Props): ReactElement => {
     const { error } = await deleteList({ type, id });
     // A retried deletion that finds nothing has succeeded.
     if (error && toApiError(error).code !== 'not_found') {
-      showToast(getErrorMessage(error));
+      showError(error);
       return;
     }
     showToast(t('lists.deleted'));

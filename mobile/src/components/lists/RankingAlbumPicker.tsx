@@ -2,17 +2,15 @@ import type { Album } from '@fullspin/contract/albums';
 import { LIMITS } from '@fullspin/contract/limits';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAlbumSearch } from '../../hooks/useAlbumSearch';
 import { useToast } from '../../hooks/useToast';
 import { insertAlbum, removeAlbum } from '../../utils/listEdits';
 import AlbumRow from '../AlbumRow';
 import IconButton from '../IconButton';
-import AlbumSearchResults from '../search/AlbumSearchResults';
-import SearchField from '../SearchField';
+import AlbumPicker from '../search/AlbumPicker';
 
 interface Props {
   albums: Album[];
@@ -23,8 +21,6 @@ interface Props {
 const RankingAlbumPicker = ({ albums, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
   const showToast = useToast();
-  const [text, setText] = useState('');
-  const search = useAlbumSearch(text);
 
   const renderRow = (album: Album): ReactElement => {
     const isAdded = albums.some(({ id }) => id === album.id);
@@ -58,13 +54,10 @@ const RankingAlbumPicker = ({ albums, onChange }: Props): ReactElement => {
 
   return (
     <View style={styles.picker}>
-      <SearchField
-        label={t('lists.searchAlbums')}
-        value={text}
-        onChangeText={setText}
-        autoFocus
+      <AlbumPicker
+        searchLabel={t('lists.searchAlbums')}
+        renderRow={renderRow}
       />
-      <AlbumSearchResults search={search} renderRow={renderRow} />
     </View>
   );
 };

@@ -29,7 +29,7 @@ const ReportActions = ({ report }: Props): ReactElement => {
   const canHide = report.content?.isHidden === false;
   const isDisabled = isLoading || isSuccess;
 
-  const applyAction = (actionName: ActionName): Promise<void> =>
+  const applyAction = (actionName: ActionName): Promise<boolean> =>
     showOutcome(
       resolveReport({ reportId: report.id, ...RESOLUTIONS[actionName] }),
       t(`moderation.outcomes.${actionName}`),

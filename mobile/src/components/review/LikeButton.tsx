@@ -5,10 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRequireMember } from '../../hooks/useRequireMember';
-import { useToast } from '../../hooks/useToast';
 import { setLike } from '../../redux/likes';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
@@ -28,8 +27,7 @@ const LikeButton = ({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const requireMember = useRequireMember();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { formatNumber } = useFormatters();
   const isLiked =
     useAppSelector(state => state.likes[reviewId]?.isLiked) ?? wasLiked;
@@ -38,7 +36,7 @@ const LikeButton = ({
   const toggleLike = async (): Promise<void> => {
     const error = await dispatch(setLike(reviewId, !isLiked));
     if (error) {
-      showToast(getErrorMessage(error));
+      showError(error);
     }
   };
 

@@ -1,5 +1,4 @@
 import type { Album } from '@fullspin/contract/albums';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +9,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { LocalReview } from '../../redux/outbox/albumProjections';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
-import IconButton from '../IconButton';
 import WaitingLabel from '../log/WaitingLabel';
+import RowMenuButton from '../RowMenuButton';
 import Stars from '../Stars';
 import Touchable from '../Touchable';
 import LikeButton from './LikeButton';
@@ -57,11 +56,8 @@ const ReviewCard = ({ album, review }: Props): ReactElement => {
             {formatAge(review.createdAt)}
           </AppText>
         )}
-        <IconButton
-          icon={EllipsisVertical}
+        <RowMenuButton
           label={t('album.reviewOptions', { handle })}
-          color="secondary"
-          size={20}
           onPress={openMenu}
         />
       </View>

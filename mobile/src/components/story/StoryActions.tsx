@@ -2,16 +2,14 @@ import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDevice } from '../../hooks/useDevice';
 import { useToast } from '../../hooks/useToast';
 import { renderStoryPng, type Story } from '../../utils/story/renderStory';
 import type { StoryAssets } from '../../utils/story/types';
+import ActionBar from '../ActionBar';
 import Button from '../Button';
-import ErrorText from '../ErrorText';
 
 type StoryAction = 'save' | 'share';
 
@@ -31,7 +29,6 @@ const StoryActions = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { photoLibrary, shareSheet } = useDevice();
-  const paddingBottom = useBottomInset();
   const showToast = useToast();
   const [pendingAction, setPendingAction] = useState<StoryAction>();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -67,39 +64,30 @@ const StoryActions = ({
 
   const isDisabled = !assets || !isValid || pendingAction !== undefined;
   return (
-    <View style={[styles.actions, { paddingBottom }]}>
-      <ErrorText message={errorMessage} />
-      <View style={styles.buttons}>
-        <Button
-          label={t('story.save')}
-          icon={Download}
-          variant="secondary"
-          isDisabled={isDisabled}
-          isLoading={pendingAction === 'save'}
-          onPress={() => exportImage('save')}
-          style={styles.button}
-        />
-        <Button
-          label={t('story.share')}
-          icon={Share}
-          isDisabled={isDisabled}
-          isLoading={pendingAction === 'share'}
-          onPress={() => exportImage('share')}
-          style={styles.button}
-        />
-      </View>
-    </View>
+    <ActionBar errorMessage={errorMessage}>
+      <Button
+        label={t('story.save')}
+        icon={Download}
+        variant="secondary"
+        isDisabled={isDisabled}
+        isLoading={pendingAction === 'save'}
+        onPress={() => exportImage('save')}
+        style={styles.button}
+      />
+      <Button
+        label={t('story.share')}
+        icon={Share}
+        isDisabled={isDisabled}
+        isLoading={pendingAction === 'share'}
+        onPress={() => exportImage('share')}
+        style={styles.button}
+      />
+    </ActionBar>
   );
 };
 
 export default StoryActions;
 
 const styles = StyleSheet.create({
-  actions: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.row,
-  },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1 },
 });

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { SPACING } from '../constants/theme';
+import { useBottomInset } from '../hooks/useBottomInset';
+import ErrorText from './ErrorText';
+
+interface Props {
+  errorMessage: string | undefined;
+  style?: StyleProp<ViewStyle>;
+  /** Buttons. */
+  children: ReactNode;
+}
+
+/** A row of buttons at the bottom of a screen, under the last action's error. */
+const ActionBar = ({ errorMessage, style, children }: Props): ReactElement => {
+  const paddingBottom = useBottomInset();
+  return (
+    <View style={[styles.bar, style, { paddingBottom }]}>
+      <ErrorText message={errorMessage} />
+      <View style={styles.buttons}>{children}</View>
+    </View>
+  );
+};
+
+export default ActionBar;
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.row,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});
