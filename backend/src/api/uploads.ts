@@ -14,7 +14,11 @@ export interface Upload {
 const readContent = ({ file }: MultipartFile): Promise<Buffer | null> =>
   new Promise((resolve, reject) => {
     file.once('limit', () => resolve(null));
-    buffer(file).then(resolve, reject);
+    // If the body arrived in one chunk, `limit` has already been emitted.
+    buffer(file).then(
+      content => resolve(file.truncated ? null : content),
+      reject,
+    );
   });
 
 const throwMalformedBody = (): never => {
