@@ -14,7 +14,9 @@ export const emailSchema = z
   .toLowerCase()
   .refine(
     email =>
-      email.length <= LIMITS.emailMaxLength && z.regexes.email.test(email),
+      email.length <= LIMITS.emailMaxLength &&
+      z.regexes.html5Email.test(email) &&
+      /@.+\./.test(email),
     createFieldError('invalid_email'),
   );
 

@@ -11,7 +11,6 @@ const comparedAlbumSchema = z.object({
   viewerStars: z.number(),
   userStars: z.number(),
 });
-export type ComparedAlbum = z.infer<typeof comparedAlbumSchema>;
 
 /** A page of the albums that both the viewer and `user` have rated. The totals cover all pages. */
 export const comparisonSchema = createPageSchema(comparedAlbumSchema).extend({

@@ -4,7 +4,7 @@ import { uuidSchema } from './ids';
 import { userSchema } from './profiles';
 
 /** The viewer's follow of another user. `pending` awaits a private account's approval. */
-export const followStateSchema = z.enum(['none', 'pending', 'active']);
+const followStateSchema = z.enum(['none', 'pending', 'active']);
 export type FollowState = z.infer<typeof followStateSchema>;
 
 export const FOLLOW_DIRECTIONS = ['followers', 'following'] as const;

@@ -38,7 +38,7 @@ const tierSchema = z.object({
 });
 export type Tier = z.infer<typeof tierSchema>;
 
-export const tierListSchema = listFieldsSchema.extend({
+const tierListSchema = listFieldsSchema.extend({
   type: z.literal('tierlist'),
   artistId: z.string(),
   artistName: z.string(),
@@ -46,7 +46,7 @@ export const tierListSchema = listFieldsSchema.extend({
 });
 export type TierList = z.infer<typeof tierListSchema>;
 
-export const rankingSchema = listFieldsSchema.extend({
+const rankingSchema = listFieldsSchema.extend({
   type: z.literal('ranking'),
   albums: z.array(albumSchema),
 });

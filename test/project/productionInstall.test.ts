@@ -17,6 +17,7 @@ import {
   test,
 } from 'vitest';
 
+import { createHttpClient } from '../../backend/test/faults/support/httpClient';
 import { buildLogInput } from '../../backend/test/support/factories';
 import {
   createDatabase,
@@ -86,7 +87,7 @@ const createProcessOptions = async smtpUrl => {
   };
 };
 
-/** Starts the built API and returns a function that calls it. */
+/** Starts the built API and returns its URL. */
 const startApi = async options => {
   const child = spawn(process.execPath, ['backend/dist/main.js'], {
     ...options,
@@ -97,24 +98,11 @@ const startApi = async options => {
     child.kill();
     await exited;
   });
-  const requestJson = async (apiPath, body, accessToken) => {
-    const response = await fetch(
-      `http://127.0.0.1:${options.env.PORT}${apiPath}`,
-      {
-        method: body ? 'POST' : 'GET',
-        headers: {
-          'content-type': 'application/json',
-          ...(accessToken && { authorization: `Bearer ${accessToken}` }),
-        },
-        body: JSON.stringify(body),
-      },
-    );
-    return response.status === 204 ? null : response.json();
-  };
+  const apiUrl = `http://127.0.0.1:${options.env.PORT}`;
   await expect
-    .poll(() => requestJson('/health'), { timeout: 60_000 })
-    .toEqual({ status: 'ok' });
-  return requestJson;
+    .poll(() => createHttpClient(apiUrl).get('/health'), { timeout: 60_000 })
+    .toMatchObject({ status: 200 });
+  return apiUrl;
 };
 
 test('the install has no development or phone package', () => {
@@ -154,29 +142,29 @@ test(
       ['backend/dist/commands/importCatalogue.js', 'albums.csv'],
       options,
     );
-    const requestJson = await startApi(options);
+    const apiUrl = await startApi(options);
+    const guest = createHttpClient(apiUrl);
 
-    await requestJson('/auth/code', { email });
+    await guest.post('/auth/code', { email });
     const [code] = /\d{6}/.exec(inbox.mails[0].subject);
-    const { accessToken } = await requestJson('/auth/verify', { email, code });
-    await requestJson(
-      '/profile',
-      {
-        handle: 'vinyl_fan',
-        displayName: 'Vinyl Fan',
-        favouriteGenres: ['pop'],
-      },
-      accessToken,
-    );
+    const { body: tokens } = await guest.post('/auth/verify', { email, code });
+    const member = createHttpClient(apiUrl, tokens.accessToken);
+    await member.post('/profile', {
+      handle: 'vinyl_fan',
+      displayName: 'Vinyl Fan',
+      favouriteGenres: ['pop'],
+    });
     const [album] = (
-      await requestJson('/catalogue/search?type=album&q=bjork+homogenic')
-    ).items;
-    await requestJson('/logs', buildLogInput(album, { stars: 4 }), accessToken);
+      await guest.get('/catalogue/search?type=album&q=bjork+homogenic')
+    ).body.items;
+    await member.post('/logs', buildLogInput(album, { stars: 4 }));
 
-    expect(await requestJson('/diary', undefined, accessToken)).toMatchObject({
+    expect((await member.get('/diary')).body).toMatchObject({
       items: [{ stars: 4, album: { title: 'Homogenic' } }],
     });
-    expect(await requestJson(`/catalogue/albums/${album.id}`)).toMatchObject({
+    expect(
+      (await guest.get(`/catalogue/albums/${album.id}`)).body,
+    ).toMatchObject({
       ratingSum: 4,
       ratingCount: 1,
     });

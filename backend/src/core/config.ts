@@ -16,7 +16,11 @@ export const configSchema = z.object({
     .default(3000),
   SMTP_URL: z
     .string()
-    .regex(/^smtps?:\/\/./, 'must be an smtp:// or smtps:// URL'),
+    .regex(/^smtps?:\/\/./, 'must be an smtp:// or smtps:// URL')
+    .refine(
+      URL.canParse,
+      'must be a valid URL, with its password percent-encoded',
+    ),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must contain an e-mail address'),
   TOKEN_SECRET: z
     .string()

@@ -7,12 +7,15 @@ import type { Database, DatabaseConnection } from './database';
 import { createQueueLogger } from './jobQueue';
 import { MIGRATION_SCRIPTS } from './migrations';
 
-const assertUtf8Encoding = async (db: Database): Promise<void> => {
+const assertUsableDatabase = async (db: Database): Promise<void> => {
   const { encoding } = await db
     .selectNoFrom(
       sql<string>`current_setting('server_encoding')`.as('encoding'),
     )
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow()
+    .catch(({ message, code }: NodeJS.ErrnoException) => {
+      throw new Error(`DATABASE_URL is not reachable: ${message || code}`);
+    });
   if (encoding !== 'UTF8') {
     throw new Error(
       `DATABASE_URL names a database with encoding ${encoding}; create it with ENCODING 'UTF8' TEMPLATE template0`,
@@ -37,7 +40,7 @@ export const migrateDatabase = async (
   { db, pool }: DatabaseConnection,
   logger: Logger,
 ): Promise<void> => {
-  await assertUtf8Encoding(db);
+  await assertUsableDatabase(db);
   await db.transaction().execute(async lockTransaction => {
     await acquireLock(lockTransaction, 'migrations');
     await migrateJobQueue({ pgPool: pool, logger: createQueueLogger(logger) });

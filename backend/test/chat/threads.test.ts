@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 
-import { createConversation, createMessage } from '../support/chat';
+import { sendMessage } from '../../src/services/chat/messages';
+import {
+  buildSendFrame,
+  createConversation,
+  createMessage,
+} from '../support/chat';
 import { createMember, updateProfileRow } from '../support/factories';
 import { createTestApi } from '../support/testApi';
 
@@ -133,4 +138,21 @@ test('history pages from newest to oldest', async () => {
   expect(
     [...firstPage.items, ...secondPage.items].map(({ body }) => body),
   ).toEqual(['3', '2', '1']);
+});
+
+test('of two senders who use one id at once, one gets a conflict', async () => {
+  const conversations = await Promise.all([
+    createConversation(api),
+    createConversation(api),
+  ]);
+  const frame = buildSendFrame();
+
+  const sends = conversations.map(({ sender, threadId }) =>
+    sendMessage(api.context, sender.id, { ...frame, threadId }),
+  );
+
+  const results = await Promise.allSettled(sends);
+  expect(results.flatMap(result => result.reason?.code ?? [])).toEqual([
+    'conflict',
+  ]);
 });

@@ -37,7 +37,9 @@ test.each([
         'content-type': contentType,
       },
     });
-    onTestFinished(() => void upload.destroy());
+    onTestFinished(() => {
+      upload.destroy();
+    });
 
     upload.write(bodyStart + 'x'.repeat(maxBytes + 100));
 

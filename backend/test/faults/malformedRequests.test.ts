@@ -89,11 +89,13 @@ function* generateRequestMutations(request) {
   }
 }
 
-const isUpload = ({ name }) => ['POST /media', 'POST /imports'].includes(name);
+// Uploads and the socket have test files of their own.
+const isJsonRoute = ({ path, requestBody }) =>
+  path !== '/chat' && !requestBody?.content['multipart/form-data'];
 const isPaged = ({ parameters = [] }) =>
   parameters.some(({ name }) => name === 'cursor');
 
-test.each(operations.filter(operation => !isUpload(operation)))(
+test.each(operations.filter(isJsonRoute))(
   '$method $path handles mutations of a valid request',
   async operation => {
     const { member, buildRequest } =

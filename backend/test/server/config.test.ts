@@ -30,6 +30,7 @@ test.each([
   ['TOKEN_SECRET', 'a'.repeat(64)],
   ['DATABASE_URL', 'mysql://localhost/fullspin'],
   ['SMTP_URL', 'localhost:25'],
+  ['SMTP_URL', 'smtp://user:pass/word@localhost'],
   ['PORT', 'http'],
   ['TRUST_PROXY', 'true'],
 ])('an invalid %s is named: %s', (name, value) => {

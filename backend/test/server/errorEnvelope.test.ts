@@ -13,6 +13,12 @@ const buildPost = (payload, contentType = 'application/json') => ({
 
 test.each([
   ['an unknown route', { url: '/unknown' }, 404, 'not_found'],
+  [
+    "an unknown album's reviews",
+    { url: '/catalogue/albums/1/reviews' },
+    404,
+    'not_found',
+  ],
   ['a malformed id', { url: '/catalogue/albums/abc' }, 404, 'not_found'],
   [
     'a malformed URL',
@@ -32,6 +38,7 @@ test.each([
     400,
     'validation_failed',
   ],
+  ['/chat without an upgrade', { url: '/chat' }, 400, 'validation_failed'],
   ['malformed JSON', buildPost('{'), 400, 'validation_failed'],
   [
     'a body over 256 KB',

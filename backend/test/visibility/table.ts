@@ -85,6 +85,7 @@ export const PATHS_WITHOUT_OTHER_USERS_CONTENT = [
   '/catalogue/albums/{id}',
   '/catalogue/artists/{id}',
   '/catalogue/artists/{id}/albums',
+  '/chat',
   '/diary/stats',
   '/diary/summary',
   '/health',

@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger';
 import { errorResponseSchema } from '@fullspin/contract/errors';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import manifest from '../../../package.json' with { type: 'json' };
 import type { ApiServer } from '../types';
@@ -14,6 +15,9 @@ const SECURITY_REQUIREMENTS: Record<AccessLevel, Record<string, string[]>[]> = {
   member: [BEARER],
   moderator: [BEARER],
 };
+
+// An upload is streamed, so its route has no body schema to validate it.
+const uploadBodySchema = z.object({ file: z.file() });
 
 /** Collects every route that is registered afterwards into the OpenAPI document. */
 export const registerOpenApi = async (server: ApiServer): Promise<void> => {
@@ -30,6 +34,7 @@ export const registerOpenApi = async (server: ApiServer): Promise<void> => {
         ...operation,
         schema: {
           ...operation.schema,
+          ...(operation.schema?.consumes && { body: uploadBodySchema }),
           security:
             SECURITY_REQUIREMENTS[operation.route.config?.access ?? 'member'],
           response: {

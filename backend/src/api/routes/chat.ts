@@ -1,3 +1,4 @@
+import { createValidationError } from '../../core/errors';
 import { startHeartbeat } from '../chat/heartbeat';
 import { serveSocket } from '../chat/serveSocket';
 import { createSocketHub } from '../chat/socketHub';
@@ -8,19 +9,20 @@ export const registerChatRoutes: RouteRegistrar = (server, context) => {
   server.addHook('onClose', hub.close);
 
   // The first frame carries the access token, which keeps it out of URLs and their logs.
-  server.get(
-    '/chat',
-    {
-      websocket: true,
-      config: { access: 'public' },
-      schema: { summary: 'Open the chat WebSocket' },
+  server.route({
+    method: 'GET',
+    url: '/chat',
+    config: { access: 'public' },
+    schema: { summary: 'Open the chat WebSocket' },
+    handler: () => {
+      throw createValidationError({ upgrade: 'header must be "websocket"' });
     },
-    socket => {
+    wsHandler: socket => {
       startHeartbeat(socket);
       return serveSocket(
         { context, hub, consumeWriteLimit: server.consumeWriteLimit },
         socket,
       );
     },
-  );
+  });
 };

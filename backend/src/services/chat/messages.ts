@@ -45,6 +45,9 @@ export const listMessages = async (
   ]);
 };
 
+const createIdConflictError = (): AppError =>
+  new AppError('conflict', 'id is already in use');
+
 const findSentMessage = async (
   db: Database,
   userId: string,
@@ -56,7 +59,7 @@ const findSentMessage = async (
     .where('id', '=', messageId)
     .executeTakeFirst();
   if (row && row.sender_id !== userId) {
-    throw new AppError('conflict', 'id is already in use');
+    throw createIdConflictError();
   }
   return row && mapMessageRow(row);
 };
@@ -94,8 +97,9 @@ const insertMessage = async (
         sender_id: userId,
         ...counters,
       })
+      .onConflict(conflict => conflict.column('id').doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow(),
+      .executeTakeFirstOrThrow(createIdConflictError),
   );
 };
 

@@ -12,6 +12,7 @@ import {
   cursorTimestampSchema,
   decodeCursor,
 } from '../../core/cursors';
+import { createNotFoundError } from '../../core/errors';
 import type { Database } from '../../db/database';
 import {
   mapReviewRow,
@@ -75,8 +76,16 @@ export const listAlbumReviews = async (
       sql<boolean>`(${sql.join(columns.map(sql.ref))}) < (${sql.join(sortKey)})`,
     );
   }
+  const rows = await query.execute();
+  if (rows.length === 0) {
+    await db
+      .selectFrom('albums')
+      .select('id')
+      .where('id', '=', albumId)
+      .executeTakeFirstOrThrow(() => createNotFoundError('Album'));
+  }
   return buildPage(
-    await query.execute(),
+    rows,
     limit,
     row => ({
       ...mapReviewRow(row),
