@@ -1,3 +1,5 @@
+const DAYS_PER_WEEK = 7;
+
 const padNumber = (value: number, length: number): string =>
   String(value).padStart(length, '0');
 
@@ -26,4 +28,24 @@ export const addMonths = (month: string, monthCount: number): string => {
   const result = toUtcMidnight(`${month}-01`);
   result.setUTCMonth(result.getUTCMonth() + monthCount);
   return result.toISOString().slice(0, 7);
+};
+
+/** Returns the dates of each Monday-to-Sunday week that overlaps the `YYYY-MM` month. */
+export const getCalendarWeeks = (month: string): string[][] => {
+  const firstDate = `${month}-01`;
+  const daysSinceMonday =
+    (toUtcMidnight(firstDate).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  const weeks: string[][] = [];
+  for (
+    let monday = addDays(firstDate, -daysSinceMonday);
+    monday.slice(0, 7) <= month;
+    monday = addDays(monday, DAYS_PER_WEEK)
+  ) {
+    weeks.push(
+      Array.from({ length: DAYS_PER_WEEK }, (_date, index) =>
+        addDays(monday, index),
+      ),
+    );
+  }
+  return weeks;
 };

@@ -1,55 +1,94 @@
-import { MIN_LISTEN_DATE } from '@fullspin/contract/dates';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import DateTimePicker from 'react-native-ui-datepicker';
+import { StyleSheet, View } from 'react-native';
 
-import { COLORS, RADII, TYPOGRAPHY } from '../../constants/theme';
-import { toLocalDate } from '../../utils/dates';
+import {
+  CHROME_MAX_FONT_SCALE,
+  COLORS,
+  RADII,
+  SIZES,
+  SPACING,
+} from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getCalendarWeeks } from '../../utils/dates';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
 import CalendarHeader from './CalendarHeader';
-
-const MONDAY = 1;
 
 interface Props {
   value: string;
+  today: string;
   onChange: (date: string) => void;
 }
 
 /** A future day can be picked: the form then explains why it cannot be saved. */
-const Calendar = ({ value, onChange }: Props): ReactElement => {
-  const { i18n } = useTranslation();
+const Calendar = ({ value, today, onChange }: Props): ReactElement => {
+  const { formatDate, formatWeekday } = useFormatters();
   const [month, setMonth] = useState(value.slice(0, 7));
-  const isValueInMonth = value.startsWith(month);
+  const weeks = getCalendarWeeks(month);
+
+  const renderDay = (date: string): ReactElement =>
+    date.startsWith(month) ? (
+      <Touchable
+        key={date}
+        accessibilityHint={formatDate(date)}
+        accessibilityState={{ selected: date === value }}
+        onPress={() => onChange(date)}
+        style={[
+          styles.day,
+          date === today && styles.today,
+          date === value && styles.selected,
+        ]}
+      >
+        <AppText variant="row" maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
+          {Number(date.slice(8))}
+        </AppText>
+      </Touchable>
+    ) : (
+      <View key={date} style={styles.day} />
+    );
+
   return (
     <>
-      {/* The labels of the picker's own header cannot be translated. */}
       <CalendarHeader month={month} onChange={setMonth} />
-      <DateTimePicker
-        // The picker mounts on the month of `date`. Its `month` prop ignores January.
-        key={month}
-        date={isValueInMonth ? value : `${month}-01`}
-        mode="single"
-        hideHeader
-        minDate={MIN_LISTEN_DATE}
-        locale={i18n.language}
-        firstDayOfWeek={MONDAY}
-        onChange={({ date }) => onChange(toLocalDate(date as Date))}
-        styles={isValueInMonth ? styles : { ...styles, selected: undefined }}
-      />
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map(date => (
+          <AppText
+            key={date}
+            variant="label"
+            color="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+            isCentered
+            style={styles.weekday}
+          >
+            {formatWeekday(date)}
+          </AppText>
+        ))}
+      </View>
+      {weeks.map(week => (
+        <View key={week[0]} style={styles.week}>
+          {week.map(renderDay)}
+        </View>
+      ))}
     </>
   );
 };
 
 export default Calendar;
 
-// The keys are the names of the picker's parts.
 const styles = StyleSheet.create({
-  weekday_label: { ...TYPOGRAPHY.label, color: COLORS.secondary },
-  day_label: { ...TYPOGRAPHY.row, color: COLORS.text },
-  today: {
+  // The margin gives each day a full touch target on a 320-point screen.
+  week: { flexDirection: 'row', marginHorizontal: -SPACING.row },
+  weekday: { flex: 1, marginBottom: SPACING.xs },
+  day: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADII.lg,
     borderWidth: 1,
-    borderColor: COLORS.outline,
+    borderColor: COLORS.well,
   },
-  selected: { borderRadius: RADII.lg, backgroundColor: COLORS.accent },
+  today: { borderColor: COLORS.outline },
+  selected: { borderColor: COLORS.accent, backgroundColor: COLORS.accent },
 });

@@ -46,7 +46,12 @@ const CalendarHeader = ({ month, onChange }: Props): ReactElement => {
     <View style={styles.header}>
       {renderArrow(ChevronsLeft, t('log.previousYear'), -MONTHS_PER_YEAR)}
       {renderArrow(ChevronLeft, t('log.previousMonth'), -1)}
-      <AppText aria-live="polite" isBold isCentered style={styles.month}>
+      <AppText
+        accessibilityLiveRegion="polite"
+        isBold
+        isCentered
+        style={styles.month}
+      >
         {formatMonthAndYear(`${month}-01`)}
       </AppText>
       {renderArrow(ChevronRight, t('log.nextMonth'), 1)}

@@ -65,7 +65,9 @@ const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
         </ChipRow>
       </View>
       <ErrorText message={error} />
-      {isCalendarOpen && <Calendar value={value} onChange={selectDate} />}
+      {isCalendarOpen && (
+        <Calendar value={value} today={today} onChange={selectDate} />
+      )}
     </View>
   );
 };
