@@ -20,9 +20,12 @@
         overflow: hidden;
         background: #000;
       }
-      body {
+      /* The app sizes its covers by the width that this element has at start. */
+      html {
         max-width: 430px;
         margin: 0 auto;
+      }
+      body {
         /* Makes the body the containing block of fixed-position modals. */
         contain: layout;
       }
@@ -30,6 +33,10 @@
       input,
       textarea {
         outline: none;
+      }
+      /* As on a phone, a multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
       }
     </style>
   </head>
