@@ -11,6 +11,7 @@ import FollowButton from '../follows/FollowButton';
 import MemberRow from '../MemberRow';
 import ResourceFallback from '../ResourceFallback';
 import SectionTitle from '../SectionTitle';
+import { useSuggestionReason } from './useSuggestionReason';
 
 interface Props {
   suggestions: Resource<Page<SuggestedUser>>;
@@ -21,13 +22,7 @@ interface Props {
 const EmptyFeed = ({ suggestions, children }: Props): ReactElement => {
   const { t } = useTranslation();
   const users = suggestions.data?.items;
-
-  const getSubtitle = ({ sharedGenres, displayName }: SuggestedUser): string =>
-    sharedGenres.length === 0
-      ? displayName
-      : t('feed.sharedGenres', {
-          genres: sharedGenres.map(genre => t(`genres.${genre}`)).join(', '),
-        });
+  const getReason = useSuggestionReason();
 
   return (
     <>
@@ -45,7 +40,7 @@ const EmptyFeed = ({ suggestions, children }: Props): ReactElement => {
         <MemberRow
           key={user.id}
           user={user}
-          subtitle={getSubtitle(user)}
+          subtitle={getReason(user)}
           trailing={<FollowButton user={user} />}
         />
       ))}

@@ -1,23 +1,32 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { usePagedResource } from '../../hooks/usePagedResource';
 import { useResource } from '../../hooks/useResource';
 import { feedApi } from '../../redux/api/feed';
 import PagedList from '../PagedList';
 import ActivityCard from './ActivityCard';
-import CommonFriends from './CommonFriends';
 import EmptyFeed from './EmptyFeed';
+import UserCarousel from './UserCarousel';
+import { useSuggestionReason } from './useSuggestionReason';
 
 const { getFeed, getCommonFriends, getSuggestedUsers } = feedApi.endpoints;
 
 const FeedList = (): ReactElement => {
+  const { t } = useTranslation();
+  const getSuggestionReason = useSuggestionReason();
   const feed = usePagedResource(getFeed, undefined);
   const commonFriends = useResource(getCommonFriends, undefined);
-  const isEmpty = feed.data?.length === 0;
+
+  // The first follow fills an empty feed. The other suggestions stay on offer.
+  const [wasEmpty, setWasEmpty] = useState(false);
+  if (!wasEmpty && feed.data?.length === 0) {
+    setWasEmpty(true);
+  }
   const suggestions = useResource(
     getSuggestedUsers,
-    isEmpty ? undefined : skipToken,
+    wasEmpty ? undefined : skipToken,
   );
 
   const refetchAll = (): Promise<unknown> =>
@@ -27,7 +36,22 @@ const FeedList = (): ReactElement => {
       suggestions.refetch(),
     ]);
   const commonFriendsCard = (
-    <CommonFriends users={commonFriends.data?.items ?? []} />
+    <UserCarousel
+      title={t('feed.commonFriends')}
+      users={commonFriends.data?.items ?? []}
+      getReason={user =>
+        t('feed.commonFriendCount', { count: user.commonFriendCount })
+      }
+    />
+  );
+  const peopleCard = commonFriends.data?.items.length ? (
+    commonFriendsCard
+  ) : (
+    <UserCarousel
+      title={t('feed.suggestions')}
+      users={suggestions.data?.items ?? []}
+      getReason={getSuggestionReason}
+    />
   );
 
   return (
@@ -39,7 +63,7 @@ const FeedList = (): ReactElement => {
       renderItem={({ item, index }) => (
         <>
           <ActivityCard item={item} />
-          {index === 0 && commonFriendsCard}
+          {index === 0 && peopleCard}
         </>
       )}
       emptyState={

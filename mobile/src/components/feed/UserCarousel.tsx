@@ -1,6 +1,5 @@
-import type { CommonFriend } from '@fullspin/contract/follows';
+import type { FollowListUser } from '@fullspin/contract/follows';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
@@ -13,24 +12,26 @@ import Touchable from '../Touchable';
 
 const AVATAR_SIZE = 52;
 
-interface Props {
-  users: CommonFriend[];
+interface Props<User> {
+  title: string;
+  users: User[];
+  getReason: (user: User) => string;
 }
 
-const CommonFriends = ({ users }: Props): ReactElement | null => {
-  const { t } = useTranslation();
+/** Cards of people to follow. */
+const UserCarousel = <User extends FollowListUser>({
+  title,
+  users,
+  getReason,
+}: Props<User>): ReactElement | null => {
   const navigation = useAppNavigation();
   if (users.length === 0) {
     return null;
   }
 
   return (
-    <View
-      role="region"
-      aria-label={t('feed.commonFriends')}
-      style={styles.section}
-    >
-      <SectionTitle title={t('feed.commonFriends')} />
+    <View role="region" aria-label={title} style={styles.section}>
+      <SectionTitle title={title} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -47,7 +48,7 @@ const CommonFriends = ({ users }: Props): ReactElement | null => {
                 {user.handle}
               </AppText>
               <AppText variant="time" color="secondary" isCentered>
-                {t('feed.commonFriendCount', { count: user.commonFriendCount })}
+                {getReason(user)}
               </AppText>
             </Touchable>
             <FollowButton user={user} />
@@ -58,7 +59,7 @@ const CommonFriends = ({ users }: Props): ReactElement | null => {
   );
 };
 
-export default CommonFriends;
+export default UserCarousel;
 
 const styles = StyleSheet.create({
   section: {

@@ -1,0 +1,12 @@
+import type { SuggestedUser } from '@fullspin/contract/users';
+import { useTranslation } from 'react-i18next';
+
+export const useSuggestionReason = (): ((user: SuggestedUser) => string) => {
+  const { t } = useTranslation();
+  return ({ sharedGenres, displayName }) =>
+    sharedGenres.length === 0
+      ? displayName
+      : t('feed.sharedGenres', {
+          genres: sharedGenres.map(genre => t(`genres.${genre}`)).join(', '),
+        });
+};
