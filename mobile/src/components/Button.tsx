@@ -45,7 +45,14 @@ const Button = ({
       onPress={() => onPress()}
       style={[styles.target, style]}
     >
-      <View style={[styles.surface, styles[size], styles[variant]]}>
+      <View
+        style={[
+          styles.surface,
+          styles[size],
+          styles[variant],
+          Icon && size === 'large' && styles.largeWithIcon,
+        ]}
+      >
         {isLoading && <ActivityIndicator aria-hidden color={COLORS[color]} />}
         {Icon && !isLoading && (
           <Icon
@@ -87,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.lg,
     paddingHorizontal: SPACING.md,
   },
+  largeWithIcon: { paddingHorizontal: SPACING.sm },
   small: {
     minHeight: SIZES.smallControl,
     borderRadius: RADII.md,

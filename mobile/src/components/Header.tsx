@@ -30,10 +30,12 @@ const Header = ({
 }: HeaderProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Equal sides centre the title.
+  const sideStyle = [styles.side, Boolean(right) && styles.twoButtonSide];
 
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {left === undefined ? (
           <IconButton
             icon={ArrowLeft}
@@ -56,7 +58,7 @@ const Header = ({
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[sideStyle, styles.right]}>{right}</View>
     </View>
   );
 };
@@ -73,10 +75,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs + SPACING.xxs,
   },
   side: {
-    minWidth: SIZES.touchTarget * 2,
+    minWidth: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  twoButtonSide: { minWidth: SIZES.touchTarget * 2 },
   right: { justifyContent: 'flex-end' },
   title: { flex: 1 },
 });

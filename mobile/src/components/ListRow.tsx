@@ -8,8 +8,11 @@ import Touchable from './Touchable';
 export interface ListRowProps {
   leading: ReactNode;
   title: string;
+  titleLineCount?: number;
   subtitle?: string;
   onPress: () => void;
+  /** Information at the end of the pressable area. */
+  status?: ReactNode;
   /** Controls at the end of the row. They are siblings of the pressable area, so screen readers reach them. */
   trailing?: ReactNode;
   /** Further lines under the subtitle. */
@@ -19,8 +22,10 @@ export interface ListRowProps {
 const ListRow = ({
   leading,
   title,
+  titleLineCount = 2,
   subtitle,
   onPress,
+  status,
   trailing,
   children,
 }: ListRowProps): ReactElement => (
@@ -28,7 +33,7 @@ const ListRow = ({
     <Touchable onPress={() => onPress()} style={styles.main}>
       {leading}
       <View style={styles.text}>
-        <AppText numberOfLines={2} isBold>
+        <AppText numberOfLines={titleLineCount} isBold>
           {title}
         </AppText>
         {Boolean(subtitle) && (
@@ -38,6 +43,7 @@ const ListRow = ({
         )}
         {children}
       </View>
+      {status}
     </Touchable>
     {trailing}
   </View>

@@ -16,6 +16,7 @@ const MemberRow = ({ user, onPress, ...rowProps }: Props): ReactElement => {
     <ListRow
       leading={<Avatar user={user} />}
       title={user.handle}
+      titleLineCount={1}
       subtitle={user.displayName}
       onPress={onPress ?? (() => navigation.push('User', { userId: user.id }))}
       {...rowProps}

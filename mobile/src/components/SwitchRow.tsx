@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 interface Props {
+  icon?: LucideIcon;
   label: string;
   description?: string;
   value: boolean;
@@ -14,6 +16,7 @@ interface Props {
 
 /** A labelled switch. The whole row is the control, so it is one large target. */
 const SwitchRow = ({
+  icon: Icon,
   label,
   description,
   value,
@@ -27,6 +30,7 @@ const SwitchRow = ({
     onPress={() => onChange(!value)}
     style={styles.row}
   >
+    {Icon && <Icon color={COLORS.text} size={SIZES.icon} />}
     <View style={styles.text}>
       <AppText variant="row">{label}</AppText>
       {description !== undefined && (

@@ -89,6 +89,7 @@ const SettingsScreen = (): ReactElement => {
               icon: Share,
               label: t('settings.exportData'),
               onPress: exportData,
+              opensScreen: false,
               isBusy: isExporting,
             },
           ]}
@@ -122,6 +123,7 @@ const SettingsScreen = (): ReactElement => {
               icon: LogOut,
               label: t('settings.signOut'),
               onPress: confirmSignOut,
+              opensScreen: false,
             },
             {
               icon: Trash,

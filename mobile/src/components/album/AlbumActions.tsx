@@ -41,5 +41,5 @@ export default memo(AlbumActions);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   button: { flex: 1 },
-  bookmark: { flex: 1, minWidth: 152 },
+  bookmark: { flex: 1, minWidth: 160 },
 });

@@ -31,7 +31,7 @@ const ThreadRow = ({
           : lastMessage?.body
       }
       onPress={() => navigation.navigate('Chat', { threadId: id })}
-      trailing={
+      status={
         <View style={styles.status}>
           {lastMessage && (
             <AppText variant="time" color="secondary">

@@ -51,13 +51,15 @@ const TierSettings = ({ tiers, onChange }: Props): ReactElement => {
               enterKeyHint="done"
             />
           </View>
-          <IconButton
-            icon={Trash}
-            label={t('lists.removeTier', { label: tier.label })}
-            color="secondary"
-            isDisabled={tiers.length <= LIMITS.tierMinCount}
-            onPress={() => onChange(removeTier(tiers, index))}
-          />
+          <View style={styles.removeButton}>
+            <IconButton
+              icon={Trash}
+              label={t('lists.removeTier', { label: tier.label })}
+              color="secondary"
+              isDisabled={tiers.length <= LIMITS.tierMinCount}
+              onPress={() => onChange(removeTier(tiers, index))}
+            />
+          </View>
         </View>
       ))}
       <Button
@@ -88,4 +90,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sm,
   },
   field: { flex: 1 },
+  removeButton: { height: SIZES.largeControl, justifyContent: 'center' },
 });

@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,6 +36,7 @@ const PrivateAccountSwitch = (): ReactElement => {
   return (
     <>
       <SwitchRow
+        icon={Lock}
         label={t('settings.privateAccount')}
         description={t('settings.privateAccountHint')}
         value={profile?.isPrivate ?? false}

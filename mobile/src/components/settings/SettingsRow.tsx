@@ -11,6 +11,8 @@ export interface SettingsRowProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
+  /** False for a row that acts at once, which has no chevron. */
+  opensScreen?: boolean;
   isBusy?: boolean;
   isDestructive?: boolean;
 }
@@ -19,6 +21,7 @@ const SettingsRow = ({
   icon: Icon,
   label,
   onPress,
+  opensScreen = true,
   isBusy,
   isDestructive,
 }: SettingsRowProps): ReactElement => {
@@ -29,11 +32,8 @@ const SettingsRow = ({
       <AppText variant="row" color={color} style={styles.label}>
         {label}
       </AppText>
-      {isBusy ? (
-        <ActivityIndicator aria-hidden color={COLORS.text} />
-      ) : (
-        <ChevronRight color={COLORS.secondary} size={20} />
-      )}
+      {isBusy && <ActivityIndicator aria-hidden color={COLORS.text} />}
+      {opensScreen && <ChevronRight color={COLORS.secondary} size={20} />}
     </Touchable>
   );
 };

@@ -5,7 +5,7 @@ export default {
   albums_other: 'álbumes',
   followers_one: 'seguidor',
   followers_other: 'seguidores',
-  following: 'siguiendo',
+  following: 'seguidos',
   guestTitle: 'Empieza tu diario',
   guestMessage:
     'Inicia sesión para tener un perfil con los álbumes que has escuchado. Es gratis y no tiene anuncios.',
@@ -47,7 +47,7 @@ export default {
   unfollowMessage:
     'Su cuenta es privada, así que tendrías que volver a enviarle una solicitud.',
   followersTab: 'Seguidores',
-  followingTab: 'Siguiendo',
+  followingTab: 'Seguidos',
   followersEmpty: 'Aún no hay seguidores',
   followingEmpty: 'Aún no hay nadie en esta lista',
   removeFollower: 'Quitar',
