@@ -37,6 +37,7 @@ test('acceptance 1: a new account gets an empty feed with suggestions, and follo
   page,
 }) => {
   await createAuthor(api);
+  await createMember(api, { handle: 'night_owl' });
   await app.open('/');
   await signInWithCode(page, api, 'listener@example.com');
   await completeOnboarding(page, 'vinyl_fan');
@@ -46,6 +47,9 @@ test('acceptance 1: a new account gets an empty feed with suggestions, and follo
   await page.getByRole('button', { name: 'Follow crate_digger' }).tap();
 
   await expect(page.getByRole('article')).toContainText(REVIEW_TEXT);
+  await expect(
+    page.getByRole('region', { name: 'Suggested for you' }),
+  ).toContainText('night_owl');
 });
 
 test('acceptance 9: Common friends offers a user whom two followees follow', async ({

@@ -1,10 +1,11 @@
 import { type Album, getReleaseYear } from '@fullspin/contract/albums';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRateAlbum } from '../../hooks/useRateAlbum';
 import { joinDetails } from '../../utils/albums';
 import AppText from '../AppText';
@@ -14,9 +15,6 @@ import LogButton from '../log/LogButton';
 import StarInput from '../StarInput';
 import Stars from '../Stars';
 import Touchable from '../Touchable';
-
-/** Below this width the bookmark moves beside the star input, to leave room for the title. */
-const COMPACT_MAX_WIDTH = 350;
 
 interface Props {
   album: Album;
@@ -35,8 +33,7 @@ const ArtistAlbumRow = ({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const rateAlbum = useRateAlbum();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < COMPACT_MAX_WIDTH;
+  const isCompact = useIsCompact();
   const bookmark = <BookmarkButton album={album} variant="icon" />;
   const { title } = album;
   const details = joinDetails([

@@ -1,9 +1,12 @@
 import type { Album } from '@fullspin/contract/albums';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLogSheet } from '../../hooks/useLogSheet';
 import Button from '../Button';
+import IconButton from '../IconButton';
 
 interface Props {
   album: Album;
@@ -13,13 +16,23 @@ interface Props {
 const LogButton = ({ album }: Props): ReactElement => {
   const { t } = useTranslation();
   const { logAlbum } = useLogSheet();
-  return (
+  const isCompact = useIsCompact();
+  const accessibilityLabel = t('log.logTitle', { title: album.title });
+  const openSheet = (): void => logAlbum(album);
+
+  return isCompact ? (
+    <IconButton
+      icon={SquarePlus}
+      label={accessibilityLabel}
+      onPress={openSheet}
+    />
+  ) : (
     <Button
       label={t('log.log')}
-      accessibilityLabel={t('log.logTitle', { title: album.title })}
+      accessibilityLabel={accessibilityLabel}
       variant="secondary"
       size="small"
-      onPress={() => logAlbum(album)}
+      onPress={openSheet}
     />
   );
 };

@@ -10,8 +10,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForm } from '../../hooks/useForm';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useUpdateProfileMutation } from '../../redux/api/profile';
+import ActionBar from '../ActionBar';
 import Button from '../Button';
-import ErrorText from '../ErrorText';
 import ScrollContent from '../ScrollContent';
 import TextField from '../TextField';
 import PinnedAlbumPicker from './PinnedAlbumPicker';
@@ -81,21 +81,23 @@ const EditProfileForm = ({ user }: Props): ReactElement => {
             onChange={albums => form.setFieldValue('pinnedAlbums', albums)}
             onAdd={() => setIsPicking(true)}
           />
-          {/* An invalid field may be scrolled out of view, so the form also reports it here. */}
-          <ErrorText
-            message={
-              form.submitCount > 0 && !form.isValid
-                ? t('errors.validation_failed')
-                : form.submitError
-            }
-          />
+        </ScrollContent>
+        {/* An invalid field may be scrolled out of view, so the form also reports it here. */}
+        <ActionBar
+          errorMessage={
+            form.submitCount > 0 && !form.isValid
+              ? t('errors.validation_failed')
+              : form.submitError
+          }
+        >
           <Button
             label={t('common.save')}
             isDisabled={isUploading}
             isLoading={form.isSubmitting}
             onPress={form.submitForm}
+            style={styles.fill}
           />
-        </ScrollContent>
+        </ActionBar>
       </View>
       {isPicking && (
         <PinnedAlbumPicker

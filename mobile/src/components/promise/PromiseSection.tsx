@@ -16,7 +16,8 @@ const PromiseSection = ({
   title,
   paragraphs,
 }: Props): ReactElement => (
-  <View style={styles.section}>
+  // The screen has no controls, so a keyboard scrolls it by focusing the sections.
+  <View tabIndex={0} style={styles.section}>
     <View style={styles.header}>
       <Icon color={COLORS.text} size={SIZES.icon} />
       <AppText role="heading" variant="row" isBold style={styles.title}>
