@@ -5,7 +5,7 @@ import type { Logger } from '../core/logger';
 import { PreparingClient } from './preparingClient';
 import type { Tables } from './tables';
 
-const POOL_SIZE = 20;
+export const POOL_SIZE = 20;
 export const CONNECTION_OPTIONS = {
   connectionTimeoutMillis: 5000,
   // Without keep-alive probes, a query to a host that has vanished waits forever.
