@@ -1,20 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import { LIMITS } from '@fullspin/contract/limits';
 import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { registerAccessControl } from './api/hooks/access';
 import { handleError } from './api/hooks/errors';
 import { registerJsonBodyParser } from './api/hooks/jsonBody';
 import { registerOpenApi } from './api/hooks/openapi';
+import { registerSchemaCompilers } from './api/hooks/schemas';
+import { registerSecurityHeaders } from './api/hooks/securityHeaders';
 import { registerConnectionDraining } from './api/hooks/shutdown';
 import { ROUTE_REGISTRARS } from './api/routes';
 import type { ApiServer } from './api/types';
@@ -37,8 +34,7 @@ export const buildServer = async (
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
-  server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  registerSchemaCompilers(server);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((request, reply) =>
     handleError(createNotFoundError('Route'), request, reply),
@@ -46,7 +42,7 @@ export const buildServer = async (
   registerJsonBodyParser(server);
   registerConnectionDraining(server);
 
-  await server.register(helmet);
+  registerSecurityHeaders(server);
   await server.register(multipart, {
     limits: { files: 1, fields: 10, fieldSize: 1024 },
   });

@@ -15,6 +15,9 @@ export const cursorTimestampSchema = z.iso
 export const cursorBigintSchema = z.string().regex(/^\d{1,18}$/);
 export const cursorTextSchema = z.string().refine(isStorableText);
 
+/** Follows every (date, id) or (timestamp, id) sort key, so a descending list starts below it. */
+export const LATEST_SORT_KEY = ['infinity', '0'] as const;
+
 const encodeCursor = (values: CursorValues): string =>
   Buffer.from(JSON.stringify(values)).toString('base64url');
 

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from '../core/logger';
 import { PreparingClient } from './preparingClient';
 import type { Tables } from './tables';
+import { TYPE_PARSERS } from './typeParsers';
 
 export const POOL_SIZE = 20;
 export const CONNECTION_OPTIONS = {
@@ -22,12 +23,13 @@ export interface DatabaseConnection {
   pool: pg.Pool;
 }
 
-const types = new pg.TypeOverrides();
-// pg's default parser converts a date to local midnight, which shifts it across time zones.
-types.setTypeParser(pg.types.builtins.DATE, (text: string) => text);
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) =>
-  new Date(text).toISOString(),
-);
+const SESSION_SETTINGS = [
+  // JIT compilation of an overestimated plan takes far longer than running it.
+  'set jit = off',
+  // The type parsers require ISO dates in UTC, whatever the server's defaults.
+  'set datestyle = iso',
+  "set timezone = 'UTC'",
+].join(';');
 
 export const connectDatabase = (
   databaseUrl: string,
@@ -38,11 +40,8 @@ export const connectDatabase = (
     Client: PreparingClient,
     ...CONNECTION_OPTIONS,
     max: POOL_SIZE,
-    types,
-    // JIT compilation of an overestimated plan takes far longer than running it.
-    // The type parsers require ISO dates and a UTC offset without seconds, whatever the server's defaults.
-    onConnect: client =>
-      client.query("set jit = off; set datestyle = iso; set timezone = 'UTC'"),
+    types: TYPE_PARSERS,
+    onConnect: client => client.query(SESSION_SETTINGS),
   });
   pool.on('error', error =>
     logger.warn({ err: error }, 'Idle database connection failed'),

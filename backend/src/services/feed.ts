@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { buildPage, cursorBigintSchema, decodeCursor } from '../core/cursors';
 import type { Database } from '../db/database';
+import { type Bindables, precompileQuery } from '../db/precompiledQuery';
 import { loadListSummaries } from './lists/listQueries';
 import { isLikedBy } from './reviews/likes';
 import { LOG_COLUMNS, type LogRow, mapLogRow } from './rows/logRow';
@@ -22,15 +23,21 @@ interface FeedRow extends UserRow, Nullable<LogRow> {
   is_liked: boolean;
 }
 
+interface FeedValues {
+  viewerId: string;
+  beforeId: string;
+  count: number;
+}
+
 /**
  * Selects an array of the latest `count` activity ids below `beforeId`. Only the `count`
  * most recently active followees can contribute, so each other followee costs one index probe.
  */
-const selectActivityIds = (
-  viewerId: string,
-  beforeId: string,
-  count: number,
-): RawBuilder<string[]> => {
+const selectActivityIds = ({
+  viewerId,
+  beforeId,
+  count,
+}: Bindables<FeedValues>): RawBuilder<string[]> => {
   const latestIds = sql`
     select id from activities
     where actor_id = followees.followee_id and id < ${beforeId}
@@ -47,6 +54,29 @@ const selectActivityIds = (
     order by latest.id desc limit ${count}
   )`;
 };
+
+const loadFeedRows = precompileQuery((db, values: Bindables<FeedValues>) =>
+  db
+    .selectFrom('activities')
+    .innerJoin('profiles', 'profiles.id', 'activities.actor_id')
+    .leftJoin('logs', 'logs.id', 'activities.log_id')
+    .leftJoin('albums', 'albums.id', 'logs.album_id')
+    .leftJoin('reviews', join =>
+      join
+        .onRef('reviews.log_id', '=', 'logs.id')
+        .on(isNotHidden(values.viewerId, 'reviews')),
+    )
+    .select([
+      'activities.id as activity_id',
+      'activities.created_at as activity_created_at',
+      'activities.list_id',
+      ...USER_COLUMNS,
+      ...LOG_COLUMNS,
+      isLikedBy(values.viewerId).as('is_liked'),
+    ])
+    .where(sql<boolean>`activities.id = any(${selectActivityIds(values)})`)
+    .orderBy('activities.id', 'desc'),
+);
 
 const hasLog = (row: FeedRow): row is FeedRow & LogRow => row.log_id !== null;
 
@@ -76,29 +106,7 @@ export const listFeed = async (
   { cursor, limit }: PageQuery,
 ): Promise<Page<FeedItem>> => {
   const [beforeId] = decodeCursor(cursor, feedCursorSchema) ?? [MAX_BIGINT];
-  const activityIds = selectActivityIds(viewerId, beforeId, limit + 1);
-  const rows = await db
-    .selectFrom('activities')
-    .innerJoin('profiles', 'profiles.id', 'activities.actor_id')
-    .leftJoin('logs', 'logs.id', 'activities.log_id')
-    .leftJoin('albums', 'albums.id', 'logs.album_id')
-    .leftJoin('reviews', join =>
-      join
-        .onRef('reviews.log_id', '=', 'logs.id')
-        .on(isNotHidden(viewerId, 'reviews')),
-    )
-    .select([
-      'activities.id as activity_id',
-      'activities.created_at as activity_created_at',
-      'activities.list_id',
-      ...USER_COLUMNS,
-      ...LOG_COLUMNS,
-      isLikedBy(viewerId).as('is_liked'),
-    ])
-    .where(sql<boolean>`activities.id = any(${activityIds})`)
-    .orderBy('activities.id', 'desc')
-    .execute();
-
+  const rows = await loadFeedRows(db, { viewerId, beforeId, count: limit + 1 });
   const listIds = rows.flatMap(row => row.list_id ?? []);
   const listsById = await loadListSummaries(db, viewerId, listIds);
   const { items, nextCursor } = buildPage(

@@ -11,8 +11,10 @@ import {
   cursorBigintSchema,
   cursorTimestampSchema,
   decodeCursor,
+  LATEST_SORT_KEY,
 } from '../core/cursors';
 import type { Database } from '../db/database';
+import { type Bindables, precompileQuery } from '../db/precompiledQuery';
 import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from './rows/albumRow';
 
 const ITEM_COLUMNS = [
@@ -33,27 +35,43 @@ const mapItemRow = (row: ItemRow): ListenLaterItem => ({
   addedAt: row.added_at,
 });
 
+interface PageValues {
+  userId: string;
+  addedAt: string;
+  albumId: string;
+  rowCount: number;
+}
+
+const loadPageRows = precompileQuery(
+  (db, { userId, addedAt, albumId, rowCount }: Bindables<PageValues>) =>
+    db
+      .selectFrom('listen_later_items as items')
+      .innerJoin('albums', 'albums.id', 'items.album_id')
+      .select(ITEM_COLUMNS)
+      .where('items.user_id', '=', userId)
+      .where(
+        sql<boolean>`(items.added_at, items.album_id) < (${addedAt}, ${albumId})`,
+      )
+      .orderBy('items.added_at', 'desc')
+      .orderBy('items.album_id', 'desc')
+      .limit(rowCount),
+);
+
 /** Lists the items of `userId`, newest first. */
 export const listListenLaterItems = async (
   db: Database,
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ListenLaterItem>> => {
-  let query = db
-    .selectFrom('listen_later_items as items')
-    .innerJoin('albums', 'albums.id', 'items.album_id')
-    .select(ITEM_COLUMNS)
-    .where('items.user_id', '=', userId)
-    .orderBy('items.added_at', 'desc')
-    .orderBy('items.album_id', 'desc')
-    .limit(limit + 1);
-  const sortKey = decodeCursor(cursor, cursorSchema);
-  if (sortKey) {
-    query = query.where(
-      sql<boolean>`(items.added_at, items.album_id) < (${sql.join(sortKey)})`,
-    );
-  }
-  return buildPage(await query.execute(), limit, mapItemRow, row => [
+  const [addedAt, albumId] =
+    decodeCursor(cursor, cursorSchema) ?? LATEST_SORT_KEY;
+  const rows = await loadPageRows(db, {
+    userId,
+    addedAt,
+    albumId,
+    rowCount: limit + 1,
+  });
+  return buildPage(rows, limit, mapItemRow, row => [
     row.added_at,
     row.album_id,
   ]);

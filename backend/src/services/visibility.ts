@@ -2,13 +2,17 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { createNotFoundError } from '../core/errors';
 import type { Database } from '../db/database';
+import type { Bindable } from '../db/precompiledQuery';
 
 // Every read of a user's content filters with a predicate from this module.
-// `viewerId` is null for a guest. The query must join the owner as `profiles`.
+// The query must join the owner as `profiles`.
+
+/** Null for a guest. */
+export type ViewerId = Bindable<string | null>;
 
 /** True if either user has blocked the other. `userIdColumn` is a column reference. */
 export const isBlocked = (
-  viewerId: string | null,
+  viewerId: ViewerId,
   userIdColumn: string,
 ): RawBuilder<boolean> => sql`(
   ${sql.ref(userIdColumn)} in (
@@ -19,14 +23,12 @@ export const isBlocked = (
 )`;
 
 /** True if the viewer may see the owner's avatar, names and counts. */
-export const isProfileVisible = (
-  viewerId: string | null,
-): RawBuilder<boolean> =>
+export const isProfileVisible = (viewerId: ViewerId): RawBuilder<boolean> =>
   sql`(profiles.status <> 'deleting' and not ${isBlocked(viewerId, 'profiles.id')})`;
 
 /** Equivalent to `isProfileVisible`, for scans of many ids that do not join `profiles`. */
 export const isUserIdVisible = (
-  viewerId: string | null,
+  viewerId: ViewerId,
   userIdColumn: string,
 ): RawBuilder<boolean> => sql`(
   ${sql.ref(userIdColumn)} not in (select id from profiles where status = 'deleting')
@@ -35,7 +37,7 @@ export const isUserIdVisible = (
 
 /** A subquery of the viewer's approved followees. Their content is visible. */
 export const selectFollowees = (
-  viewerId: string,
+  viewerId: Bindable<string>,
 ): RawBuilder<{ followee_id: string; followed_at: string }> => sql`(
   select followee_id, created_at as followed_at from follows
   where follower_id = ${viewerId} and state = 'active'
@@ -44,7 +46,7 @@ export const selectFollowees = (
 
 /** True if the viewer may see the owner's logs, reviews, ratings, lists and follows. */
 export const isContentVisible = (
-  viewerId: string | null,
+  viewerId: ViewerId,
 ): RawBuilder<boolean> => sql`(
   ${isProfileVisible(viewerId)} and (
     not profiles.is_private
@@ -67,34 +69,32 @@ const AUTHOR_COLUMNS = {
 
 /** True unless a moderator hid the row of `table` and the viewer is not its author. */
 export const isNotHidden = (
-  viewerId: string | null,
+  viewerId: ViewerId,
   table: keyof typeof AUTHOR_COLUMNS,
 ): RawBuilder<boolean> => sql`(
   ${sql.ref(`${table}.visibility`)} = 'public'
   or ${sql.ref(AUTHOR_COLUMNS[table])} is not distinct from ${viewerId}
 )`;
 
-export const isReviewVisible = (viewerId: string | null): RawBuilder<boolean> =>
+export const isReviewVisible = (viewerId: ViewerId): RawBuilder<boolean> =>
   sql`(${isNotHidden(viewerId, 'reviews')} and ${isContentVisible(viewerId)})`;
 
 /** True unless the row of `lists` is someone else's draft or hidden list. It does not check the owner. */
 export const isListStateVisible = (
-  viewerId: string | null,
+  viewerId: ViewerId,
 ): RawBuilder<boolean> => sql`(
   (lists.state = 'published' or lists.user_id is not distinct from ${viewerId})
   and ${isNotHidden(viewerId, 'lists')}
 )`;
 
-export const isListVisible = (viewerId: string | null): RawBuilder<boolean> =>
+export const isListVisible = (viewerId: ViewerId): RawBuilder<boolean> =>
   sql`(${isListStateVisible(viewerId)} and ${isContentVisible(viewerId)})`;
 
 /**
  * True if Search, Artist and Discover may list the row of `albums`: it is a
  * catalogue album, or the viewer added, logged, rated or saved it.
  */
-export const isAlbumListed = (
-  viewerId: string | null,
-): RawBuilder<boolean> => sql`(
+export const isAlbumListed = (viewerId: ViewerId): RawBuilder<boolean> => sql`(
   not albums.is_member_added or exists (
     select from album_additions where user_id = ${viewerId} and album_id = albums.id
     union all

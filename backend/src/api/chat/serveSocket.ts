@@ -7,8 +7,7 @@ import { AppError, createValidationError } from '../../core/errors';
 import {
   assertNotSuspended,
   assertOnboarded,
-  authenticateCaller,
-  loadCaller,
+  type CallerLoader,
 } from '../../services/auth/callers';
 import { markMessagesRead, sendMessage } from '../../services/chat/messages';
 import type { AppContext } from '../../services/context';
@@ -23,12 +22,13 @@ const MAX_QUEUED_FRAME_COUNT = 32;
 interface Dependencies {
   context: AppContext;
   hub: SocketHub;
+  loadCaller: CallerLoader;
   consumeWriteLimit(userId: string): Promise<void>;
 }
 
 /** Returns the session id. */
 const authenticateSocket = async (
-  { context, hub }: Dependencies,
+  { context, hub, loadCaller }: Dependencies,
   socket: WebSocket,
   frame: ClientFrame,
 ): Promise<string> => {
@@ -38,15 +38,17 @@ const authenticateSocket = async (
       'The first frame must have type "auth"',
     );
   }
-  const caller = await authenticateCaller(context, frame.accessToken);
+  const caller = await loadCaller(
+    context.tokenCodec.verifyAccessToken(frame.accessToken),
+  );
   assertOnboarded(caller);
   await hub.addSocket(socket, caller);
   // The session may have ended before the hub could deliver its disconnect event.
-  return (await loadCaller(context.db, caller.sessionId)).sessionId;
+  return (await loadCaller(caller.sessionId)).sessionId;
 };
 
 const handleFrame = async (
-  { context, consumeWriteLimit }: Dependencies,
+  { context, loadCaller, consumeWriteLimit }: Dependencies,
   sessionId: string,
   frame: ClientFrame,
 ): Promise<void> => {
@@ -55,7 +57,7 @@ const handleFrame = async (
       type: 'must not be "auth" after authentication',
     });
   }
-  const { userId, status } = await loadCaller(context.db, sessionId);
+  const { userId, status } = await loadCaller(sessionId);
   await consumeWriteLimit(userId);
   if (frame.type === 'message.send') {
     assertNotSuspended(status);

@@ -4,8 +4,9 @@ import { AppError } from '../../core/errors';
 import {
   assertNotSuspended,
   assertOnboarded,
-  authenticateCaller,
   type Caller,
+  type CallerLoader,
+  createCallerLoader,
 } from '../../services/auth/callers';
 import type { AppContext } from '../../services/context';
 import { createWriteLimiter } from '../../services/rateLimits';
@@ -29,6 +30,7 @@ declare module 'fastify' {
   }
 
   interface FastifyInstance {
+    loadCaller: CallerLoader;
     consumeWriteLimit(userId: string): Promise<void>;
   }
 
@@ -58,6 +60,7 @@ export const registerAccessControl = (
   server: ApiServer,
   context: AppContext,
 ): void => {
+  server.decorate('loadCaller', createCallerLoader(context.db));
   server.decorate('consumeWriteLimit', createWriteLimiter());
   server.decorateRequest('caller');
   server.decorateRequest('viewerId', null);
@@ -69,7 +72,9 @@ export const registerAccessControl = (
       return;
     }
 
-    const caller = await authenticateCaller(context, readBearerToken(request));
+    const caller = await server.loadCaller(
+      context.tokenCodec.verifyAccessToken(readBearerToken(request)),
+    );
     request.caller = caller;
     request.viewerId = caller.userId;
 

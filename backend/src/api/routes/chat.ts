@@ -5,6 +5,7 @@ import { createSocketHub } from '../chat/socketHub';
 import type { RouteRegistrar } from '../types';
 
 export const registerChatRoutes: RouteRegistrar = (server, context) => {
+  const { loadCaller, consumeWriteLimit } = server;
   const hub = createSocketHub(context.databaseUrl);
   server.addHook('onClose', hub.close);
 
@@ -20,7 +21,7 @@ export const registerChatRoutes: RouteRegistrar = (server, context) => {
     wsHandler: socket => {
       startHeartbeat(socket);
       return serveSocket(
-        { context, hub, consumeWriteLimit: server.consumeWriteLimit },
+        { context, hub, loadCaller, consumeWriteLimit },
         socket,
       );
     },

@@ -3,6 +3,7 @@ import { STAR_VALUES } from '@fullspin/contract/stars';
 
 import { createNotFoundError } from '../../core/errors';
 import type { Database } from '../../db/database';
+import { type Bindables, precompileQuery } from '../../db/precompiledQuery';
 import { ALBUM_COLUMNS, mapAlbumRow } from '../rows/albumRow';
 import { mapRatingRow, RATING_COLUMNS } from '../rows/ratingRow';
 
@@ -10,29 +11,42 @@ const HISTOGRAM_COLUMNS = STAR_VALUES.map(
   stars => `star_${stars}_count` as const,
 );
 
+const loadAlbumRows = precompileQuery(
+  (
+    db,
+    {
+      viewerId,
+      albumId,
+    }: Bindables<{ viewerId: string | null; albumId: string }>,
+  ) =>
+    db
+      .selectFrom('albums')
+      .leftJoin('album_totals', 'album_totals.album_id', 'albums.id')
+      .leftJoin('ratings', join =>
+        join
+          .onRef('ratings.album_id', '=', 'albums.id')
+          .on('ratings.user_id', '=', viewerId),
+      )
+      .select([
+        ...ALBUM_COLUMNS,
+        ...RATING_COLUMNS,
+        ...HISTOGRAM_COLUMNS,
+        'track_count',
+        'rating_sum',
+        'rating_count',
+      ])
+      .where('albums.id', '=', albumId),
+);
+
 export const getAlbumDetails = async (
   db: Database,
   viewerId: string | null,
   albumId: string,
 ): Promise<AlbumDetails> => {
-  const row = await db
-    .selectFrom('albums')
-    .leftJoin('album_totals', 'album_totals.album_id', 'albums.id')
-    .leftJoin('ratings', join =>
-      join
-        .onRef('ratings.album_id', '=', 'albums.id')
-        .on('ratings.user_id', '=', viewerId),
-    )
-    .select([
-      ...ALBUM_COLUMNS,
-      ...RATING_COLUMNS,
-      ...HISTOGRAM_COLUMNS,
-      'track_count',
-      'rating_sum',
-      'rating_count',
-    ])
-    .where('albums.id', '=', albumId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Album'));
+  const [row] = await loadAlbumRows(db, { viewerId, albumId });
+  if (!row) {
+    throw createNotFoundError('Album');
+  }
   return {
     ...mapAlbumRow(row),
     trackCount: row.track_count,

@@ -1,8 +1,10 @@
 import type { Profile } from '@fullspin/contract/profiles';
+import DataLoader from 'dataloader';
+import { sql } from 'kysely';
 
 import { AppError } from '../../core/errors';
 import type { Database } from '../../db/database';
-import type { AppContext } from '../context';
+import { type Bindables, precompileQuery } from '../../db/precompiledQuery';
 
 /** The authenticated sender of a request. `role` and `status` are null before onboarding. */
 export interface Caller {
@@ -41,29 +43,41 @@ export const assertOnboarded = (caller: Caller): void => {
   }
 };
 
-/** Reads the session on every call, so that sign-out and suspension apply immediately. */
-export const loadCaller = async (
-  db: Database,
-  sessionId: string,
-): Promise<Caller> => {
-  const caller = await db
-    .selectFrom('sessions')
-    .leftJoin('profiles', 'profiles.id', 'sessions.user_id')
-    .select([
-      'sessions.id as sessionId',
-      'sessions.user_id as userId',
-      'role',
-      'status',
-    ])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirstOrThrow(
-      () => new AppError('unauthenticated', 'The session has ended'),
-    );
-  assertNotDeleting(caller.status);
-  return caller;
-};
+const loadCallers = precompileQuery(
+  (db, { sessionIds }: Bindables<{ sessionIds: readonly string[] }>) =>
+    db
+      .selectFrom('sessions')
+      .leftJoin('profiles', 'profiles.id', 'sessions.user_id')
+      .select([
+        'sessions.id as sessionId',
+        'sessions.user_id as userId',
+        'role',
+        'status',
+      ])
+      .where(sql<boolean>`sessions.id = any(${sessionIds})`),
+);
 
-export const authenticateCaller = async (
-  { db, tokenCodec }: AppContext,
-  accessToken: string,
-): Promise<Caller> => loadCaller(db, tokenCodec.verifyAccessToken(accessToken));
+export type CallerLoader = (sessionId: string) => Promise<Caller>;
+
+/**
+ * Creates a loader that reads the session on every call, so that sign-out and suspension apply
+ * immediately. The calls of one event loop iteration share a query, which starts after all of them.
+ */
+export const createCallerLoader = (db: Database): CallerLoader => {
+  const loader = new DataLoader<string, Caller>(
+    async sessionIds => {
+      const callers = await loadCallers(db, { sessionIds });
+      return sessionIds.map(
+        sessionId =>
+          callers.find(caller => caller.sessionId === sessionId) ??
+          new AppError('unauthenticated', 'The session has ended'),
+      );
+    },
+    { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 },
+  );
+  return async sessionId => {
+    const caller = await loader.load(sessionId);
+    assertNotDeleting(caller.status);
+    return caller;
+  };
+};

@@ -14,7 +14,7 @@ import {
   type StoredArtist,
   UNSAVED_ID,
 } from './catalogueWrites';
-import { getNamesakeKey, selectNamesakeIds } from './namesakes';
+import { getNamesakeKey, selectNamesakeIds, unzipAlbumKeys } from './namesakes';
 
 /** An input without a year also matches a sole namesake of any year. */
 export const findSameAlbum = (
@@ -87,7 +87,7 @@ export const findOrCreateMemberAlbums = async (
 
   await lockCatalogue(transaction);
   const { rows } = await sql<StoredAlbum>`
-    select * from albums where id = any(array(${selectNamesakeIds(drafts)}))
+    select * from albums where id = any(array(${selectNamesakeIds(unzipAlbumKeys(drafts))}))
     order by is_member_added, popularity desc, id
   `.execute(transaction);
   const namesakesByKey = groupBy(rows, getNamesakeKey);

@@ -1,5 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
+import type { Bindables } from '../../db/precompiledQuery';
+
 export interface AlbumKeys {
   artist_key: string;
   title_key: string;
@@ -9,14 +11,27 @@ export interface AlbumKeys {
 export const getNamesakeKey = (album: AlbumKeys): string =>
   `${album.artist_key} ${album.title_key}`;
 
+/** A list of `AlbumKeys` as parallel arrays. */
+export interface AlbumKeyArrays {
+  artistKeys: string[];
+  titleKeys: string[];
+}
+
+export const unzipAlbumKeys = (keys: AlbumKeys[]): AlbumKeyArrays => ({
+  artistKeys: keys.map(key => key.artist_key),
+  titleKeys: keys.map(key => key.title_key),
+});
+
 /** Selects the `id` of every album that has one of `keys`. */
-export const selectNamesakeIds = (keys: AlbumKeys[]): RawBuilder<unknown> =>
+export const selectNamesakeIds = (
+  keys: Bindables<AlbumKeyArrays>,
+): RawBuilder<unknown> =>
   // `offset 0` keeps the subquery from being flattened, so that each key is one index look-up.
   sql`
     select namesake.id
     from unnest(
-      (select ${keys.map(key => key.artist_key)}::text[]),
-      (select ${keys.map(key => key.title_key)}::text[])
+      (select ${keys.artistKeys}::text[]),
+      (select ${keys.titleKeys}::text[])
     ) as keys (artist_key, title_key),
     lateral (
       select id from albums

@@ -8,7 +8,11 @@ import {
   UNSAVED_ID,
   type WithAliases,
 } from '../catalogue/catalogueWrites';
-import { getNamesakeKey, selectNamesakeIds } from '../catalogue/namesakes';
+import {
+  getNamesakeKey,
+  selectNamesakeIds,
+  unzipAlbumKeys,
+} from '../catalogue/namesakes';
 import { queueSearchEntries } from '../search/searchQueue';
 import { findMatchingAlbum } from './albumMatching';
 import { mergeAlbum } from './albumMerging';
@@ -93,7 +97,7 @@ export const importBatch = async (
   const index = await loadIdentityIndex<StoredAlbum>(transaction, {
     entity: 'album',
     externalIds: entries.map(entry => entry.record.externalId),
-    namesakeIdsQuery: selectNamesakeIds(drafts),
+    namesakeIdsQuery: selectNamesakeIds(unzipAlbumKeys(drafts)),
     getNameKey: getNamesakeKey,
   });
   const writtenAlbums = new Set<StoredAlbum>();

@@ -22,5 +22,8 @@ export const listDiaryLogs = (
     ...page,
     viewerId: userId,
     ownerId: userId,
-    filters: [isLogInYear(year), ...(query ? [matchesQuery(query)] : [])],
+    filters: [
+      ...(year ? [isLogInYear(year)] : []),
+      ...(query ? [matchesQuery(query)] : []),
+    ],
   });

@@ -12,6 +12,7 @@ import {
 } from '../../core/cursors';
 import { createNotFoundError } from '../../core/errors';
 import type { Database } from '../../db/database';
+import { type Bindables, precompileQuery } from '../../db/precompiledQuery';
 import type { Tables } from '../../db/tables';
 import { ALBUM_COLUMNS, mapAlbumRow } from '../rows/albumRow';
 import {
@@ -21,7 +22,11 @@ import {
   type ListRow,
   mapListRow,
 } from '../rows/listRow';
-import { assertContentVisible, isListVisible } from '../visibility';
+import {
+  assertContentVisible,
+  isListVisible,
+  type ViewerId,
+} from '../visibility';
 
 const listCursorSchema = z.tuple([cursorTimestampSchema, uuidSchema]);
 
@@ -31,7 +36,7 @@ type ListQuery = SelectQueryBuilder<
   ListRow
 >;
 
-const selectVisibleLists = (db: Database, viewerId: string | null): ListQuery =>
+const selectVisibleLists = (db: Database, viewerId: ViewerId): ListQuery =>
   db
     .selectFrom('lists')
     .innerJoin('profiles', 'profiles.id', 'lists.user_id')
@@ -39,6 +44,21 @@ const selectVisibleLists = (db: Database, viewerId: string | null): ListQuery =>
     .select(LIST_COLUMNS)
     .where(isListVisible(viewerId))
     .$castTo<ListRow>() as ListQuery;
+
+const loadListRows = precompileQuery(
+  (db, values: Bindables<{ viewerId: string | null; listIds: string[] }>) =>
+    selectVisibleLists(db, values.viewerId).where(
+      sql<boolean>`lists.id = any(${values.listIds})`,
+    ),
+);
+
+const loadAlbumRows = precompileQuery(
+  (db, { albumIds }: Bindables<{ albumIds: string[] }>) =>
+    db
+      .selectFrom('albums')
+      .select(ALBUM_COLUMNS)
+      .where(sql<boolean>`albums.id = any(${albumIds})`),
+);
 
 const loadEmbeddedAlbums = async (
   db: Database,
@@ -49,11 +69,7 @@ const loadEmbeddedAlbums = async (
   if (albumIds.length === 0) {
     return new Map();
   }
-  const albumRows = await db
-    .selectFrom('albums')
-    .select(ALBUM_COLUMNS)
-    .where(sql<boolean>`albums.id = any(${albumIds})`)
-    .execute();
+  const albumRows = await loadAlbumRows(db, { albumIds });
   return new Map(albumRows.map(row => [row.album_id, mapAlbumRow(row)]));
 };
 
@@ -79,9 +95,7 @@ export const loadListSummaries = async (
   if (listIds.length === 0) {
     return new Map();
   }
-  const rows = await selectVisibleLists(db, viewerId)
-    .where(sql<boolean>`lists.id = any(${listIds})`)
-    .execute();
+  const rows = await loadListRows(db, { viewerId, listIds });
   const albumsById = await loadEmbeddedAlbums(db, rows, 'summary');
   return new Map(
     rows.map(row => [row.id, mapListRow(row, 'summary', albumsById)]),

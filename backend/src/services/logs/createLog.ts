@@ -5,44 +5,64 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { AppError } from '../../core/errors';
 import type { Database } from '../../db/database';
+import { type Bindables, precompileQuery } from '../../db/precompiledQuery';
 import { runUserTransaction } from '../../db/userTransaction';
 import { saveRatingChanges } from '../ratings/ratingChanges';
-import { LOG_COLUMNS, type LogRow, mapLogRow } from '../rows/logRow';
-import {
-  mapRatingRow,
-  RATING_COLUMNS,
-  type RatingRow,
-} from '../rows/ratingRow';
+import { LOG_COLUMNS, mapLogRow } from '../rows/logRow';
+import { mapRatingRow, RATING_COLUMNS } from '../rows/ratingRow';
 import { findOwnLog } from './logQueries';
 
-const hasHeardAlbum = (userId: string, albumId: string): RawBuilder<boolean> =>
+interface NewLog {
+  id: string;
+  userId: string;
+  albumId: string;
+  listenedOn: string;
+  stars: number | null;
+  starsGivenAt: string | null;
+  /** If null, the user's history decides. */
+  isRelisten: boolean | null;
+  reviewBody: string | null;
+  reviewSearchText: string;
+  hasSpoilers: boolean;
+}
+
+const buildNewLog = (userId: string, input: CreateLogInput): NewLog => ({
+  id: input.id,
+  userId,
+  albumId: input.albumId,
+  listenedOn: input.listenedOn,
+  stars: input.stars ?? null,
+  starsGivenAt: input.stars ? new Date().toISOString() : null,
+  isRelisten: input.isRelisten === undefined ? false : input.isRelisten,
+  reviewBody: input.review?.body ?? null,
+  reviewSearchText: buildSearchText(input.review?.body ?? ''),
+  hasSpoilers: input.review?.hasSpoilers ?? false,
+});
+
+const hasHeardAlbum = ({
+  userId,
+  albumId,
+}: Bindables<NewLog>): RawBuilder<boolean> =>
   sql`exists (select from logs where user_id = ${userId} and album_id = ${albumId})
     or exists (select from ratings where user_id = ${userId} and album_id = ${albumId})`;
 
 /**
  * Inserts the log, its review and its activity in one round trip, and returns the log
- * with the user's current rating. Returns undefined if `input.id` already exists.
+ * with the user's current rating. Returns no row if `log.id` already exists.
  */
-const insertLog = (
-  db: Database,
-  userId: string,
-  input: CreateLogInput,
-): Promise<(LogRow & RatingRow) | undefined> =>
+const insertLog = precompileQuery((db, log: Bindables<NewLog>) =>
   db
     .with('new_log', query =>
       query
         .insertInto('logs')
         .values({
-          id: input.id,
-          user_id: userId,
-          album_id: input.albumId,
-          listened_on: input.listenedOn,
-          stars: input.stars ?? null,
-          stars_given_at: input.stars ? new Date().toISOString() : null,
-          is_relisten:
-            input.isRelisten === null
-              ? hasHeardAlbum(userId, input.albumId)
-              : Boolean(input.isRelisten),
+          id: log.id,
+          user_id: log.userId,
+          album_id: log.albumId,
+          listened_on: log.listenedOn,
+          stars: log.stars,
+          stars_given_at: log.starsGivenAt,
+          is_relisten: sql`coalesce(${log.isRelisten}, ${hasHeardAlbum(log)})`,
         })
         .onConflict(conflict => conflict.column('id').doNothing())
         .returningAll(),
@@ -59,9 +79,8 @@ const insertLog = (
           'has_spoilers',
         ])
         .expression(
-          sql`select id, user_id, album_id, ${input.review?.body ?? null},
-                ${buildSearchText(input.review?.body ?? '')}, ${input.review?.hasSpoilers ?? false}
-              from new_log where ${Boolean(input.review)}`,
+          sql`select id, user_id, album_id, ${log.reviewBody}, ${log.reviewSearchText}, ${log.hasSpoilers}
+              from new_log where ${log.reviewBody}::text is not null`,
         )
         .returningAll(),
     )
@@ -79,8 +98,8 @@ const insertLog = (
         .onRef('ratings.user_id', '=', 'logs.user_id')
         .onRef('ratings.album_id', '=', 'logs.album_id'),
     )
-    .select([...LOG_COLUMNS, ...RATING_COLUMNS])
-    .executeTakeFirst();
+    .select([...LOG_COLUMNS, ...RATING_COLUMNS]),
+);
 
 /** Creates a log. Repeating `input.id` returns the existing log and changes nothing. */
 export const createLog = (
@@ -89,7 +108,7 @@ export const createLog = (
   input: CreateLogInput,
 ): Promise<Log> =>
   runUserTransaction(db, userId, async transaction => {
-    const row = await insertLog(transaction, userId, input);
+    const [row] = await insertLog(transaction, buildNewLog(userId, input));
     if (!row) {
       const existingLog = await findOwnLog(transaction, userId, input.id);
       if (!existingLog) {

@@ -13,12 +13,14 @@ import {
   cursorBigintSchema,
   cursorDateSchema,
   decodeCursor,
+  LATEST_SORT_KEY,
 } from '../../core/cursors';
 import { createNotFoundError } from '../../core/errors';
 import type { Database } from '../../db/database';
+import { type Bindables, precompileQuery } from '../../db/precompiledQuery';
 import type { Tables } from '../../db/tables';
 import { LOG_COLUMNS, type LogRow, mapLogRow } from '../rows/logRow';
-import { isNotHidden } from '../visibility';
+import { isNotHidden, type ViewerId } from '../visibility';
 
 const logCursorSchema = z.tuple([cursorDateSchema, cursorBigintSchema]);
 
@@ -29,7 +31,7 @@ type LogQuery = SelectQueryBuilder<
 >;
 
 /** Selects logs with their albums and the reviews that are not hidden from the viewer. */
-export const selectLogs = (db: Database, viewerId: string | null): LogQuery =>
+const selectLogs = (db: Database, viewerId: ViewerId): LogQuery =>
   db
     .selectFrom('logs')
     .innerJoin('albums', 'albums.id', 'logs.album_id')
@@ -64,6 +66,29 @@ export const getOwnLog = async (
   return log;
 };
 
+interface LogPageValues {
+  viewerId: string | null;
+  ownerId: string;
+  listenedOn: string;
+  sequenceNumber: string;
+  rowCount: number;
+}
+
+const selectLogPage = (
+  db: Database,
+  values: Bindables<LogPageValues>,
+): LogQuery =>
+  selectLogs(db, values.viewerId)
+    .where('logs.user_id', '=', values.ownerId)
+    .where(
+      sql<boolean>`(logs.listened_on, logs.sequence_number) < (${values.listenedOn}, ${values.sequenceNumber})`,
+    )
+    .orderBy('logs.listened_on', 'desc')
+    .orderBy('logs.sequence_number', 'desc')
+    .limit(values.rowCount);
+
+const loadLogPageRows = precompileQuery(selectLogPage);
+
 interface LogPageRequest extends PageQuery {
   viewerId: string | null;
   ownerId: string;
@@ -76,19 +101,16 @@ export const listLogs = async (
   db: Database,
   { viewerId, ownerId, filters = [], cursor, limit }: LogPageRequest,
 ): Promise<Page<Log>> => {
-  let query = selectLogs(db, viewerId)
-    .where('logs.user_id', '=', ownerId)
-    .where(eb => eb.and(filters))
-    .orderBy('logs.listened_on', 'desc')
-    .orderBy('logs.sequence_number', 'desc')
-    .limit(limit + 1);
-  const sortKey = decodeCursor(cursor, logCursorSchema);
-  if (sortKey) {
-    query = query.where(
-      sql<boolean>`(logs.listened_on, logs.sequence_number) < (${sql.join(sortKey)})`,
-    );
-  }
-  return buildPage(await query.execute(), limit, mapLogRow, row => [
+  const [listenedOn, sequenceNumber] =
+    decodeCursor(cursor, logCursorSchema) ?? LATEST_SORT_KEY;
+  const rowCount = limit + 1;
+  const values = { viewerId, ownerId, listenedOn, sequenceNumber, rowCount };
+  const rows = await (filters.length === 0
+    ? loadLogPageRows(db, values)
+    : selectLogPage(db, values)
+        .where(eb => eb.and(filters))
+        .execute());
+  return buildPage(rows, limit, mapLogRow, row => [
     row.listened_on,
     row.sequence_number,
   ]);

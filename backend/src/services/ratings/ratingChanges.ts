@@ -2,6 +2,7 @@ import type { Rating } from '@fullspin/contract/ratings';
 import { sql } from 'kysely';
 
 import type { DatabaseTransaction } from '../../db/database';
+import { type Bindables, precompileQuery } from '../../db/precompiledQuery';
 import { mapRatingRow, RATING_COLUMNS } from '../rows/ratingRow';
 
 export interface RatingChange {
@@ -10,29 +11,14 @@ export interface RatingChange {
   rating: Rating | null;
 }
 
-/**
- * The only writer of `ratings` and `album_totals`. `changes` has at most one entry per album.
- * Call it once, last, inside `runUserTransaction`: totals are then locked briefly
- * and in album id order, which rules out deadlocks.
- */
-export const saveRatingChanges = async (
-  transaction: DatabaseTransaction,
-  userId: string,
-  changes: RatingChange[],
-): Promise<void> => {
-  const rows = changes.map(({ albumId, rating }) => ({
-    user_id: userId,
-    album_id: albumId,
-    stars: rating?.stars,
-    given_at: rating?.givenAt,
-    source_log_id: rating?.sourceLogId,
-    direct_stars: rating?.direct?.stars,
-    direct_given_at: rating?.direct?.givenAt,
-  }));
-  // All parts of the statement share one snapshot, so `old_stars` precedes the writes.
-  await sql`
+// All parts of the statement share one snapshot, so `old_stars` precedes the writes.
+const writeRatings = precompileQuery(
+  (
+    _db,
+    { userId, rowsJson }: Bindables<{ userId: string; rowsJson: string }>,
+  ) => sql`
     with changes as (
-      select * from json_populate_recordset(null::ratings, ${JSON.stringify(rows)})
+      select * from json_populate_recordset(null::ratings, ${rowsJson})
     ), removed as (
       delete from ratings
       where user_id = ${userId}
@@ -65,7 +51,29 @@ export const saveRatingChanges = async (
       star_3_count = album_totals.star_3_count + excluded.star_3_count,
       star_4_count = album_totals.star_4_count + excluded.star_4_count,
       star_5_count = album_totals.star_5_count + excluded.star_5_count
-  `.execute(transaction);
+  `,
+);
+
+/**
+ * The only writer of `ratings` and `album_totals`. `changes` has at most one entry per album.
+ * Call it once, last, inside `runUserTransaction`: totals are then locked briefly
+ * and in album id order, which rules out deadlocks.
+ */
+export const saveRatingChanges = async (
+  transaction: DatabaseTransaction,
+  userId: string,
+  changes: RatingChange[],
+): Promise<void> => {
+  const rows = changes.map(({ albumId, rating }) => ({
+    user_id: userId,
+    album_id: albumId,
+    stars: rating?.stars,
+    given_at: rating?.givenAt,
+    source_log_id: rating?.sourceLogId,
+    direct_stars: rating?.direct?.stars,
+    direct_given_at: rating?.direct?.givenAt,
+  }));
+  await writeRatings(transaction, { userId, rowsJson: JSON.stringify(rows) });
 };
 
 /** Replaces the user's rating of `albumId` with the result of `applyRule`. */

@@ -5,10 +5,10 @@ import { createNotFoundError } from '../../core/errors';
 import type { Database } from '../../db/database';
 import type { AppContext } from '../context';
 import { sendNotification } from '../notifications/sendNotification';
-import { isReviewVisible } from '../visibility';
+import { isReviewVisible, type ViewerId } from '../visibility';
 
 /** True if the viewer likes the row of `reviews`. */
-export const isLikedBy = (viewerId: string | null): RawBuilder<boolean> =>
+export const isLikedBy = (viewerId: ViewerId): RawBuilder<boolean> =>
   sql`exists (select from review_likes where review_id = reviews.id and user_id = ${viewerId})`;
 
 /** Returns the change in the like count: 1, -1, or 0 if the like was already in that state. */

@@ -8,6 +8,7 @@ import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
 import { isAlbumListed } from '../visibility';
 import { selectArtistIdsByName } from './artistSearch';
 import { searchRanked, type SearchTarget } from './rankedSearch';
+import { createRowLoaders } from './rowLoaders';
 import { type AlbumCandidate, scoreAlbum } from './scoring';
 import { ALBUM_WEIGHT } from './searchRanks';
 
@@ -17,15 +18,15 @@ interface AlbumSearchRow extends AlbumRow, AlbumCandidate {
   viewer_stars: number | null;
 }
 
-const ALBUM_TARGET: SearchTarget<AlbumSearchRow, AlbumResult> = {
+const ALBUM_LOADERS = createRowLoaders<AlbumSearchRow>({
   tableName: 'album_search',
-  selectExactIds: ({ key, albumKeys }) => sql`
-    ${selectNamesakeIds(albumKeys)}
+  selectExactIds: values => sql`
+    ${selectNamesakeIds(values)}
     union all
-    (select id from albums where title_key = (select ${key}) order by popularity desc, id limit ${EXACT_MATCH_LIMIT})
+    (select id from albums where title_key = (select ${values.key}) order by popularity desc, id limit ${EXACT_MATCH_LIMIT})
     union all
     (
-      select album.id from (${selectArtistIdsByName(key)}) as artist, lateral (
+      select album.id from (${selectArtistIdsByName(values.key)}) as artist, lateral (
         select id, popularity from albums where artist_id = artist.id
         order by popularity desc, id limit ${EXACT_MATCH_LIMIT}
       ) as album
@@ -42,6 +43,10 @@ const ALBUM_TARGET: SearchTarget<AlbumSearchRow, AlbumResult> = {
       limit 1
     ) as album
   `,
+});
+
+const ALBUM_TARGET: SearchTarget<AlbumSearchRow, AlbumResult> = {
+  ...ALBUM_LOADERS,
   scoreRow: scoreAlbum,
   mapRow: row => ({ ...mapAlbumRow(row), viewerStars: row.viewer_stars }),
 };

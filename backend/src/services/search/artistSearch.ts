@@ -4,9 +4,11 @@ import { buildSearchText } from '@fullspin/contract/searchText';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import type { Bindable } from '../../db/precompiledQuery';
 import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
 import { isAlbumListed } from '../visibility';
 import { searchRanked, type SearchTarget } from './rankedSearch';
+import { createRowLoaders } from './rowLoaders';
 import { type Candidate, scoreNames } from './scoring';
 
 interface ArtistSearchRow extends AlbumRow, Candidate {
@@ -16,14 +18,14 @@ interface ArtistSearchRow extends AlbumRow, Candidate {
 
 /** Selects the `id` of every artist whose name or alias has `nameKey`. */
 export const selectArtistIdsByName = (
-  nameKey: string,
+  nameKey: Bindable<string>,
 ): RawBuilder<unknown> => sql`
   select id from artists where name_key = (select ${nameKey})
   union all
   select artist_id from artist_aliases where name_key = (select ${nameKey})
 `;
 
-const ARTIST_TARGET: SearchTarget<ArtistSearchRow, ArtistResult> = {
+const ARTIST_LOADERS = createRowLoaders<ArtistSearchRow>({
   tableName: 'artist_search',
   selectExactIds: ({ key }) => selectArtistIdsByName(key),
   // An artist is listed only if one of their albums is.
@@ -37,6 +39,10 @@ const ARTIST_TARGET: SearchTarget<ArtistSearchRow, ArtistResult> = {
       order by popularity desc, albums.id limit 1
     ) as top_album
   `,
+});
+
+const ARTIST_TARGET: SearchTarget<ArtistSearchRow, ArtistResult> = {
+  ...ARTIST_LOADERS,
   scoreRow: (query, row) =>
     scoreNames(query, row, [row.name_key], buildSearchText(row.name)),
   mapRow: row => ({ id: row.id, name: row.name, topAlbum: mapAlbumRow(row) }),

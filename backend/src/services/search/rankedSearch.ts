@@ -1,6 +1,5 @@
 import type { SearchQuery } from '@fullspin/contract/catalogue';
 import type { Page } from '@fullspin/contract/pages';
-import type { RawBuilder } from 'kysely';
 import { z } from 'zod';
 
 import {
@@ -9,16 +8,13 @@ import {
   decodeCursor,
 } from '../../core/cursors';
 import type { Database } from '../../db/database';
-import {
-  type CandidatesQuery,
-  RANKED_MATCH_COUNT,
-  selectRemainingCandidates,
-  selectTopCandidates,
-} from './candidates';
+import { unzipAlbumKeys } from '../catalogue/namesakes';
+import { createTokenSearch, RANKED_MATCH_COUNT } from './candidates';
 import { buildLiteralQuery, type ParsedQuery, parseQuery } from './parsedQuery';
 import { buildCorrectedQuery, buildPartialQuery } from './relaxedQueries';
+import type { RowLoaders } from './rowLoaders';
 import type { Candidate } from './scoring';
-import { CATALOGUE_TIERS, type SearchTableName } from './searchIndex';
+import { CATALOGUE_TIERS } from './searchIndex';
 
 const RELAXED_MATCH_PENALTY = 4;
 /** The score of an unranked match, by tier. Every ranked match scores higher. */
@@ -31,14 +27,10 @@ const GUEST_ID = '00000000-0000-0000-0000-000000000000';
 
 const cursorSchema = z.tuple([z.number(), cursorBigintSchema]);
 
-export interface SearchTarget<Row extends Candidate, Item> {
-  tableName: SearchTableName;
-  selectExactIds(query: ParsedQuery): RawBuilder<unknown>;
-  /** Selects the candidates that the viewer may see, with the columns of `Row`. */
-  selectRows(
-    candidates: CandidatesQuery,
-    viewerId: string | null,
-  ): RawBuilder<Row>;
+export interface SearchTarget<
+  Row extends Candidate,
+  Item,
+> extends RowLoaders<Row> {
   scoreRow(query: ParsedQuery, row: Row): number;
   mapRow(row: Row): Item;
 }
@@ -72,22 +64,16 @@ const rankMatches = async <Row extends Candidate>(
   target: SearchTarget<Row, unknown>,
   query: ParsedQuery,
 ): Promise<{ matches: Match<Row>[]; tokenQuery: string }> => {
-  const exactIds = target.selectExactIds(query);
   const findMatches = async (
     tokenQuery: string,
     penalty: number,
   ): Promise<Match<Row>[]> => {
-    const candidates = selectTopCandidates(
-      {
-        tableName: target.tableName,
-        tokenQuery,
-        wordCount: query.words.length,
-      },
-      exactIds,
-    );
-    const { rows } = await target
-      .selectRows(candidates, viewerId ?? GUEST_ID)
-      .execute(db);
+    const rows = await target.loadTopRows(db, {
+      viewerId: viewerId ?? GUEST_ID,
+      key: query.key,
+      ...unzipAlbumKeys(query.albumKeys),
+      ...createTokenSearch(tokenQuery, query.words.length),
+    });
     return rows.map(row => ({
       id: row.id,
       score: target.scoreRow(query, row) - penalty,
@@ -137,19 +123,14 @@ export const searchRanked = async <Row extends Candidate, Item>(
     match => comparePositions({ score, id }, match) < 0,
   );
   if (pageMatches.length <= limit && matches.length >= RANKED_MATCH_COUNT) {
-    const candidates = selectRemainingCandidates(
-      {
-        tableName: target.tableName,
-        tokenQuery,
-        wordCount: query.words.length,
-      },
-      matches.map(match => match.id),
-      { tier: UNRANKED_SCORES.indexOf(score), id },
-      limit + 1,
-    );
-    const { rows } = await target
-      .selectRows(candidates, viewerId ?? GUEST_ID)
-      .execute(db);
+    const rows = await target.loadRemainingRows(db, {
+      viewerId: viewerId ?? GUEST_ID,
+      rankedIds: matches.map(match => match.id),
+      afterTier: UNRANKED_SCORES.indexOf(score),
+      afterId: id,
+      rowCount: limit + 1,
+      ...createTokenSearch(tokenQuery, query.words.length),
+    });
     pageMatches.push(
       ...rows
         .map(row => ({ id: row.id, score: UNRANKED_SCORES[row.tier]!, row }))

@@ -1,0 +1,11 @@
+import helmet from 'helmet';
+
+import type { ApiServer } from '../types';
+
+/** Uses helmet directly, because its Fastify plugin rebuilds the middleware for every request. */
+export const registerSecurityHeaders = (server: ApiServer): void => {
+  const setHeaders = helmet();
+  server.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, error => done(error as Error)),
+  );
+};
