@@ -75,6 +75,7 @@ test('a taken handle shows an error and keeps the form', async ({
   await completeOnboarding(page, 'vinyl_fan');
 
   await expect(page.getByRole('alert')).toHaveText('That handle is taken.');
+  await expect(page.getByRole('textbox', { name: 'Handle' })).toBeFocused();
   await expect(page.getByRole('checkbox', { name: 'Jazz' })).toBeChecked();
 });
 

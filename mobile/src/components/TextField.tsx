@@ -1,5 +1,5 @@
 import { countCharacters } from '@fullspin/contract/text';
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import AppText from './AppText';
 import ErrorText from './ErrorText';
 
 interface Props extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   /** Keeps `label` for screen readers only. */
