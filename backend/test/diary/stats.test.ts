@@ -119,3 +119,16 @@ test('a year without logs has zeros and empty lists', async () => {
     highestRated: [],
   });
 });
+
+test('a compilation credit is not a top artist', async () => {
+  const listener = await createMember(api);
+  await postLog(
+    listener,
+    await createAlbum(api, { artistName: 'Various Artists' }),
+  );
+  await postLog(listener, blue);
+
+  const { body } = await listener.get('/diary/stats');
+
+  expect(body.topArtists).toMatchObject([{ name: 'Joni Mitchell' }]);
+});

@@ -6,6 +6,8 @@ import { RELEASE_DECADE } from '../albums/releaseDates';
 import { selectPeriodAlbums } from './periodAlbums';
 
 const TOP_GROUP_COUNT = 8;
+/** The lower-case credits of compilations, which are not ranked as artists. */
+const COMPILATION_CREDITS = ['various', 'various artists'];
 
 type GroupStats = Pick<
   DiaryStats,
@@ -45,13 +47,15 @@ export const getGroupStats = (
       select genre, decade, ${SUMMED_TOTALS} from entries group by genre, decade
     ), top_artists as (
       select artist_id, ${SUMMED_TOTALS} from entries
-      group by artist_id order by ${rank}, artist_id limit ${sql.lit(TOP_GROUP_COUNT)}
+      group by artist_id order by ${rank}, artist_id limit ${sql.lit(TOP_GROUP_COUNT + COMPILATION_CREDITS.length)}
     )
     select
       (select to_json(totals) from (select ${SUMMED_TOTALS} from genre_decades) as totals) as totals,
       ${toJsonRows(sql`
         select artists.id::text as "artistId", artists.name, top_artists.*
-        from top_artists join artists on artists.id = artist_id order by ${rank}, artist_id
+        from top_artists join artists on artists.id = artist_id
+        where lower(artists.name) <> all(${COMPILATION_CREDITS})
+        order by ${rank}, artist_id limit ${sql.lit(TOP_GROUP_COUNT)}
       `)} as "topArtists",
       ${toJsonRows(sql`
         select genre, ${SUMMED_TOTALS} from genre_decades where genre is not null

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
@@ -37,7 +37,7 @@ interface Props {
   peakColor?: ColorName;
 }
 
-/** Columns share the width equally, and scroll sideways if their labels do not fit. */
+/** Columns share the width equally, and scroll sideways if their labels do not fit, starting at the last. */
 const ColumnChart = ({
   columns,
   countField,
@@ -46,17 +46,22 @@ const ColumnChart = ({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { fontScale } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
   const maxValue = Math.max(1, ...columns.map(({ value }) => value));
   // One extra character separates adjacent labels.
   const maxTextLength = Math.max(
     formatNumber(maxValue).length,
     ...columns.map(({ label }) => label.length + 1),
   );
-  const minWidth = maxTextLength * CHARACTER_WIDTH * fontScale;
+  const width = maxTextLength * CHARACTER_WIDTH * fontScale;
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
+      onContentSizeChange={() =>
+        scrollRef.current?.scrollToEnd({ animated: false })
+      }
       indicatorStyle="white"
       contentContainerStyle={styles.plot}
     >
@@ -73,7 +78,7 @@ const ColumnChart = ({
             accessible
             role="img"
             aria-label={`${name}: ${t(`diary.${countField}`, { count: value })}`}
-            style={[styles.column, { minWidth }]}
+            style={[styles.column, { width }]}
           >
             {value > 0 && (
               <AppText
