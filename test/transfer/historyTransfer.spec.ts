@@ -43,6 +43,20 @@ test("the answers in the preview decide the import's stars and dates", async ({
   ]);
 });
 
+test('an import of ratings alone leads to the Ratings tab', async ({
+  api,
+  app,
+  page,
+}) => {
+  await app.open('/settings/import', await createMember(api));
+  await chooseHistoryFile(page, 'Artist,Album,Rating\nLow,Trust,4');
+  await confirmImport(page);
+
+  await page.getByRole('button', { name: 'See my ratings' }).tap();
+
+  await expect(page.getByRole('button', { name: /^Trust Low/ })).toBeVisible();
+});
+
 test('a file that is not UTF-8 says how to save it again', async ({
   api,
   app,

@@ -1,7 +1,8 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import DiaryTabs, { type DiaryTab } from '../components/diary/DiaryTabs';
@@ -12,8 +13,12 @@ import Screen from '../components/Screen';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useCloseOnBack } from '../hooks/useCloseOnBack';
 import { selectUserId } from '../redux/session';
+import type { TabParamList } from '../types/navigation';
 
-const DiaryScreen = (): ReactElement => {
+const DiaryScreen = ({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Diary'>): ReactElement => {
   const { t } = useTranslation();
   const isMember = useAppSelector(selectUserId) !== null;
   const [tab, setTab] = useState<DiaryTab>('listens');
@@ -28,6 +33,14 @@ const DiaryScreen = (): ReactElement => {
     setTab(nextTab);
     setIsSearching(false);
   };
+
+  const showsRatings = route.params?.showsRatings;
+  useEffect(() => {
+    if (showsRatings) {
+      changeTab('ratings');
+      navigation.setParams({ showsRatings: undefined });
+    }
+  }, [navigation, showsRatings]);
 
   return (
     <Screen

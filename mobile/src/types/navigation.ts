@@ -8,7 +8,7 @@ import type { StorySubject } from './story';
 export type TabParamList = {
   Feed: undefined;
   Search: undefined;
-  Diary: undefined;
+  Diary: { showsRatings: true } | undefined;
   ListenLater: undefined;
   Profile: undefined;
 };

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/albums';
 import { toLocalDate } from '../../utils/dates';
 import AppText from '../AppText';
+import Button from '../Button';
 import ChooseFileButton from './ChooseFileButton';
 import ImportCard from './ImportCard';
 import ImportSummary from './ImportSummary';
@@ -29,6 +31,15 @@ const ResultSummary = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { formatNumber, formatShortDate } = useFormatters();
+  const navigation = useAppNavigation();
+  const hasOnlyRatings = result.logCount === 0 && result.ratingCount > 0;
+
+  const openDiary = (): void =>
+    navigation.popTo('Tabs', {
+      screen: 'Diary',
+      params: hasOnlyRatings ? { showsRatings: true } : undefined,
+    });
+
   return (
     <View style={styles.summary}>
       <ImportSummary
@@ -49,10 +60,20 @@ const ResultSummary = ({
           </View>
         ))}
       </ImportCard>
-      <ChooseFileButton
-        label={t('historyImport.chooseAnotherFile')}
-        variant="secondary"
-      />
+      <View style={styles.buttons}>
+        <Button
+          label={t(
+            hasOnlyRatings
+              ? 'historyImport.openRatings'
+              : 'historyImport.openDiary',
+          )}
+          onPress={openDiary}
+        />
+        <ChooseFileButton
+          label={t('historyImport.chooseAnotherFile')}
+          variant="secondary"
+        />
+      </View>
     </View>
   );
 };
@@ -63,4 +84,5 @@ const styles = StyleSheet.create({
   summary: { gap: SPACING.lg, padding: SPACING.lg },
   row: { flexDirection: 'row', gap: SPACING.md },
   label: { flex: 1 },
+  buttons: { gap: SPACING.sm },
 });

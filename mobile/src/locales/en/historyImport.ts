@@ -70,6 +70,8 @@ export default {
   failedMessage:
     'What it had imported is saved. Choose {{fileName}} again to finish: nothing is added twice.',
   doneTitle: 'Import finished',
+  openDiary: 'Open my Diary',
+  openRatings: 'See my ratings',
   outcomes: {
     importedRowCount: 'Imported',
     unchangedRowCount: 'Nothing new to add',

@@ -72,6 +72,8 @@ export default {
   failedMessage:
     'Lo que ya se ha importado está guardado. Vuelve a elegir {{fileName}} para terminar: nada se añade dos veces.',
   doneTitle: 'Importación terminada',
+  openDiary: 'Abrir mi diario',
+  openRatings: 'Ver mis valoraciones',
   outcomes: {
     importedRowCount: 'Importadas',
     unchangedRowCount: 'Sin nada nuevo',
