@@ -110,6 +110,26 @@ test('offline, albums seen before are offered under the error', async ({
   ).toBeVisible();
 });
 
+test('offline, a rated album that was never opened is offered with its stars', async ({
+  api,
+  app,
+  page,
+}) => {
+  const rater = await createMember(api);
+  await rater.put(`/ratings/${album.id}`, { stars: 4 });
+  await app.open('/search', rater);
+  await page.getByRole('searchbox').waitFor();
+  await page.waitForLoadState('networkidle');
+  await app.goOffline();
+  await app.open('/search');
+
+  await page.getByRole('searchbox').fill('homogenic');
+
+  await expect(
+    page.getByRole('button', { name: /^Homogenic.*4 stars$/ }),
+  ).toBeVisible();
+});
+
 test('an added album appears in the results that lacked it', async ({
   page,
 }) => {

@@ -32,8 +32,6 @@ interface Props<Item> extends Omit<
   /** Shown only after a successful load with no rows. */
   emptyState: ReactNode;
   errorTitle?: string;
-  /** Shown under the error if the first page fails to load. */
-  errorFooter?: ReactNode;
   /** Shown after the last page. */
   footer?: ReactNode;
   /** The list scrolls to the top whenever this value changes. */
@@ -46,7 +44,6 @@ const PagedList = <Item,>({
   items = [],
   emptyState,
   errorTitle,
-  errorFooter,
   footer,
   scrollResetKey,
   ...listProps
@@ -69,12 +66,7 @@ const PagedList = <Item,>({
       resource.data === undefined ||
       (items.length === 0 && error && !isUnreachableError(error))
     ) {
-      return (
-        <>
-          <ResourceFallback resource={resource} errorTitle={errorTitle} />
-          {error && errorFooter}
-        </>
-      );
+      return <ResourceFallback resource={resource} errorTitle={errorTitle} />;
     }
     if (hasNextPage) {
       return (

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useDiaryPrefetch } from '../hooks/useDiaryPrefetch';
 import { useListenLaterSync } from '../hooks/useListenLaterSync';
 import { useNotificationBanner } from '../hooks/useNotificationBanner';
 import { usePushRegistration } from '../hooks/usePushRegistration';
@@ -23,6 +24,7 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
 
 const MainTabs = (): ReactElement => {
   useListenLaterSync();
+  useDiaryPrefetch();
   useNotificationBanner();
   usePushRegistration();
   return (

@@ -1,25 +1,49 @@
 import type { Album } from '@fullspin/contract/albums';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { RootState } from './types';
 
-const findAlbum = (value: unknown, albumId: string): Album | undefined => {
+const extractAlbums = (value: unknown): Album[] => {
   if (typeof value !== 'object' || value === null) {
-    return undefined;
+    return [];
   }
-  if ('id' in value && 'coverUrl' in value && 'artistName' in value) {
-    return value.id === albumId ? (value as Album) : undefined;
-  }
-  for (const child of Object.values(value)) {
-    const album = findAlbum(child, albumId);
-    if (album) {
-      return album;
-    }
-  }
-  return undefined;
+  return 'id' in value && 'coverUrl' in value && 'artistName' in value
+    ? [value as Album]
+    : Object.values(value).flatMap(extractAlbums);
 };
 
-/** Returns the album's facts from any response or write that embeds them. It scans, so call it once per screen. */
+/** Indexes the albums that a response or the outbox embeds, once for each version of it. */
+const indexAlbums = weakMapMemoize(
+  (source: unknown) =>
+    new Map(extractAlbums(source).map(album => [album.id, album])),
+);
+
+/** Returns the album's facts from any response or write that embeds them. */
 export const findCachedAlbum = (
   { api, offlineCache, outbox }: RootState,
   albumId: string,
-): Album | undefined => findAlbum([api.queries, outbox, offlineCache], albumId);
+): Album | undefined => {
+  const source = [
+    ...Object.values(api.queries).map(query => query?.data),
+    outbox,
+    ...Object.values(offlineCache).map(({ data }) => data),
+  ].find(candidate => indexAlbums(candidate).has(albumId));
+  return indexAlbums(source).get(albumId);
+};
+
+/** Every album in the offline cache or the outbox, once. */
+export const selectCachedAlbums = createSelector(
+  [
+    (state: RootState) => state.offlineCache,
+    (state: RootState) => state.outbox,
+  ],
+  (offlineCache, outbox): Album[] => {
+    const sources = [
+      outbox,
+      ...Object.values(offlineCache).map(({ data }) => data),
+    ];
+    return [
+      ...new Map(sources.flatMap(source => [...indexAlbums(source)])).values(),
+    ];
+  },
+);

@@ -7,6 +7,11 @@ import { artistsApi } from './api/artists';
 import { diaryApi } from './api/diary';
 import type { RootState } from './types';
 
+const toStarsEntry = ({ album, stars }: RatedAlbum): [string, number] => [
+  album.id,
+  stars,
+];
+
 const getStarsEntries = (
   queryKey: string,
   data: unknown,
@@ -17,7 +22,10 @@ const getStarsEntries = (
   if (queryKey.startsWith(`${diaryApi.endpoints.getRatings.name}(`)) {
     return (data as { pages: Page<RatedAlbum>[] }).pages
       .flatMap(page => page.items)
-      .map(({ album, stars }) => [album.id, stars]);
+      .map(toStarsEntry);
+  }
+  if (queryKey.startsWith(`${diaryApi.endpoints.getOfflineRatings.name}(`)) {
+    return (data as RatedAlbum[]).map(toStarsEntry);
   }
   return [];
 };

@@ -2,6 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { ALL_TAGS } from './api/baseApi';
 import { importsApi } from './api/imports';
+import { prefetchDiary } from './prefetchDiary';
 import { selectUserId } from './session';
 import type { StartListening } from './types';
 
@@ -57,6 +58,7 @@ export const startImportMonitor = (startListening: StartListening): void => {
         );
         if (isSuccess && data?.state !== 'running') {
           listener.dispatch(importsApi.util.invalidateTags(ALL_TAGS));
+          listener.dispatch(prefetchDiary());
           break;
         }
         await listener.delay(

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDiaryTotals } from '../../hooks/useDiaryTotals';
-import type { RatingFilter } from '../../redux/api/diary';
+import { INITIAL_RATING_FILTER } from '../../redux/api/diary';
 import StatsTab from '../stats/StatsTab';
 import TabStrip from '../TabStrip';
 import ListenList from './ListenList';
@@ -12,13 +12,6 @@ import YearChips from './YearChips';
 
 const TABS = ['listens', 'ratings', 'stats'] as const;
 export type DiaryTab = (typeof TABS)[number];
-
-const INITIAL_RATING_FILTER: RatingFilter = {
-  sort: 'lastRated',
-  stars: null,
-  genre: null,
-  decade: null,
-};
 
 interface Props {
   tab: DiaryTab;

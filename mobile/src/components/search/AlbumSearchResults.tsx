@@ -7,10 +7,13 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import type { AlbumSearch } from '../../hooks/useAlbumSearch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { selectConnectionStatus } from '../../redux/connection';
 import Button from '../Button';
 import OfflineAlbumResults from './OfflineAlbumResults';
 import SearchResults from './SearchResults';
+import { useOfflineMatches } from './useOfflineMatches';
 
 interface Props {
   search: AlbumSearch;
@@ -22,6 +25,20 @@ const AlbumSearchResults = ({ search, renderRow }: Props): ReactElement => {
   const navigation = useAppNavigation();
   const requireMember = useRequireMember();
   const { query } = search;
+  const isOnline = useAppSelector(selectConnectionStatus) === 'online';
+  const isUnanswered =
+    search.data === undefined && (search.error !== undefined || !isOnline);
+  const offlineMatches = useOfflineMatches(isUnanswered ? query : undefined);
+
+  if (offlineMatches.length > 0) {
+    return (
+      <OfflineAlbumResults
+        search={search}
+        albums={offlineMatches}
+        renderRow={renderRow}
+      />
+    );
+  }
 
   return (
     <SearchResults
@@ -29,11 +46,7 @@ const AlbumSearchResults = ({ search, renderRow }: Props): ReactElement => {
       resource={search}
       renderRow={renderRow}
       errorTitle={t('search.catalogueUnreachable')}
-      errorFooter={
-        query !== undefined && (
-          <OfflineAlbumResults query={query} renderRow={renderRow} />
-        )
-      }
+
       footer={
         <Button
           label={t('search.addMissingAlbum')}

@@ -1,53 +1,52 @@
 import type { AlbumResult } from '@fullspin/contract/catalogue';
-import { LIMITS } from '@fullspin/contract/limits';
-import {
-  buildSearchText,
-  matchesSearchText,
-} from '@fullspin/contract/searchText';
-import { Fragment, type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { useAppSelector } from '../../hooks/useAppStore';
-import { selectKnownAlbums } from '../../redux/knownAlbums';
+import { SPACING } from '../../constants/theme';
+import type { AlbumSearch } from '../../hooks/useAlbumSearch';
+import InlineRetry from '../InlineRetry';
+import PagedList from '../PagedList';
 import SectionTitle from '../SectionTitle';
 
 interface Props {
-  query: string;
+  search: AlbumSearch;
+  albums: AlbumResult[];
   renderRow: (album: AlbumResult) => ReactElement;
 }
 
-/** The albums stored on the device that match `query`. */
+/** Stored albums under a one-line error, which leaves them room above the keyboard. */
 const OfflineAlbumResults = ({
-  query,
+  search,
+  albums,
   renderRow,
-}: Props): ReactElement | null => {
+}: Props): ReactElement => {
   const { t } = useTranslation();
-  const knownAlbums = useAppSelector(selectKnownAlbums);
-  const searchIndex = useMemo(
-    () =>
-      knownAlbums.map(album => ({
-        album,
-        searchText: buildSearchText(album.title, album.artistName),
-      })),
-    [knownAlbums],
-  );
-  const matches = searchIndex
-    .filter(({ searchText }) => matchesSearchText(searchText, query))
-    .slice(0, LIMITS.pageDefaultSize);
-  if (matches.length === 0) {
-    return null;
-  }
-
   return (
-    <>
-      <SectionTitle title={t('search.onThisPhone')} />
-      {matches.map(({ album }) => (
-        <Fragment key={album.id}>
-          {renderRow({ ...album, viewerStars: null })}
-        </Fragment>
-      ))}
-    </>
+    <PagedList
+      resource={{ ...search, data: albums }}
+      items={albums}
+      keyExtractor={album => album.id}
+      renderItem={({ item }) => renderRow(item)}
+      emptyState={null}
+      ListHeaderComponent={
+        <>
+          <View style={styles.error}>
+            <InlineRetry
+              message={t('search.catalogueUnreachable')}
+              isLoading={!search.error}
+              onRetry={search.refetch}
+            />
+          </View>
+          <SectionTitle title={t('search.onThisPhone')} />
+        </>
+      }
+    />
   );
 };
 
 export default OfflineAlbumResults;
+
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+});

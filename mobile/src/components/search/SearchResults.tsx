@@ -14,7 +14,6 @@ interface Props<Result> {
   resource: PagedResource<Page<Result>>;
   renderRow: (result: Result) => ReactElement;
   errorTitle?: string;
-  errorFooter?: ReactNode;
   footer?: ReactNode;
 }
 

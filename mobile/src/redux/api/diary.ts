@@ -10,6 +10,7 @@ import type {
 } from '@fullspin/contract/ratedAlbums';
 
 import { baseApi, type TagType } from './baseApi';
+import { fetchAllPages } from './fetchAllPages';
 import {
   type Cursor,
   definePagedQuery,
@@ -17,6 +18,9 @@ import {
 } from './definePagedQuery';
 
 const PAGE_SIZE = 60;
+
+/** The list is stored as one value, of about 1 MB at this count. */
+const MAX_OFFLINE_RATING_COUNT = 5000;
 
 export interface ListenFilter {
   year: number | null;
@@ -32,6 +36,13 @@ export interface RatingFilter {
   genre: Genre | null;
   decade: number | null;
 }
+
+export const INITIAL_RATING_FILTER: RatingFilter = {
+  sort: 'lastRated',
+  stars: null,
+  genre: null,
+  decade: null,
+};
 
 interface LongListDefinition extends PagedQuery<object> {
   keepUnusedDataFor: number;
@@ -74,6 +85,19 @@ export const diaryApi = baseApi.injectEndpoints({
     getRatings: build.infiniteQuery<Page<RatedAlbum>, RatingFilter, Cursor>(
       defineLongList('/ratings', 'Ratings'),
     ),
+    /** Read from the offline cache only, by offline search and for the user's own stars. */
+    getOfflineRatings: build.query<RatedAlbum[], void>({
+      queryFn: async (_arg, _api, options, baseQuery) => ({
+        ...(await fetchAllPages<RatedAlbum>(
+          baseQuery,
+          '/ratings',
+          MAX_OFFLINE_RATING_COUNT,
+        )),
+        meta: options,
+      }),
+      extraOptions: { offlineCache: 'pinned' },
+      keepUnusedDataFor: 0,
+    }),
     getRatingsSummary: build.query<RatingsSummary, void>({
       query: () => ({ url: '/ratings/summary' }),
       providesTags: ['Ratings'],

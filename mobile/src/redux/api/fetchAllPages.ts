@@ -5,10 +5,11 @@ import type { AxiosRequestConfig } from 'axios';
 import type { RequestResult } from '../sendRequest';
 import type { BaseQuery } from './baseApi';
 
-/** For a `queryFn` that needs a whole list. */
+/** For a `queryFn` that needs a whole list. No further page is requested once `maxItemCount` is reached. */
 export const fetchAllPages = async <Item>(
   baseQuery: (config: AxiosRequestConfig) => ReturnType<BaseQuery>,
   url: string,
+  maxItemCount = Infinity,
 ): Promise<RequestResult<Item[]>> => {
   const items: Item[] = [];
   let cursor: string | null = null;
@@ -23,6 +24,6 @@ export const fetchAllPages = async <Item>(
     const page = data as Page<Item>;
     items.push(...page.items);
     cursor = page.nextCursor;
-  } while (cursor);
+  } while (cursor && items.length < maxItemCount);
   return { data: items };
 };
