@@ -6,7 +6,7 @@ import {
   buildCreation,
   NO_RESPONSE,
   startTestApp,
-} from '../outbox/testStore';
+} from '../support/testStore';
 
 const loadQuery = (app, endpoint, data) => {
   app.server.respondToRead = () => ({ status: 200, data });

@@ -4,7 +4,7 @@ import {
   NO_RESPONSE,
   OK,
   startTestApp,
-} from '../outbox/testStore';
+} from '../support/testStore';
 
 test('rapid taps send one request at a time and end in the last state', async () => {
   const { server, store } = await startTestApp();

@@ -16,7 +16,7 @@ import {
   ALBUM,
   NO_RESPONSE,
   startTestApp,
-} from '../outbox/testStore';
+} from '../support/testStore';
 
 export const finishAnimations = () => act(() => advanceTime(500));
 
@@ -26,7 +26,7 @@ export const fireModalEvent = async eventName => {
 };
 
 /** Opens the Log sheet, offline, for an album that is in Listen Later. */
-export const renderSheet = async () => {
+export const renderSheet = async (sibling = null) => {
   const app = await startTestApp();
   app.server.respond = app.server.respondToRead = () => NO_RESPONSE;
   await app.queueWrites({
@@ -42,6 +42,7 @@ export const renderSheet = async () => {
               <NavigationContainer>
                 <LogSheetProvider>
                   <LogButton album={ALBUM} />
+                  {sibling}
                 </LogSheetProvider>
               </NavigationContainer>
             </ToastProvider>

@@ -17,6 +17,7 @@ import { getDraftKey } from '../../redux/drafts';
 import { waitForImmediateRejection } from '../../redux/outbox/firstAttempt';
 import { selectRejectedWrites } from '../../redux/outbox/outboxSlice';
 import { selectUserId } from '../../redux/session';
+import { useModalLock } from '../overlays/useModalLock';
 import LogSheet from './LogSheet';
 import { useRejectionToast } from './useRejectionToast';
 
@@ -26,6 +27,7 @@ const LogSheetProvider = ({ children }: PropsWithChildren): ReactElement => {
   const isMember = useAppSelector(selectUserId) !== null;
   const offerRemoval = useListenLaterPrompt();
   const [request, setRequest] = useState<LogSheetRequest | null>(null);
+  const canShowSheet = useModalLock(request !== null);
   useRejectionToast();
 
   // When a session expires the sheet closes, and its draft stays with that account.
@@ -59,7 +61,7 @@ const LogSheetProvider = ({ children }: PropsWithChildren): ReactElement => {
   return (
     <LogSheetContext value={openSheet}>
       {children}
-      {request && (
+      {request && canShowSheet && (
         <LogSheet
           key={request.rejection?.write.id ?? getDraftKey(request.subject)}
           request={request}

@@ -2,6 +2,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
   useCallback,
+  useMemo,
   useState,
 } from 'react';
 import {
@@ -25,6 +26,7 @@ import {
 } from '../../hooks/useDialog';
 import AlertDialog from './AlertDialog';
 import MenuDialog from './MenuDialog';
+import { ModalLockContext } from './useModalLock';
 
 interface QueuedDialog {
   request: DialogRequest<unknown>;
@@ -35,9 +37,15 @@ interface QueuedDialog {
 const DialogProvider = ({ children }: PropsWithChildren): ReactElement => {
   const [queue, setQueue] = useState<QueuedDialog[]>([]);
   const [choice, setChoice] = useState<{ value: unknown } | null>(null);
+  const [isLocked, setIsLocked] = useState(false);
   const { width } = useSafeAreaFrame();
   const paddingTop = useSafeAreaInsets().top + SPACING.xxl;
-  const [dialog] = queue;
+  const dialog = isLocked ? undefined : queue[0];
+  const isDialogShown = dialog !== undefined;
+  const modalLock = useMemo(
+    () => ({ isDialogShown, setIsLocked }),
+    [isDialogShown],
+  );
 
   const showDialog = useCallback<ShowDialog>(request => {
     Keyboard.dismiss();
@@ -59,7 +67,7 @@ const DialogProvider = ({ children }: PropsWithChildren): ReactElement => {
   const Content = dialog?.request.layout === 'menu' ? MenuDialog : AlertDialog;
   return (
     <DialogContext value={showDialog}>
-      {children}
+      <ModalLockContext value={modalLock}>{children}</ModalLockContext>
       {dialog && (
         <Modal
           transparent
