@@ -1,9 +1,7 @@
-import type { Device } from '@fullspin/mobile/src/device/types';
+import type { StoryFonts } from '@fullspin/mobile/src/types/story';
 import { Skia } from '@shopify/react-native-skia';
 
 import { loadCanvasKit } from './canvasKit';
-
-type StoryFonts = Awaited<ReturnType<NonNullable<Device['loadStoryFonts']>>>;
 
 // A browser gives Skia no system fonts. Families are in fallback order.
 const FONT_PATHS_BY_FAMILY = {

@@ -1,5 +1,5 @@
 // Coordinates are those of Android's adaptive icon: 108 units, of which a launcher shows the middle 72.
-const ACCENT_COLOUR = '#675EFF';
+const ACCENT_COLOR = '#675EFF';
 const GROOVE_RADII = [14.5, 18, 21.5, 25];
 
 const RECORD = `
@@ -17,7 +17,7 @@ const createSvg = (size: number, shapes: string): string =>
 const createTileSvg = (cornerRadius: number): string =>
   createSvg(
     72,
-    `<rect x="-36" y="-36" width="72" height="72" rx="${cornerRadius}" fill="${ACCENT_COLOUR}"/>${RECORD}`,
+    `<rect x="-36" y="-36" width="72" height="72" rx="${cornerRadius}" fill="${ACCENT_COLOR}"/>${RECORD}`,
   );
 
 export const SQUARE_ICON = createTileSvg(0);

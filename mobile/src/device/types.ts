@@ -1,9 +1,9 @@
 import type { Tokens } from '@fullspin/contract/auth';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import type { StoryFonts } from '../types/story';
 import type { PushGateway } from './pushGateway';
 
 export interface TokenStore {
@@ -73,10 +73,7 @@ export interface Device {
   /** If absent, the app registers no token and requests no notification permission. */
   pushGateway?: PushGateway;
   /** If absent, story images use the system fonts. */
-  loadStoryFonts?: () => Promise<{
-    provider: SkTypefaceFontProvider;
-    families: string[];
-  }>;
+  loadStoryFonts?: () => Promise<StoryFonts>;
   /** Merged over the default options of every stack screen. */
   stackScreenOptions?: NativeStackNavigationOptions;
 }

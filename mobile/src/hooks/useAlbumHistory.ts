@@ -1,12 +1,12 @@
 import { type AlbumHistory, selectAlbumHistory } from '../redux/albumHistory';
 import { albumsApi } from '../redux/api/albums';
-import { selectUserId } from '../redux/session';
+import { selectIsMember } from '../redux/session';
 import { useAppSelector } from './useAppStore';
 
 /** Returns what the device knows at once, and the server's answer when it arrives. A guest's history is empty. */
 export const useAlbumHistory = (albumId: string): AlbumHistory => {
   const options = {
-    skip: useAppSelector(selectUserId) === null,
+    skip: !useAppSelector(selectIsMember),
     refetchOnMountOrArgChange: true,
     refetchOnFocus: true,
     refetchOnReconnect: true,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../hooks/useAppStore';
 import { useDevice } from '../hooks/useDevice';
-import { selectSessionStatus, selectUserId } from '../redux/session';
+import { selectIsMember, selectSessionStatus } from '../redux/session';
 import AddAlbumScreen from '../screens/AddAlbumScreen';
 import AlbumScreen from '../screens/AlbumScreen';
 import AlbumListensScreen from '../screens/AlbumListensScreen';
@@ -44,7 +44,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const RootStack = (): ReactElement => {
   const { stackScreenOptions } = useDevice();
-  const isMember = useAppSelector(selectUserId) !== null;
+  const isMember = useAppSelector(selectIsMember);
   const isGuest = useAppSelector(selectSessionStatus) === 'guest';
 
   return (

@@ -35,11 +35,16 @@ export const sessionSlice = createSlice({
   selectors: {
     selectSessionStatus: state => state.status,
     selectProfile: state => state.profile,
+    selectIsMember: state => state.profile !== null,
     selectUserId: state => state.profile?.id ?? null,
   },
 });
 
 export const { guestModeChosen, profileReceived, accountStatusReceived } =
   sessionSlice.actions;
-export const { selectSessionStatus, selectProfile, selectUserId } =
-  sessionSlice.selectors;
+export const {
+  selectSessionStatus,
+  selectProfile,
+  selectIsMember,
+  selectUserId,
+} = sessionSlice.selectors;

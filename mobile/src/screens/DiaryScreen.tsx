@@ -12,7 +12,7 @@ import LogPickerButton from '../components/log/LogPickerButton';
 import Screen from '../components/Screen';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useCloseOnBack } from '../hooks/useCloseOnBack';
-import { selectUserId } from '../redux/session';
+import { selectIsMember } from '../redux/session';
 import type { TabParamList } from '../types/navigation';
 
 const DiaryScreen = ({
@@ -20,7 +20,7 @@ const DiaryScreen = ({
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Diary'>): ReactElement => {
   const { t } = useTranslation();
-  const isMember = useAppSelector(selectUserId) !== null;
+  const isMember = useAppSelector(selectIsMember);
   const [tab, setTab] = useState<DiaryTab>('listens');
   const [isSearching, setIsSearching] = useState(false);
 

@@ -9,11 +9,11 @@ import LogPickerButton from '../components/log/LogPickerButton';
 import Screen from '../components/Screen';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useOwnProfilePrefetch } from '../hooks/useOwnProfilePrefetch';
-import { selectUserId } from '../redux/session';
+import { selectIsMember } from '../redux/session';
 
 const FeedScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const isMember = useAppSelector(selectUserId) !== null;
+  const isMember = useAppSelector(selectIsMember);
   useOwnProfilePrefetch();
 
   return (

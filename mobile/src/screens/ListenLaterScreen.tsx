@@ -13,13 +13,13 @@ import SearchField from '../components/SearchField';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useCloseOnBack } from '../hooks/useCloseOnBack';
-import { selectUserId } from '../redux/session';
+import { selectIsMember } from '../redux/session';
 import { NO_FILTERS } from '../utils/listenLaterView';
 
 const ListenLaterScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isMember = useAppSelector(selectUserId) !== null;
+  const isMember = useAppSelector(selectIsMember);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [filters, setFilters] = useState(NO_FILTERS);
 

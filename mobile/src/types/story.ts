@@ -1,6 +1,13 @@
 import type { Album } from '@fullspin/contract/albums';
 import type { Tier } from '@fullspin/contract/lists';
 import type { ReviewContent } from '@fullspin/contract/reviews';
+import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
+
+export interface StoryFonts {
+  provider: SkTypefaceFontProvider;
+  /** In fallback order. */
+  families: string[];
+}
 
 export interface AlbumStorySubject {
   type: 'album';

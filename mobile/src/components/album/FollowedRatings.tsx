@@ -6,9 +6,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useNextPageRequest } from '../../hooks/useNextPageRequest';
 import { usePagedResource } from '../../hooks/usePagedResource';
 import { compareApi } from '../../redux/api/compare';
-import { selectUserId } from '../../redux/session';
+import { selectIsMember } from '../../redux/session';
 import { joinDetails } from '../../utils/albums';
 import Avatar from '../Avatar';
 import SectionTitle from '../SectionTitle';
@@ -25,11 +26,12 @@ interface Props {
 const FollowedRatings = ({ albumId }: Props): ReactElement | null => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isMember = useAppSelector(selectUserId) !== null;
+  const isMember = useAppSelector(selectIsMember);
   const ratings = usePagedResource(
     compareApi.endpoints.getFollowedRatings,
     isMember ? albumId : skipToken,
   );
+  const requestNextPage = useNextPageRequest(ratings);
   if (!ratings.data?.length) {
     return null;
   }
@@ -42,7 +44,7 @@ const FollowedRatings = ({ albumId }: Props): ReactElement | null => {
         showsHorizontalScrollIndicator={false}
         data={ratings.data}
         keyExtractor={({ user }) => user.id}
-        onEndReached={() => ratings.hasNextPage && ratings.fetchNextPage()}
+        onEndReached={requestNextPage}
         contentContainerStyle={styles.content}
         renderItem={({ item: { user, stars } }) => (
           <Touchable

@@ -3,11 +3,10 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRequireMember } from '../../hooks/useRequireMember';
+import { useOpenReport } from '../../hooks/useOpenReport';
 import { selectUserId } from '../../redux/session';
 import { joinDetails } from '../../utils/albums';
 import { getToday, toLocalDate } from '../../utils/dates';
@@ -20,8 +19,7 @@ interface Props {
 
 const StoredMessage = ({ message, isLatest }: Props): ReactElement => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const requireMember = useRequireMember();
+  const openReport = useOpenReport();
   const { showMenu } = useDialog();
   const { formatShortDate, formatTime } = useFormatters();
   const isOwn = useAppSelector(selectUserId) === message.senderId;
@@ -33,12 +31,7 @@ const StoredMessage = ({ message, isLatest }: Props): ReactElement => {
         { value: true, label: t('chat.report'), icon: Flag },
       ])
     ) {
-      requireMember(() =>
-        navigation.navigate('Report', {
-          targetType: 'message',
-          targetId: message.id,
-        }),
-      );
+      openReport({ targetType: 'message', targetId: message.id });
     }
   };
 

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDiaryTotals } from '../../hooks/useDiaryTotals';
 import { INITIAL_RATING_FILTER } from '../../redux/api/diary';
 import StatsTab from '../stats/StatsTab';
 import TabStrip from '../TabStrip';
 import ListenList from './ListenList';
 import ListenSearch from './ListenSearch';
 import RatingsTab from './RatingsTab';
+import { useDiaryTotals } from './useDiaryTotals';
 import YearChips from './YearChips';
 
 const TABS = ['listens', 'ratings', 'stats'] as const;

@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useRatedAlbums } from '../../hooks/useRatedAlbums';
 import type { RatingFilter } from '../../redux/api/diary';
 import { matchesRatingFilter } from '../../redux/outbox/ratingProjections';
 import { preferencesChanged } from '../../redux/preferences';
@@ -18,6 +17,7 @@ import DiaryEmptyState from './DiaryEmptyState';
 import RatedAlbumRow from './RatedAlbumRow';
 import RatingFilterChips from './RatingFilterChips';
 import RatingsHeader from './RatingsHeader';
+import { useRatedAlbums } from './useRatedAlbums';
 
 const getRatingKey = ({ album }: RatedAlbum): string => album.id;
 const renderRow: ListRenderItem<RatedAlbum> = ({ item }) => (

@@ -8,11 +8,11 @@ import {
   type PagedResource,
   usePagedResource,
 } from '../../hooks/usePagedResource';
-import { useRefetchAfterManyWrites } from '../../hooks/useRefetchAfterManyWrites';
 import { diaryApi, NO_LISTEN_FILTER } from '../../redux/api/diary';
 import { type LocalLog, projectLogs } from '../../redux/outbox/projections';
 import { getListenYear } from '../../utils/diaryRows';
 import { matchesDiarySearch } from '../../utils/diarySearch';
+import { useRefetchAfterManyWrites } from './useRefetchAfterManyWrites';
 
 interface DiaryLogs {
   resource: PagedResource<Page<Log>>;

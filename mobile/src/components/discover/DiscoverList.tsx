@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useRequireMember } from '../../hooks/useRequireMember';
-import { selectUserId } from '../../redux/session';
+import { selectIsMember } from '../../redux/session';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import GuestPrompt from '../GuestPrompt';
@@ -23,7 +23,7 @@ const DiscoverList = ({ header }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const requireMember = useRequireMember();
-  const isMember = useAppSelector(selectUserId) !== null;
+  const isMember = useAppSelector(selectIsMember);
   const { resource, items, dismissAlbum } = useRecommendations(isMember);
 
   if (!isMember) {

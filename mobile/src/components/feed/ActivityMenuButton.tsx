@@ -4,15 +4,13 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBlockUser } from '../../hooks/useBlockUser';
 import { useDialog } from '../../hooks/useDialog';
-import { useRequireMember } from '../../hooks/useRequireMember';
-import type { RootStackParamList } from '../../types/navigation';
+import { type ReportTarget, useOpenReport } from '../../hooks/useOpenReport';
 import RowMenuButton from '../RowMenuButton';
 
 /** A log without a review has no text of its own, so the report is of its author. */
-const getReportTarget = (item: FeedItem): RootStackParamList['Report'] => {
+const getReportTarget = (item: FeedItem): ReportTarget => {
   if ('list' in item) {
     return { targetType: 'list', targetId: item.list.id };
   }
@@ -27,8 +25,7 @@ interface Props {
 
 const ActivityMenuButton = ({ item }: Props): ReactElement => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const requireMember = useRequireMember();
+  const openReport = useOpenReport();
   const blockUser = useBlockUser();
   const { showMenu } = useDialog();
   const { handle } = item.actor;
@@ -44,7 +41,7 @@ const ActivityMenuButton = ({ item }: Props): ReactElement => {
       },
     ]);
     if (choice === 'report') {
-      requireMember(() => navigation.navigate('Report', getReportTarget(item)));
+      openReport(getReportTarget(item));
     } else if (choice === 'block') {
       blockUser(item.actor);
     }

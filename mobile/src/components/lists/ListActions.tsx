@@ -3,9 +3,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useRequireMember } from '../../hooks/useRequireMember';
+import { useOpenReport } from '../../hooks/useOpenReport';
 import { selectUserId } from '../../redux/session';
 import IconButton from '../IconButton';
 import ListMenuButton from './ListMenuButton';
@@ -18,12 +17,8 @@ interface Props {
 /** The header buttons of a list: the author's actions, or Report for anyone else. */
 const ListActions = ({ list }: Props): ReactElement => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const requireMember = useRequireMember();
+  const openReport = useOpenReport();
   const isAuthor = useAppSelector(selectUserId) === list.author.id;
-
-  const openReport = (): void =>
-    navigation.navigate('Report', { targetType: 'list', targetId: list.id });
 
   return isAuthor ? (
     <>
@@ -34,7 +29,7 @@ const ListActions = ({ list }: Props): ReactElement => {
     <IconButton
       icon={Flag}
       label={t('lists.report')}
-      onPress={() => requireMember(openReport)}
+      onPress={() => openReport({ targetType: 'list', targetId: list.id })}
     />
   );
 };

@@ -8,23 +8,20 @@ import { Keyboard } from 'react-native';
 
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useListenLaterPrompt } from '../../hooks/useListenLaterPrompt';
-import {
-  LogSheetContext,
-  type LogSheetRequest,
-  toCorrectionRequest,
-} from '../../hooks/useLogSheet';
+import { LogSheetContext, type LogSheetRequest } from '../../hooks/useLogSheet';
 import { getDraftKey } from '../../redux/drafts';
 import { waitForImmediateRejection } from '../../redux/outbox/firstAttempt';
 import { selectRejectedWrites } from '../../redux/outbox/outboxSlice';
-import { selectUserId } from '../../redux/session';
+import { selectIsMember } from '../../redux/session';
 import { useModalLock } from '../overlays/useModalLock';
+import { toCorrectionRequest } from './correctionRequest';
 import LogSheet from './LogSheet';
 import { useRejectionToast } from './useRejectionToast';
 
 /** Hosts the app's one Log sheet. Save closes it without waiting, and a rejection opens it again. */
 const LogSheetProvider = ({ children }: PropsWithChildren): ReactElement => {
   const store = useAppStore();
-  const isMember = useAppSelector(selectUserId) !== null;
+  const isMember = useAppSelector(selectIsMember);
   const offerRemoval = useListenLaterPrompt();
   const [request, setRequest] = useState<LogSheetRequest | null>(null);
   const canShowSheet = useModalLock(request !== null);

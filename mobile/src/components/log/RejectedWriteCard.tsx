@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
-import { toCorrectionRequest, useLogSheet } from '../../hooks/useLogSheet';
+import { useLogSheet } from '../../hooks/useLogSheet';
 import { draftCleared, getDraftKey } from '../../redux/drafts';
 import { getOperationAlbum } from '../../redux/outbox/operations';
 import {
@@ -16,6 +16,7 @@ import {
 import AppText from '../AppText';
 import Button from '../Button';
 import Cover from '../Cover';
+import { toCorrectionRequest } from './correctionRequest';
 import { useRejectionReason } from './useRejectionReason';
 
 interface Props {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBlockUser } from '../../hooks/useBlockUser';
-import { useRequireMember } from '../../hooks/useRequireMember';
+import { useOpenReport } from '../../hooks/useOpenReport';
 import IconButton from '../IconButton';
 
 interface Props {
@@ -17,12 +17,10 @@ interface Props {
 const SafetyButtons = ({ user }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const requireMember = useRequireMember();
+  const openReport = useOpenReport();
   const blockUser = useBlockUser();
   const { id, handle } = user;
 
-  const openReport = (): void =>
-    navigation.navigate('Report', { targetType: 'profile', targetId: id });
   const closeProfile = (): void => {
     if (navigation.isFocused()) {
       navigation.goBack();
@@ -34,7 +32,7 @@ const SafetyButtons = ({ user }: Props): ReactElement => {
       <IconButton
         icon={Flag}
         label={t('profile.reportUser', { handle })}
-        onPress={() => requireMember(openReport)}
+        onPress={() => openReport({ targetType: 'profile', targetId: id })}
       />
       <IconButton
         icon={Ban}

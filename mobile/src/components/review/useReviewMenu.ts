@@ -14,6 +14,7 @@ import {
 } from '../../hooks/useDeleteReview';
 import { type DialogOption, useDialog } from '../../hooks/useDialog';
 import { useLogSheet } from '../../hooks/useLogSheet';
+import { useOpenReport } from '../../hooks/useOpenReport';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import { selectAlbumHistory } from '../../redux/albumHistory';
 import { selectUserId } from '../../redux/session';
@@ -29,6 +30,7 @@ export const useReviewMenu = (
   const { getState } = useAppStore();
   const navigation = useAppNavigation();
   const requireMember = useRequireMember();
+  const openReport = useOpenReport();
   const { showMenu } = useDialog();
   const { openLogSheet } = useLogSheet();
   const deleteReview = useDeleteReview();
@@ -67,13 +69,7 @@ export const useReviewMenu = (
     label: t('album.reportReview'),
     icon: Flag,
     isDestructive: true,
-    value: () =>
-      requireMember(() =>
-        navigation.navigate('Report', {
-          targetType: 'review',
-          targetId: review.id,
-        }),
-      ),
+    value: () => openReport({ targetType: 'review', targetId: review.id }),
   };
 
   return async () => {

@@ -12,7 +12,11 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import type { LogFormValues } from '../../utils/logForm';
 import type { AlbumHistory } from '../albumHistory';
-import type { Operation, RatingChange } from './operations';
+import {
+  type Operation,
+  type RatingChange,
+  toReviewContent,
+} from './operations';
 
 // Each builder predicts what the server will store, with the contract's rating rules.
 
@@ -71,9 +75,6 @@ const predictReview = (
     ? review
     : { ...review, hasSpoilers };
 };
-
-const toReviewContent = (review: Review | null): ReviewContent | null =>
-  review && { body: review.body, hasSpoilers: review.hasSpoilers };
 
 export const buildCreateLog = (
   history: AlbumHistory,

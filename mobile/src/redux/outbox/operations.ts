@@ -7,7 +7,7 @@ import type {
   UpdateLogInput,
 } from '@fullspin/contract/logs';
 import type { Rating } from '@fullspin/contract/ratings';
-import type { Review } from '@fullspin/contract/reviews';
+import type { Review, ReviewContent } from '@fullspin/contract/reviews';
 import type { TagDescription } from '@reduxjs/toolkit/query';
 import type { AxiosRequestConfig } from 'axios';
 
@@ -80,6 +80,9 @@ export const getRecordKey = (operation: Operation): string => {
   return `${recordType}/${getOperationAlbum(operation).id}`;
 };
 
+export const toReviewContent = (review: Review | null): ReviewContent | null =>
+  review && { body: review.body, hasSpoilers: review.hasSpoilers };
+
 const toCreateLogInput = ({
   id,
   album,
@@ -93,7 +96,7 @@ const toCreateLogInput = ({
   listenedOn,
   stars,
   isRelisten,
-  review: review && { body: review.body, hasSpoilers: review.hasSpoilers },
+  review: toReviewContent(review),
 });
 
 /** Adding a review uses its own route, which refuses to overwrite one written on another device. */

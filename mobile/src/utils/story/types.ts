@@ -1,12 +1,10 @@
-import type {
-  SkCanvas,
-  SkImage,
-  SkTypefaceFontProvider,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+
+import type { StoryFonts } from '../../types/story';
 
 export interface StoryAssets {
   /** Undefined for the system fonts. */
-  fonts: { provider: SkTypefaceFontProvider; families: string[] } | undefined;
+  fonts: StoryFonts | undefined;
   coversByAlbumId: Map<string, SkImage>;
 }
 

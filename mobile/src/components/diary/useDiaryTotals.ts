@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { diaryApi } from '../redux/api/diary';
+import { type Resource, useResource } from '../../hooks/useResource';
+import { diaryApi } from '../../redux/api/diary';
 import {
   type DiaryTotals,
   projectDiaryTotals,
-} from '../redux/outbox/diaryProjections';
-import { type Resource, useResource } from './useResource';
+} from '../../redux/outbox/diaryProjections';
 
 /** The user's listen totals, local writes included. */
 export const useDiaryTotals = (): Resource<DiaryTotals> => {

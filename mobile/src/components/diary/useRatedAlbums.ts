@@ -2,14 +2,17 @@ import type { Page } from '@fullspin/contract/pages';
 import type { RatedAlbum, RatingGroup } from '@fullspin/contract/ratedAlbums';
 import { useMemo } from 'react';
 
-import { diaryApi, type RatingFilter } from '../redux/api/diary';
+import {
+  type PagedResource,
+  usePagedResource,
+} from '../../hooks/usePagedResource';
+import { useResource } from '../../hooks/useResource';
+import { diaryApi, type RatingFilter } from '../../redux/api/diary';
 import {
   projectRatedAlbums,
   projectRatingGroups,
-} from '../redux/outbox/ratingProjections';
-import { type PagedResource, usePagedResource } from './usePagedResource';
+} from '../../redux/outbox/ratingProjections';
 import { useRefetchAfterManyWrites } from './useRefetchAfterManyWrites';
-import { useResource } from './useResource';
 
 interface RatedAlbums {
   resource: PagedResource<Page<RatedAlbum>>;

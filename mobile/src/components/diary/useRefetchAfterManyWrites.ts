@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import type { Resource } from './useResource';
+import type { Resource } from '../../hooks/useResource';
 
 /** Below the number of synced writes that the outbox retains. */
 const MAX_PROJECTED_WRITE_COUNT = 150;
