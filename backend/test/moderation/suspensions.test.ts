@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { connectMember } from '../support/chat';
-import { updateProfileRow } from '../support/factories';
+import { createMember, updateProfileRow } from '../support/factories';
 import {
   createModerator,
   createOpenReport,
@@ -10,6 +10,7 @@ import {
 import { createTestApi } from '../support/testApi';
 
 const api = await createTestApi();
+const apiUrl = await api.server.listen({ host: '127.0.0.1', port: 0 });
 const moderator = await createModerator(api);
 
 const createSuspendedMember = async () => {
@@ -28,11 +29,20 @@ test("a suspended member's next write is refused", async () => {
 });
 
 test("suspending closes the member's socket", async () => {
-  const apiUrl = await api.server.listen({ host: '127.0.0.1', port: 0 });
   const { author, report } = await createOpenReport(api, 'profile');
   const connection = await connectMember(apiUrl, author);
 
   await postResolution(moderator, report, { suspendAuthor: true });
+
+  expect(await connection.closeCode).toBe(1008);
+});
+
+test("ending a suspension closes the member's socket", async () => {
+  const member = await createMember(api);
+  await updateProfileRow(api, member, { status: 'suspended' });
+  const connection = await connectMember(apiUrl, member);
+
+  await moderator.delete(`/moderation/suspensions/${member.id}`);
 
   expect(await connection.closeCode).toBe(1008);
 });

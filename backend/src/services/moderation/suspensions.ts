@@ -25,18 +25,18 @@ export const suspendUser = async (
   await publishEvent(transaction, { type: 'disconnect', userId });
 };
 
-export const endSuspension = async (
-  db: Database,
-  userId: string,
-): Promise<void> => {
-  await db
-    .updateTable('profiles')
-    .set({ status: 'active' })
-    .where('id', '=', userId)
-    .where('status', '=', 'suspended')
-    .returning('id')
-    .executeTakeFirstOrThrow(() => createNotFoundError('Suspension'));
-};
+/** Closes the user's sockets, because an open app reloads its status when it reconnects. */
+export const endSuspension = (db: Database, userId: string): Promise<void> =>
+  db.transaction().execute(async transaction => {
+    await transaction
+      .updateTable('profiles')
+      .set({ status: 'active' })
+      .where('id', '=', userId)
+      .where('status', '=', 'suspended')
+      .returning('id')
+      .executeTakeFirstOrThrow(() => createNotFoundError('Suspension'));
+    await publishEvent(transaction, { type: 'disconnect', userId });
+  });
 
 export const listSuspendedUsers = async (
   db: Database,
