@@ -130,16 +130,19 @@ test('acceptance 11: an offline start shows the cached feed, and messages are ma
   page,
 }) => {
   await postLog(recipient, await createAlbum(api, { title: 'Pink Moon' }));
+  await createMessage(api, sender, threadId, 'Earlier');
+  const threadsResponse = page.waitForResponse('**/api/threads');
   await app.open('/feed', sender);
+  await threadsResponse;
   await expect(page.getByRole('article')).toContainText('Pink Moon');
-  await openChat(app);
   await app.goOffline();
 
   await app.open('/feed');
   await expect(page.getByRole('status')).toContainText("You're offline");
   await expect(page.getByRole('article')).toContainText('Pink Moon');
 
-  await openChat(app);
+  await page.getByRole('button', { name: 'Messages' }).tap();
+  await page.getByRole('button', { name: 'You: Earlier' }).tap();
   await sendText(page, 'First');
   await sendText(page, 'Second');
   await app.open(`/messages/${threadId}`);
@@ -147,7 +150,7 @@ test('acceptance 11: an offline start shows the cached feed, and messages are ma
 
   await app.goOnline();
 
-  await expect.poll(listStoredBodies).toEqual(['First', 'Second']);
+  await expect.poll(listStoredBodies).toEqual(['Earlier', 'First', 'Second']);
   await expect(page.getByText(NOT_SENT_LABEL)).toHaveCount(0);
   await expect(page.getByText('Second')).toHaveCount(1);
 });

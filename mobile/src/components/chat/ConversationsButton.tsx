@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { usePagedResource } from '../../hooks/usePagedResource';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import { useResource } from '../../hooks/useResource';
 import { chatApi } from '../../redux/api/chat';
@@ -18,11 +19,12 @@ const ConversationsButton = (): ReactElement => {
   const navigation = useAppNavigation();
   const requireMember = useRequireMember();
   const isMember = useAppSelector(selectUserId) !== null;
+  const queryArgument = isMember ? undefined : skipToken;
+  // Keeps the threads cached, so that a message can be written offline before a first visit.
+  usePagedResource(chatApi.endpoints.getThreads, queryArgument);
   const unread =
-    useResource(
-      chatApi.endpoints.getUnreadCount,
-      isMember ? undefined : skipToken,
-    ).data?.unreadCount ?? 0;
+    useResource(chatApi.endpoints.getUnreadCount, queryArgument).data
+      ?.unreadCount ?? 0;
 
   return (
     <View>
