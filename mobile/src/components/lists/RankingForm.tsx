@@ -36,6 +36,7 @@ const RankingForm = ({ list }: Props): ReactElement => {
     list,
     schema: formSchema,
     initialValues: { title: list?.title ?? '', albums: list?.albums ?? [] },
+    onInvalidTitle: () => setTab('order'),
   });
   const { setFieldValue } = form;
   const { albums } = form.values;

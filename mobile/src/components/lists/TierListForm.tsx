@@ -61,6 +61,7 @@ const TierListForm = ({ artistId, artistName, list }: Props): ReactElement => {
         ),
       tiers: list?.tiers ?? DEFAULT_TIERS,
     },
+    onInvalidTitle: () => setTab('albums'),
   });
   const { title, tiers } = form.values;
   const { setFieldValue } = form;

@@ -17,6 +17,8 @@ interface ListFormOptions<Values> {
   list: List | undefined;
   schema: z.ZodType<SaveListInput>;
   initialValues: Values;
+  /** Called on a submission with an invalid title, so that the editor can reveal its field. */
+  onInvalidTitle(): void;
 }
 
 export interface ListSubmission {
@@ -32,6 +34,7 @@ export const useListForm = <Values extends { title: string }>({
   list,
   schema,
   initialValues,
+  onInvalidTitle,
 }: ListFormOptions<Values>): {
   form: Form<Values>;
   submission: ListSubmission;
@@ -90,10 +93,13 @@ export const useListForm = <Values extends { title: string }>({
         ? t(form.errors.title ? 'lists.checkName' : 'lists.checkTiers')
         : form.submitError,
       submitList: state =>
-        requireMember(() => {
+        requireMember(async () => {
           Keyboard.dismiss();
           requestedState.current = state;
           void form.submitForm();
+          if ((await form.validateForm()).title) {
+            onInvalidTitle();
+          }
         }),
     },
   };
