@@ -22,12 +22,14 @@ import SettingsSection from '../components/settings/SettingsSection';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useExportData } from '../hooks/useExportData';
+import { useRequireMember } from '../hooks/useRequireMember';
 import { useSignOut } from '../hooks/useSignOut';
 import { selectProfile } from '../redux/session';
 
 const SettingsScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
+  const requireMember = useRequireMember();
   const isModerator = useAppSelector(selectProfile)?.role === 'moderator';
   const { exportData, isExporting } = useExportData();
   const confirmSignOut = useSignOut();
@@ -41,17 +43,17 @@ const SettingsScreen = (): ReactElement => {
             {
               icon: UserRound,
               label: t('settings.editProfile'),
-              onPress: () => navigate('EditProfile'),
+              onPress: () => requireMember(() => navigate('EditProfile')),
             },
             {
               icon: Music,
               label: t('settings.genres'),
-              onPress: () => navigate('FavouriteGenres'),
+              onPress: () => requireMember(() => navigate('FavouriteGenres')),
             },
             {
               icon: KeyRound,
               label: t('settings.password'),
-              onPress: () => navigate('Password'),
+              onPress: () => requireMember(() => navigate('Password')),
             },
             {
               icon: Bell,
