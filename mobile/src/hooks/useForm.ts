@@ -82,7 +82,11 @@ export const useForm = <Values extends object, Output>({
       },
       value: String(formik.values[name]),
       error: getFieldError(name),
-      onChangeText: text => formik.setFieldValue(name, text),
+      onChangeText: text => {
+        // The last submission's error no longer describes the input.
+        formik.setStatus(undefined);
+        void formik.setFieldValue(name, text);
+      },
     }),
   };
 };
