@@ -14,8 +14,6 @@ export const createUploadRequest = (
     method: 'POST',
     url,
     data,
-    // Without this header, axios labels a FormData body as URL-encoded on Android.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
   };
 };
