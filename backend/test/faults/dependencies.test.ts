@@ -84,3 +84,20 @@ test('logging works without SMTP and storage', async () => {
 
   expect((await member.get('/diary')).body.items).toEqual([log]);
 });
+
+test('an export that cannot read the avatar gets storage_unavailable', async () => {
+  const member = await createMember(api);
+  const { body: avatar } = await member.post(
+    '/media',
+    buildFileForm(SMALL_PNG),
+  );
+  await member.patch('/profile', avatar);
+  await resetStorage();
+
+  await breakStorage();
+
+  expect(await member.get('/account/export')).toMatchObject({
+    status: 503,
+    body: { error: { code: 'storage_unavailable' } },
+  });
+});

@@ -1,22 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 import { buildSendFrame, connectMember } from '../support/chat';
 import { createMember, createUniqueEmail } from '../support/factories';
 import { createClientAddress } from '../support/isolatedApi';
 import { POLL_OPTIONS } from './support/connections';
 import { createDeployment } from './support/deployment';
-import { buildFileForm } from './support/httpClient';
+import {
+  buildFileForm,
+  MULTIPART_START,
+  MULTIPART_TYPE,
+  openPost,
+} from './support/httpClient';
 
 const MEGABYTE = 2 ** 20;
-const MULTIPART_TYPE = 'multipart/form-data; boundary=boundary';
-const MULTIPART_START =
-  '--boundary\r\nContent-Disposition: form-data; name="file"; filename="upload"\r\n\r\n';
 
 const deployment = await createDeployment();
 afterAll(deployment.dispose);
@@ -29,17 +30,11 @@ test.each([
 ])(
   '%s refuses a body over %s without waiting for its end',
   async (path, expectedLimit, maxBytes, contentType, bodyStart) => {
-    const { accessToken } = await createMember(api);
-    const upload = request(api.url + path, {
-      method: 'POST',
-      headers: {
-        authorization: `Bearer ${accessToken}`,
-        'content-type': contentType,
-      },
-    });
-    onTestFinished(() => {
-      upload.destroy();
-    });
+    const upload = openPost(
+      api.url + path,
+      await createMember(api),
+      contentType,
+    );
 
     upload.write(bodyStart + 'x'.repeat(maxBytes + 100));
 

@@ -10,11 +10,7 @@ import {
 } from '../support/chat';
 import { POLL_OPTIONS } from './support/connections';
 import { createDeployment } from './support/deployment';
-import {
-  corruptBytes,
-  EDGE_VALUES,
-  generateMutations,
-} from './support/mutations';
+import { corruptBytes, generateMutations } from './support/mutations';
 
 const deployment = await createDeployment();
 afterAll(deployment.dispose);
@@ -50,7 +46,7 @@ test('an authenticated socket keeps working after malformed frames', async () =>
   }
   [
     ...generateMutations({ type: 'message.read', threadId, sequenceNumber: 1 }),
-    ...EDGE_VALUES,
+    ...[null, [], 'text', 1],
   ].forEach(sendFrame);
   for (const bytes of corruptBytes(
     Buffer.from(JSON.stringify(validFrame)),

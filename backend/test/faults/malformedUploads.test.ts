@@ -10,13 +10,11 @@ import { buildSpreadsheet, startImport } from '../support/importClient';
 import { findTotalsMismatches } from '../support/totals';
 import { POLL_OPTIONS } from './support/connections';
 import { createDeployment } from './support/deployment';
-import { buildFileForm } from './support/httpClient';
+import { buildFileForm, MULTIPART_TYPE } from './support/httpClient';
 import { corruptBytes, generateMutations } from './support/mutations';
 
 const SPREADSHEET = Buffer.from(buildSpreadsheet(3).join('\n'));
-const MULTIPART_HEADERS = {
-  'content-type': 'multipart/form-data; boundary=boundary',
-};
+const MULTIPART_HEADERS = { 'content-type': MULTIPART_TYPE };
 
 const deployment = await createDeployment();
 afterAll(deployment.dispose);

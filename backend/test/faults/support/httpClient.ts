@@ -1,4 +1,12 @@
+import { request } from 'node:http';
+
+import { onTestFinished } from 'vitest';
+
 import { createClientAddress } from '../../support/isolatedApi';
+
+export const MULTIPART_TYPE = 'multipart/form-data; boundary=boundary';
+export const MULTIPART_START =
+  '--boundary\r\nContent-Disposition: form-data; name="file"; filename="upload"\r\n\r\n';
 
 /** `body` is sent as it is if it is a Buffer or FormData, and otherwise as JSON. */
 const sendRequest = async (url, { method, accessToken, body, headers }) => {
@@ -36,4 +44,19 @@ export const buildFileForm = (content, fileName = 'upload') => {
   const form = new FormData();
   form.append('file', new Blob([content]), fileName);
   return form;
+};
+
+/** Starts a POST whose body the test writes, and may leave unfinished. */
+export const openPost = (url, { accessToken }, contentType) => {
+  const post = request(url, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${accessToken}`,
+      'content-type': contentType,
+    },
+  });
+  onTestFinished(() => {
+    post.destroy();
+  });
+  return post;
 };

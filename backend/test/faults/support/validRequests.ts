@@ -22,6 +22,7 @@ import { buildFileForm } from './httpClient';
 
 const PASSWORD = 'a valid password';
 const QUERY_VALUES = {
+  cursor: '',
   q: 'album',
   year: 2026,
   stars: 4,
