@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { PassThrough } from 'node:stream';
 
 import { createConcurrencyLimiter } from '../../core/concurrencyLimiter';
@@ -23,12 +24,14 @@ export const registerExportRoutes: RouteRegistrar = (server, context) => {
         produces: ['application/zip'],
       },
     },
-    ({ caller: { userId } }, reply) => {
+    async ({ caller: { userId } }, reply) => {
       const body = new PassThrough();
       runLimited(userId, () =>
         writeAccountArchive(context, userId, body),
       ).catch(error => body.destroy(error));
       reply.raw.setTimeout(DOWNLOAD_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
+      // The ZIP headers wait for the first bytes, so that an earlier failure is sent as a JSON error.
+      await once(body, 'readable');
       return reply
         .type('application/zip')
         .header('content-disposition', 'attachment; filename="fullspin.zip"')
