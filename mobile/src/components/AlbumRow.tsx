@@ -20,7 +20,7 @@ const AlbumRow = ({ album, onPress, ...rowProps }: Props): ReactElement => {
       title={album.title}
       subtitle={formatAlbumCredit(album)}
       onPress={
-        onPress ?? (() => navigation.push('Album', { albumId: album.id }))
+        onPress ?? (() => navigation.navigate('Album', { albumId: album.id }))
       }
       {...rowProps}
     />

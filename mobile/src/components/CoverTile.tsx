@@ -38,7 +38,7 @@ const CoverTile = ({ album, stars }: Props): ReactElement => {
         album.artistName,
         stars !== null && t('common.stars', { count: stars }),
       ])}
-      onPress={() => navigation.push('Album', { albumId: album.id })}
+      onPress={() => navigation.navigate('Album', { albumId: album.id })}
       style={styles.tile}
     >
       <Cover

@@ -18,7 +18,9 @@ const MemberRow = ({ user, onPress, ...rowProps }: Props): ReactElement => {
       title={user.handle}
       titleLineCount={1}
       subtitle={user.displayName}
-      onPress={onPress ?? (() => navigation.push('User', { userId: user.id }))}
+      onPress={
+        onPress ?? (() => navigation.navigate('User', { userId: user.id }))
+      }
       {...rowProps}
     />
   );

@@ -43,7 +43,7 @@ const AddAlbumScreen = ({
   const form = useForm({
     schema: formSchema,
     initialValues: {
-      artistName: '',
+      artistName: route.params?.artistName ?? '',
       title: route.params?.query ?? '',
       year: '',
       genre: null as Genre | null,

@@ -46,6 +46,7 @@ const ArtistScreen = ({
     );
   }
 
+  const artistName = details.data.name;
   const viewerStars = projectArtistStars(
     artistId,
     details.data.viewerStars,
@@ -78,7 +79,9 @@ const ArtistScreen = ({
             <Button
               label={t('artist.addAlbum')}
               onPress={() =>
-                requireMember(() => navigation.push('AddAlbum', {}))
+                requireMember(() =>
+                  navigation.navigate('AddAlbum', { artistName }),
+                )
               }
             />
           </EmptyState>

@@ -51,7 +51,9 @@ const ChatScreen = ({
           <IconButton
             icon={CircleUserRound}
             label={t('chat.viewProfile')}
-            onPress={() => navigation.push('User', { userId: thread.user.id })}
+            onPress={() =>
+              navigation.navigate('User', { userId: thread.user.id })
+            }
           />
         )
       }

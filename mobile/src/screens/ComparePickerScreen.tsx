@@ -83,7 +83,7 @@ const ComparePickerScreen = ({
         renderItem={({ item: { user, stars } }) => (
           <MemberRow
             user={user}
-            onPress={() => navigation.push('Compare', { userId: user.id })}
+            onPress={() => navigation.navigate('Compare', { userId: user.id })}
           >
             {stars === null ? (
               <AppText variant="label" color="secondary">

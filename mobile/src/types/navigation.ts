@@ -23,7 +23,7 @@ export type RootStackParamList = {
   LogPicker: undefined;
   ListenLaterPicker: undefined;
   ListenLaterNote: { item: ListenLaterItem };
-  AddAlbum: { query?: string };
+  AddAlbum: { query?: string; artistName?: string };
 
   User: { userId: string };
   EditProfile: undefined;

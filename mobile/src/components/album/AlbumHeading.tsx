@@ -40,7 +40,7 @@ const AlbumHeading = ({ album, trackCount }: Props): ReactElement => {
         <Touchable
           role="link"
           onPress={() =>
-            navigation.push('Artist', { artistId: album.artistId })
+            navigation.navigate('Artist', { artistId: album.artistId })
           }
           style={styles.artist}
         >

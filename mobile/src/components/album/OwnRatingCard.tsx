@@ -41,7 +41,9 @@ const OwnRatingCard = ({ album }: Props): ReactElement => {
       </View>
       {latestLog && (
         <Touchable
-          onPress={() => navigation.push('AlbumListens', { albumId: album.id })}
+          onPress={() =>
+            navigation.navigate('AlbumListens', { albumId: album.id })
+          }
           style={styles.listens}
         >
           <View style={styles.summary}>

@@ -48,7 +48,7 @@ const ArtistAlbumRow = ({
       <View style={styles.row}>
         <Touchable
           aria-label={t('artist.openAlbum', { title })}
-          onPress={() => navigation.push('Album', { albumId: album.id })}
+          onPress={() => navigation.navigate('Album', { albumId: album.id })}
         >
           <Cover album={album} size={SIZES.rowCover} />
         </Touchable>

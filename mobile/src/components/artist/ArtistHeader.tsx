@@ -22,7 +22,7 @@ const ArtistHeader = ({ artist }: Props): ReactElement => {
   const requireMember = useRequireMember();
   const createTierList = (): void =>
     requireMember(() =>
-      navigation.push('TierListEditor', { artistId: artist.id }),
+      navigation.navigate('TierListEditor', { artistId: artist.id }),
     );
 
   const heading = (

@@ -26,7 +26,7 @@ const ActivityHeader = ({ item }: Props): ReactElement => {
   return (
     <View style={styles.header}>
       <Touchable
-        onPress={() => navigation.push('User', { userId: item.actor.id })}
+        onPress={() => navigation.navigate('User', { userId: item.actor.id })}
         style={styles.actor}
       >
         <Avatar user={item.actor} size={AVATAR_SIZE} />

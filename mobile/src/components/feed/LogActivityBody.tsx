@@ -33,7 +33,8 @@ const LogActivityBody = ({ activity }: Props): ReactElement => {
   const { album, stars, review } = activity.log;
   const isReviewShort = (review?.body.length ?? 0) <= SHORT_REVIEW_MAX_LENGTH;
 
-  const openAlbum = (): void => navigation.push('Album', { albumId: album.id });
+  const openAlbum = (): void =>
+    navigation.navigate('Album', { albumId: album.id });
   // A story carries the sharer's handle, so it omits the other user's stars and review.
   const openStory = (): void =>
     navigation.navigate('Story', {

@@ -40,7 +40,7 @@ const UserCarousel = <User extends FollowListUser>({
         {users.map(user => (
           <View key={user.id} style={styles.card}>
             <Touchable
-              onPress={() => navigation.push('User', { userId: user.id })}
+              onPress={() => navigation.navigate('User', { userId: user.id })}
               style={styles.user}
             >
               <Avatar user={user} size={AVATAR_SIZE} />

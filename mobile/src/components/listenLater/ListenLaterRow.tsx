@@ -61,7 +61,7 @@ const ListenLaterRow = ({ item }: Props): ReactElement => {
   // Releasing a mouse after a swipe also fires the row's press.
   const openAlbum = (): void => {
     if (!isSwipingRef.current) {
-      navigation.push('Album', { albumId: album.id });
+      navigation.navigate('Album', { albumId: album.id });
     }
   };
 

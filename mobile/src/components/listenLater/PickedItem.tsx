@@ -40,7 +40,7 @@ const PickedItem = ({
       style={styles.pick}
     >
       <Touchable
-        onPress={() => navigation.push('Album', { albumId: album.id })}
+        onPress={() => navigation.navigate('Album', { albumId: album.id })}
       >
         <AlbumSummary album={album}>
           <ItemCaption item={item} />

@@ -39,11 +39,11 @@ const ListMenuButton = ({ list }: Props): ReactElement => {
 
   const openEditor = (): void =>
     list.type === 'tierlist'
-      ? navigation.push('TierListEditor', {
+      ? navigation.navigate('TierListEditor', {
           artistId: list.artistId,
           tierListId: id,
         })
-      : navigation.push('RankingEditor', { rankingId: id });
+      : navigation.navigate('RankingEditor', { rankingId: id });
 
   const changeState = async (state: ListState): Promise<void> => {
     if (list.albumCount === 0) {

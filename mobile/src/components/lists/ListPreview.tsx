@@ -30,8 +30,8 @@ const ListPreview = ({ list }: Props): ReactElement => {
 
   const openList = (): void =>
     list.type === 'tierlist'
-      ? navigation.push('TierList', { tierListId: list.id })
-      : navigation.push('Ranking', { rankingId: list.id });
+      ? navigation.navigate('TierList', { tierListId: list.id })
+      : navigation.navigate('Ranking', { rankingId: list.id });
 
   return (
     <Touchable onPress={openList} style={styles.card}>

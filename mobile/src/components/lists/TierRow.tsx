@@ -32,7 +32,7 @@ const TierRow = ({ tier, layout }: Props): ReactElement => {
         {albums.map(album => (
           <Touchable
             key={album.id}
-            onPress={() => navigation.push('Album', { albumId: album.id })}
+            onPress={() => navigation.navigate('Album', { albumId: album.id })}
           >
             <CaptionedCover album={album} size={layout.coverSize} />
           </Touchable>

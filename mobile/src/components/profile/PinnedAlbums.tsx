@@ -32,7 +32,7 @@ const PinnedAlbums = ({ albums }: Props): ReactElement | null => {
           <Touchable
             key={album.id}
             aria-label={joinDetails([album.title, album.artistName])}
-            onPress={() => navigation.push('Album', { albumId: album.id })}
+            onPress={() => navigation.navigate('Album', { albumId: album.id })}
           >
             <Cover album={album} size={coverSize} />
           </Touchable>

@@ -47,7 +47,7 @@ const ProfileActions = ({ user, isOwnProfile }: Props): ReactElement => {
   }
 
   const openComparison = (): void =>
-    navigation.push('Compare', { userId: user.id });
+    navigation.navigate('Compare', { userId: user.id });
   return (
     <View style={styles.actions}>
       <FollowButton user={user} style={styles.button} />

@@ -34,7 +34,7 @@ const ProfileSummary = ({ user }: Props): ReactElement => {
     direction: FollowDirection,
   ): (() => void) | undefined =>
     user.isContentVisible
-      ? () => navigation.push('Follows', { userId: user.id, direction })
+      ? () => navigation.navigate('Follows', { userId: user.id, direction })
       : undefined;
 
   return (

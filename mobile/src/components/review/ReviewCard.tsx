@@ -39,7 +39,7 @@ const ReviewCard = ({ album, review }: Props): ReactElement => {
     >
       <View style={styles.header}>
         <Touchable
-          onPress={() => navigation.push('User', { userId })}
+          onPress={() => navigation.navigate('User', { userId })}
           style={styles.author}
         >
           <Avatar user={review.author} size={AVATAR_SIZE} />

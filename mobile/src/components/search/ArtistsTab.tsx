@@ -32,7 +32,7 @@ const ArtistsTab = ({ text }: Props): ReactElement => {
           leading={<Avatar user={{ id, displayName: name, avatarKey: null }} />}
           title={name}
           subtitle={topAlbum.title}
-          onPress={() => navigation.push('Artist', { artistId: id })}
+          onPress={() => navigation.navigate('Artist', { artistId: id })}
         />
       )}
     />

@@ -56,7 +56,7 @@ const TasteCharts = ({ stats, countField }: Props): ReactElement => {
             totals={artistTotals}
             countField={countField}
             maxCount={getMaxCount(topArtists)}
-            onPress={() => navigation.push('Artist', { artistId })}
+            onPress={() => navigation.navigate('Artist', { artistId })}
           />
         ))}
       </ChartCard>
