@@ -52,7 +52,7 @@ const FollowedRatings = ({ albumId }: Props): ReactElement | null => {
               user.handle,
               t('common.stars', { count: stars }),
             ])}
-            onPress={() => navigation.push('User', { userId: user.id })}
+            onPress={() => navigation.navigate('User', { userId: user.id })}
             style={styles.rating}
           >
             <Avatar user={user} />

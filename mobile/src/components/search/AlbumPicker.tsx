@@ -1,7 +1,10 @@
 import type { AlbumResult } from '@fullspin/contract/catalogue';
+import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useAlbumSearch } from '../../hooks/useAlbumSearch';
+import EmptyState from '../EmptyState';
 import SearchField from '../SearchField';
 import AlbumSearchResults from './AlbumSearchResults';
 
@@ -12,6 +15,7 @@ interface Props {
 
 /** A focused search field over the catalogue's matching albums. */
 const AlbumPicker = ({ searchLabel, renderRow }: Props): ReactElement => {
+  const { t } = useTranslation();
   const [text, setText] = useState('');
   const search = useAlbumSearch(text);
   return (
@@ -22,7 +26,15 @@ const AlbumPicker = ({ searchLabel, renderRow }: Props): ReactElement => {
         onChangeText={setText}
         autoFocus
       />
-      <AlbumSearchResults search={search} renderRow={renderRow} />
+      {text === '' ? (
+        <EmptyState
+          icon={Search}
+          title={t('search.pickerTitle')}
+          message={t('search.pickerMessage')}
+        />
+      ) : (
+        <AlbumSearchResults search={search} renderRow={renderRow} />
+      )}
     </>
   );
 };

@@ -4,6 +4,8 @@ export default {
   artistTab: 'Artists',
   userTab: 'Users',
   catalogueUnreachable: "Can't reach the music catalogue",
+  pickerTitle: 'Find an album to add',
+  pickerMessage: 'Search by its title, its artist or both.',
   tooShort: 'Type at least {{limit}} characters',
   tooShortHint: 'For a one-character title, add the artist.',
   noResults: 'Nothing found for “{{query}}”',

@@ -6,6 +6,8 @@ export default {
   artistTab: 'Artistas',
   userTab: 'Usuarios',
   catalogueUnreachable: 'No se puede acceder al catálogo de música',
+  pickerTitle: 'Busca un álbum para añadir',
+  pickerMessage: 'Escribe su título, su artista o ambos.',
   tooShort: 'Escribe al menos {{limit}} caracteres',
   tooShortHint: 'Si el título tiene un solo carácter, añade el artista.',
   noResults: 'No hay resultados para «{{query}}»',
