@@ -83,3 +83,19 @@ test('the expiry job deletes expired sessions and keeps live ones', async () => 
     await api.db.selectFrom('sessions').select('user_id').execute(),
   ).toEqual([{ user_id: liveMember.id }]);
 });
+
+test('concurrent requests are each authenticated by their own session', async () => {
+  const members = await Promise.all([1, 2, 3].map(() => createMember(api)));
+  const { refreshToken } = members[1];
+  await api.guest.post('/auth/sign-out', { refreshToken });
+
+  const responses = await Promise.all(
+    members.map(member => member.get('/profile')),
+  );
+
+  expect(responses.map(({ body }) => body.id ?? body.error.code)).toEqual([
+    members[0].id,
+    'unauthenticated',
+    members[2].id,
+  ]);
+});

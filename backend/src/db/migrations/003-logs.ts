@@ -13,7 +13,9 @@ export default `
     created_at timestamptz(3) not null default now(),
     check ((stars is null) = (stars_given_at is null))
   );
-  create index on logs (user_id, listened_on, sequence_number);
+  -- A member's logs are scattered over the table, so the Diary and Stats read them from this index alone.
+  create index on logs (user_id, listened_on, sequence_number)
+    include (id, album_id, stars, stars_given_at, is_relisten, created_at);
   create index on logs (user_id, album_id);
 
   create table reviews (
@@ -49,7 +51,7 @@ export default `
     source_log_id uuid,
     direct_stars stars,
     direct_given_at timestamptz(3),
-    primary key (user_id, album_id) include (stars),
+    primary key (user_id, album_id) include (stars, given_at),
     check ((direct_stars is null) = (direct_given_at is null)),
     check (source_log_id is not null or direct_stars is not null)
   );

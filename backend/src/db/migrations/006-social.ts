@@ -4,7 +4,7 @@ export default `
     followee_id uuid not null references profiles on delete cascade,
     state text not null check (state in ('active', 'pending')),
     created_at timestamptz(3) not null default now(),
-    primary key (follower_id, followee_id),
+    primary key (follower_id, followee_id) include (state),
     check (follower_id <> followee_id)
   );
   create index on follows (followee_id, state, created_at, follower_id);

@@ -31,7 +31,8 @@ const listCorrections = (word: string): string[][] => [
 const listJoinedForms = (word: string, words: string[]): string[] =>
   words
     .filter(other => other !== word)
-    .flatMap(other => [word + other, other + word]);
+    .flatMap(other => [word + other, other + word])
+    .filter(joinedForm => joinedForm.length >= CORRECTABLE_MIN_LENGTH);
 
 /**
  * Builds a tsquery literal in which every word may be unfinished or one typo away, and a year is
@@ -84,7 +85,9 @@ export const buildCorrectedQuery = async (
 
 /** Builds a tsquery literal that requires all words but one, or null if the query has too few words. */
 export const buildPartialQuery = ({ words }: ParsedQuery): string | null => {
-  if (words.length < PARTIAL_MATCH_MIN_WORD_COUNT) {
+  // Single letters match much of the catalogue, so every alternative needs a longer word.
+  const longerWordCount = words.filter(word => word.length > 1).length;
+  if (words.length < PARTIAL_MATCH_MIN_WORD_COUNT || longerWordCount < 2) {
     return null;
   }
   const wordQueries = words.map(word => buildWordQuery(word, 'whole'));
