@@ -1,6 +1,12 @@
 import { sql } from 'kysely';
 
 import type { Database, DatabaseTransaction } from './database';
+import { type Bindables, precompileQuery } from './precompiledQuery';
+
+const lockUser = precompileQuery(
+  (_db, { userId }: Bindables<{ userId: string }>) =>
+    sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`,
+);
 
 /**
  * Runs `callback` in a transaction that is serialized with all others of `userId`.
@@ -12,8 +18,6 @@ export const runUserTransaction = <Result>(
   callback: (transaction: DatabaseTransaction) => Promise<Result>,
 ): Promise<Result> =>
   db.transaction().execute(async transaction => {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`.execute(
-      transaction,
-    );
+    await lockUser(transaction, { userId });
     return callback(transaction);
   });

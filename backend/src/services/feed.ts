@@ -38,19 +38,23 @@ const selectActivityIds = ({
   beforeId,
   count,
 }: Bindables<FeedValues>): RawBuilder<string[]> => {
-  const latestIds = sql`
+  const followeeActivityIds = sql`
     select id from activities
     where actor_id = followees.followee_id and id < ${beforeId}
       and activities.followee_id is null
-      and (list_id is null or (select ${isListStateVisible(viewerId)} from lists where lists.id = list_id))
-    order by id desc`;
+      and (list_id is null or (select ${isListStateVisible(viewerId)} from lists where lists.id = list_id))`;
+  // If there are `count` contributors, their latest activities fill the page, so no earlier one is read.
+  const minId = sql`(select case when count(*) = ${count} then min(latest_id) else 0 end from contributors)`;
   return sql`array(
-    select latest.id
-    from (
-      select followee_id
-      from ${selectFollowees(viewerId)} as followees, lateral (${latestIds} limit 1) as latest
+    with contributors as (
+      select followee_id, latest.id as latest_id
+      from ${selectFollowees(viewerId)} as followees,
+        lateral (${followeeActivityIds} order by id desc limit 1) as latest
       order by latest.id desc limit ${count}
-    ) as followees, lateral (${latestIds} limit ${count}) as latest
+    )
+    select latest.id
+    from contributors as followees,
+      lateral (${followeeActivityIds} and id >= ${minId} order by id desc limit ${count}) as latest
     order by latest.id desc limit ${count}
   )`;
 };
