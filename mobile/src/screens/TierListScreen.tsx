@@ -8,9 +8,11 @@ import { useList } from '../components/lists/useList';
 import { useTierLayout } from '../components/lists/useTierLayout';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
+import { useIsCompact } from '../hooks/useIsCompact';
 import type { StackScreenProps } from '../types/navigation';
 
 const MAX_COLUMN_COUNT = 4;
+const COMPACT_MAX_COLUMN_COUNT = 3;
 
 const TierListScreen = ({
   route,
@@ -18,7 +20,10 @@ const TierListScreen = ({
   const { t } = useTranslation();
   const resource = useList('tierlist', route.params.tierListId);
   const list = resource.data;
-  const layout = useTierLayout(list?.tiers ?? [], MAX_COLUMN_COUNT);
+  const maxColumnCount = useIsCompact()
+    ? COMPACT_MAX_COLUMN_COUNT
+    : MAX_COLUMN_COUNT;
+  const layout = useTierLayout(list?.tiers ?? [], maxColumnCount);
 
   return (
     <Screen
