@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
+import { selectQueuedWrites } from '../../redux/outbox/outboxSlice';
 import AppText from '../AppText';
 import MemberRow from '../MemberRow';
 import UnreadBadge from './UnreadBadge';
@@ -21,6 +23,10 @@ const ThreadRow = ({
   const navigation = useAppNavigation();
   const { formatAge } = useFormatters();
   const isOwnMessage = lastMessage !== null && lastMessage.senderId !== user.id;
+  const hasUnsentMessage = useAppSelector(selectQueuedWrites).some(
+    ({ operation }) =>
+      operation.type === 'sendMessage' && operation.message.threadId === id,
+  );
 
   return (
     <MemberRow
@@ -41,7 +47,13 @@ const ThreadRow = ({
           <UnreadBadge count={unreadCount} />
         </View>
       }
-    />
+    >
+      {hasUnsentMessage && (
+        <AppText variant="label" color="danger">
+          {t('chat.hasUnsent')}
+        </AppText>
+      )}
+    </MemberRow>
   );
 };
 

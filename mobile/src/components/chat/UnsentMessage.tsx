@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { selectIsChatConnected } from '../../redux/chat/chatSlice';
+import { selectConnectionStatus } from '../../redux/connection';
 import { syncRequested } from '../../redux/outbox/outboxSender';
 import { type Write, writeDiscarded } from '../../redux/outbox/outboxSlice';
 import Bubble from './Bubble';
@@ -24,6 +25,8 @@ const UnsentMessage = ({ body, write, onEdit }: Props): ReactElement => {
   const { showMenu } = useDialog();
   const getErrorMessage = useErrorMessage();
   const isConnected = useAppSelector(selectIsChatConnected);
+  // A socket can stay open for a while after the network has gone.
+  const isOffline = useAppSelector(selectConnectionStatus) === 'offline';
 
   const openMenu = async (): Promise<void> => {
     const choice = await showMenu(t('chat.message'), [
@@ -56,7 +59,7 @@ const UnsentMessage = ({ body, write, onEdit }: Props): ReactElement => {
       />
     );
   }
-  if (!isConnected || write.error) {
+  if (isOffline || !isConnected || write.error) {
     return (
       <Bubble
         body={body}

@@ -15,6 +15,7 @@ export default {
   read: 'Read',
   hidden: 'Hidden by a moderator',
   notSent: 'Not sent – tap to retry',
+  hasUnsent: 'Message not sent',
   rejected: 'Not sent. {{reason}}',
   report: 'Report message',
 };

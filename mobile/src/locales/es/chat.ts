@@ -17,6 +17,7 @@ export default {
   read: 'Leído',
   hidden: 'Oculto por un moderador',
   notSent: 'No enviado: toca para reintentar',
+  hasUnsent: 'Mensaje no enviado',
   rejected: 'No enviado. {{reason}}',
   report: 'Denunciar mensaje',
 } satisfies typeof en;
