@@ -1,7 +1,7 @@
 const MOVE_STEP_COUNT = 15;
 const FRAME_MS = 20;
 
-const getCentre = async locator => {
+export const getCentre = async locator => {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 };

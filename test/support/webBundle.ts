@@ -14,7 +14,12 @@ const SOURCE_PATTERNS = [
   '!**/*.tsbuildinfo',
 ];
 
-export const BUNDLE_DIRECTORY = resolveRepositoryPath('.cache/web');
+// The benchmark minifies. Tests do not, so that their stack traces keep function names.
+const IS_MINIFIED = process.env.MINIFY_BUNDLE === '1';
+
+export const BUNDLE_DIRECTORY = resolveRepositoryPath(
+  IS_MINIFIED ? '.cache/web-minified' : '.cache/web',
+);
 
 const hashSources = () => {
   const hash = createHash('sha256');
@@ -38,8 +43,7 @@ const buildBundle = async () => {
     entry: resolveRepositoryPath(`${BROWSER_ENTRY}.ts`),
     platform: 'web',
     dev: false,
-    // Keeps function names in the stack traces of failed tests.
-    minify: false,
+    minify: IS_MINIFIED,
     assets: true,
   });
 };
