@@ -1,13 +1,12 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { RootState } from '../rootReducer';
-import { selectUserId } from '../session';
 import {
   DEVICE_PREFIX,
   getAccountPrefix,
+  getChangedRecords,
   parseRecords,
   STORAGE_VERSION,
-  toRecords,
   VERSION_KEY,
 } from './storageLayout';
 
@@ -80,18 +79,8 @@ export const openStateStorage = async (
       await flushRecords();
     },
     saveChanges: (previous, next) => {
-      const previousRecords = toRecords(previous);
-      const nextRecords = toRecords(next);
-      const isSameAccount = selectUserId(previous) === selectUserId(next);
-      for (const key of new Set([
-        ...previousRecords.keys(),
-        ...nextRecords.keys(),
-      ])) {
-        // An account switch changes which records are loaded, not their stored values.
-        const isComparable = isSameAccount || key.startsWith(DEVICE_PREFIX);
-        if (isComparable && previousRecords.get(key) !== nextRecords.get(key)) {
-          dirtyRecords.set(key, nextRecords.get(key));
-        }
+      for (const [key, value] of getChangedRecords(previous, next)) {
+        dirtyRecords.set(key, value);
       }
       return flushRecords();
     },

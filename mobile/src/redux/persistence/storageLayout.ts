@@ -29,20 +29,52 @@ export const hasStoredStateChanged = (
     name => previous[name] !== next[name],
   );
 
-/** Maps `state` to its stored values by key. Each cached response has its own key, so writes stay small. */
-export const toRecords = (state: RootState): Map<string, unknown> => {
-  const accountPrefix = getAccountPrefix(selectUserId(state));
-  const records = new Map<string, unknown>();
-  for (const name of DEVICE_SLICE_NAMES) {
-    records.set(DEVICE_PREFIX + name, state[name]);
+/** A storage key and its value. `undefined` marks a deletion. */
+type StoredRecord = [key: string, value: unknown];
+
+const diffValues = <Name extends string>(
+  prefix: string,
+  names: readonly Name[],
+  previous: Record<NoInfer<Name>, unknown>,
+  next: Record<NoInfer<Name>, unknown>,
+): StoredRecord[] =>
+  names
+    .filter(name => previous[name] !== next[name])
+    .map(name => [prefix + name, next[name]]);
+
+/** Returns the records that differ between the two states. Each cached response has its own key, so writes stay small. */
+export const getChangedRecords = (
+  previous: RootState,
+  next: RootState,
+): StoredRecord[] => {
+  const deviceRecords = diffValues(
+    DEVICE_PREFIX,
+    DEVICE_SLICE_NAMES,
+    previous,
+    next,
+  );
+  // An account switch changes which records are loaded, not their stored values.
+  if (selectUserId(previous) !== selectUserId(next)) {
+    return deviceRecords;
   }
-  for (const name of ACCOUNT_SLICE_NAMES) {
-    records.set(accountPrefix + name, state[name]);
-  }
-  for (const [queryKey, response] of Object.entries(state.offlineCache)) {
-    records.set(accountPrefix + CACHE_PREFIX + queryKey, response);
-  }
-  return records;
+  const accountPrefix = getAccountPrefix(selectUserId(next));
+  const queryKeys =
+    previous.offlineCache === next.offlineCache
+      ? []
+      : [
+          ...Object.keys(previous.offlineCache),
+          ...Object.keys(next.offlineCache),
+        ];
+  return [
+    ...deviceRecords,
+    ...diffValues(accountPrefix, ACCOUNT_SLICE_NAMES, previous, next),
+    ...diffValues(
+      accountPrefix + CACHE_PREFIX,
+      queryKeys,
+      previous.offlineCache,
+      next.offlineCache,
+    ),
+  ];
 };
 
 /** Rebuilds slices from the JSON records whose keys start with `prefix`. */
