@@ -1,7 +1,6 @@
 import type { Album } from '@fullspin/contract/albums';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 
 import { RECORD_COLORS } from '../constants/theme';
 import {
@@ -18,36 +17,35 @@ interface Props {
   size: number;
 }
 
+/** Drawn with views: on Android, an SVG allocates and redraws a bitmap each time its row is recycled. */
 const CoverPlaceholder = ({ album, size }: Props): ReactElement => {
   const { background, foreground } = getArtworkPalette(album.id);
   const { center, vinylRadius, grooveRadii, labelRadius, holeRadius } =
     RECORD_GEOMETRY;
   const isLarge = size >= FULL_TITLE_MIN_SIZE;
   const fontSize = size * (isLarge ? 0.125 : 0.28);
-  const getCircleProps = (
+  const getCircleStyle = (
     radius: number,
-  ): { cx: number; cy: number; r: number } => ({
-    cx: center * size,
-    cy: center * size,
-    r: radius * size,
+    backgroundColor?: string,
+  ): ViewStyle => ({
+    position: 'absolute',
+    left: (center - radius) * size,
+    top: (center - radius) * size,
+    width: 2 * radius * size,
+    height: 2 * radius * size,
+    borderRadius: radius * size,
+    backgroundColor,
   });
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: background }]}>
-      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Circle {...getCircleProps(vinylRadius)} fill={RECORD_COLORS.vinyl} />
-        {isLarge &&
-          grooveRadii.map(radius => (
-            <Circle
-              key={radius}
-              {...getCircleProps(radius)}
-              fill="none"
-              stroke={RECORD_COLORS.groove}
-            />
-          ))}
-        <Circle {...getCircleProps(labelRadius)} fill={foreground} />
-        <Circle {...getCircleProps(holeRadius)} fill={background} />
-      </Svg>
+      <View style={getCircleStyle(vinylRadius, RECORD_COLORS.vinyl)} />
+      {isLarge &&
+        grooveRadii.map(radius => (
+          <View key={radius} style={[getCircleStyle(radius), styles.groove]} />
+        ))}
+      <View style={getCircleStyle(labelRadius, foreground)} />
+      <View style={getCircleStyle(holeRadius, background)} />
       <Text
         allowFontScaling={false}
         numberOfLines={3}
@@ -70,5 +68,6 @@ const CoverPlaceholder = ({ album, size }: Props): ReactElement => {
 export default CoverPlaceholder;
 
 const styles = StyleSheet.create({
+  groove: { borderWidth: 1, borderColor: RECORD_COLORS.groove },
   title: { fontWeight: '800' },
 });

@@ -6,7 +6,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { RADII, SIZES, SPACING } from '../constants/theme';
-import StarShape, { STAR_BOX_SIZE } from './StarShape';
+import { STAR_BOX_SIZE } from '../utils/artwork';
+import StarShape from './StarShape';
 
 const MAX_STARS = STAR_VALUES.length;
 const DRAG_THRESHOLD = 10;

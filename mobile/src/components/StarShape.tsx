@@ -2,20 +2,18 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { COLORS } from '../constants/theme';
-import { STAR_PATH } from '../utils/artwork';
-
-export const STAR_BOX_SIZE = 24;
+import { getStarPath } from '../utils/artwork';
 
 interface Props {
   isFilled: boolean;
-  /** The horizontal position in the parent SVG, in star widths. */
-  index?: number;
+  /** The horizontal position of each star in the parent SVG, in star widths. */
+  indices?: number[];
 }
 
-const StarShape = ({ isFilled, index = 0 }: Props): ReactElement => (
+/** One or more stars in a single path, because each SVG element is a native view. */
+const StarShape = ({ isFilled, indices = [0] }: Props): ReactElement => (
   <Path
-    d={STAR_PATH}
-    transform={`translate(${index * STAR_BOX_SIZE} 0)`}
+    d={indices.map(getStarPath).join('')}
     fill={isFilled ? COLORS.star : 'none'}
     stroke={isFilled ? COLORS.star : COLORS.starOutline}
     strokeWidth={1.6}

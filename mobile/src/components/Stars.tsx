@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import StarShape, { STAR_BOX_SIZE } from './StarShape';
+import { STAR_BOX_SIZE } from '../utils/artwork';
+import StarShape from './StarShape';
+
+const STAR_INDICES = STAR_VALUES.map((_stars, index) => index);
 
 interface Props {
   value: number;
@@ -14,6 +17,8 @@ interface Props {
 /** A read-only row of five stars, drawn as one SVG to keep list rows cheap. */
 const Stars = ({ value, size = 15 }: Props): ReactElement => {
   const { t } = useTranslation();
+  const filledIndices = STAR_INDICES.slice(0, value);
+  const emptyIndices = STAR_INDICES.slice(value);
   return (
     <View
       accessible
@@ -25,9 +30,12 @@ const Stars = ({ value, size = 15 }: Props): ReactElement => {
         height={size}
         viewBox={`0 0 ${STAR_BOX_SIZE * STAR_VALUES.length} ${STAR_BOX_SIZE}`}
       >
-        {STAR_VALUES.map((stars, index) => (
-          <StarShape key={stars} index={index} isFilled={stars <= value} />
-        ))}
+        {filledIndices.length > 0 && (
+          <StarShape indices={filledIndices} isFilled />
+        )}
+        {emptyIndices.length > 0 && (
+          <StarShape indices={emptyIndices} isFilled={false} />
+        )}
       </Svg>
     </View>
   );

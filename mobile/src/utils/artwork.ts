@@ -9,9 +9,11 @@ export const RECORD_GEOMETRY = {
   holeRadius: 0.018,
 } as const;
 
-/** A five-pointed star in a 24 by 24 view box. */
-export const STAR_PATH =
-  'M12 2.5l2.94 5.95 6.56.96-4.75 4.63 1.12 6.54L12 17.49l-5.87 3.09 1.12-6.54L2.5 9.41l6.56-.96z';
+export const STAR_BOX_SIZE = 24;
+
+/** Returns a five-pointed star in the square box at `index` of a row. */
+export const getStarPath = (index: number): string =>
+  `M${(index + 0.5) * STAR_BOX_SIZE} 2.5l2.94 5.95 6.56.96-4.75 4.63 1.12 6.54-5.87-3.09-5.87 3.09 1.12-6.54-4.75-4.63 6.56-.96z`;
 
 /** Returns the same palette for the same album or user id on every device. */
 export const getArtworkPalette = (id: string): ArtworkPalette => {

@@ -10,7 +10,7 @@ import {
 import { COLORS } from '../../constants/theme';
 import type { AlbumStorySubject } from '../../types/story';
 import { formatAlbumCredit } from '../albums';
-import { STAR_PATH } from '../artwork';
+import { getStarPath, STAR_BOX_SIZE } from '../artwork';
 import { stackBlocks } from './blocks';
 import { drawCover } from './drawCover';
 import { createFill, createStroke } from './graphics';
@@ -18,7 +18,6 @@ import { createTextBlock } from './paragraphs';
 import type { Block, DrawingContext } from './types';
 
 const STAR_SIZE = 84;
-const STAR_PATH_SIZE = 24;
 
 const createStarsBlock = (
   { canvas }: DrawingContext,
@@ -26,23 +25,23 @@ const createStarsBlock = (
 ): Block => ({
   height: STAR_SIZE,
   draw: top => {
-    const path = Skia.Path.MakeFromSVGString(STAR_PATH);
+    const path = Skia.Path.MakeFromSVGString(getStarPath(0));
     if (!path) {
-      throw new Error('STAR_PATH is not a valid SVG path');
+      throw new Error('getStarPath returned an invalid SVG path');
     }
     canvas.save();
     canvas.translate(
       (STORY_SIZE.width - STAR_SIZE * STAR_VALUES.length) / 2,
       top,
     );
-    canvas.scale(STAR_SIZE / STAR_PATH_SIZE, STAR_SIZE / STAR_PATH_SIZE);
+    canvas.scale(STAR_SIZE / STAR_BOX_SIZE, STAR_SIZE / STAR_BOX_SIZE);
     for (const value of STAR_VALUES) {
       const color = value <= stars ? COLORS.star : COLORS.starOutline;
       if (value <= stars) {
         canvas.drawPath(path, createFill(color));
       }
       canvas.drawPath(path, createStroke(color, 1.4));
-      canvas.translate(STAR_PATH_SIZE, 0);
+      canvas.translate(STAR_BOX_SIZE, 0);
     }
     canvas.restore();
   },
