@@ -17,7 +17,8 @@ export const useListenLater = (): ListenLaterResource => {
   const resource = useResource(
     getListenLater,
     isMember ? undefined : skipToken,
-    { refetchOnMount: false },
+    // `useListenLaterSync` keeps the list current.
+    { refetchOnMount: false, refetchOnFocus: false },
   );
   return { ...resource, items: useAppSelector(selectListenLaterItems) };
 };

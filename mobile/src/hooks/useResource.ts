@@ -14,6 +14,11 @@ interface QueryEndpoint<Arg, Data> {
   useQuery: NoInfer<TypedUseQuery<Data, Arg, BaseQuery>>;
 }
 
+interface RefetchOptions {
+  refetchOnMount?: boolean;
+  refetchOnFocus?: boolean;
+}
+
 export interface Resource<Data> extends CachedResult<Data> {
   refetch(): Promise<unknown>;
 }
@@ -22,11 +27,11 @@ export interface Resource<Data> extends CachedResult<Data> {
 export const useResource = <Arg, Data>(
   endpoint: QueryEndpoint<Arg, Data>,
   arg: NoInfer<Arg> | SkipToken,
-  { refetchOnMount = true }: { refetchOnMount?: boolean } = {},
+  { refetchOnMount = true, refetchOnFocus = true }: RefetchOptions = {},
 ): Resource<Data> => {
   const { refetch, ...result } = endpoint.useQuery(arg, {
     refetchOnMountOrArgChange: refetchOnMount,
-    refetchOnFocus: true,
+    refetchOnFocus,
     refetchOnReconnect: true,
   });
   const isSkipped = arg === skipToken;
