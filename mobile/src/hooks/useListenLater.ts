@@ -5,6 +5,7 @@ import { getListenLater } from '../redux/api/listenLater';
 import { selectListenLaterItems } from '../redux/listenLater';
 import { selectUserId } from '../redux/session';
 import { useAppSelector } from './useAppStore';
+import { useFocusedSelector } from './useFocusedSelector';
 import { type Resource, useResource } from './useResource';
 
 export interface ListenLaterResource extends Resource<unknown> {
@@ -20,5 +21,5 @@ export const useListenLater = (): ListenLaterResource => {
     // `useListenLaterSync` keeps the list current.
     { refetchOnMount: false, refetchOnFocus: false },
   );
-  return { ...resource, items: useAppSelector(selectListenLaterItems) };
+  return { ...resource, items: useFocusedSelector(selectListenLaterItems) };
 };

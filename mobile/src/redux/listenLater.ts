@@ -4,7 +4,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { sortItems } from '../utils/listenLaterView';
 import { getQueryKey } from './api/baseApi';
 import { getListenLater } from './api/listenLater';
-import { getWritesSince, type Write } from './outbox/outboxSlice';
+import { createWritesSelector } from './outbox/localWrites';
+import type { Write } from './outbox/outboxSlice';
 import type { RootState } from './types';
 
 const QUERY_KEY = getQueryKey(getListenLater.name, undefined);
@@ -40,15 +41,15 @@ const selectServerItems = (state: RootState): ListenLaterItem[] | undefined =>
   selectQueryResult(state).data ??
   (state.offlineCache[QUERY_KEY]?.data as ListenLaterItem[] | undefined);
 
+const selectItemWrites = createWritesSelector(
+  state => state.offlineCache[QUERY_KEY]?.syncedCount ?? 0,
+  operation => 'item' in operation,
+);
+
 // Memoized once for all subscribers, so that each bookmark costs one map lookup.
 const selectItemsByAlbumId = createSelector(
-  [
-    selectServerItems,
-    (state: RootState) => state.outbox,
-    (state: RootState) => state.offlineCache[QUERY_KEY]?.syncedCount ?? 0,
-  ],
-  (serverItems, outbox, syncedCount) =>
-    projectListenLater(serverItems ?? [], getWritesSince(outbox, syncedCount)),
+  [selectServerItems, selectItemWrites],
+  (serverItems, writes) => projectListenLater(serverItems ?? [], writes),
 );
 
 export const selectListenLaterItem = (

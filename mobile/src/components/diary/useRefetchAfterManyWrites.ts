@@ -1,20 +1,25 @@
 import { useEffect } from 'react';
 
+import { useAppSelector } from '../../hooks/useAppStore';
 import type { Resource } from '../../hooks/useResource';
+import { selectResponseSyncedCount } from '../../redux/outbox/localWrites';
 
 /** Below the number of synced writes that the outbox retains. */
 const MAX_PROJECTED_WRITE_COUNT = 150;
 
 /** For a resource that a sync does not invalidate: refetches it before its projection would lose a write. */
 export const useRefetchAfterManyWrites = ({
-  localWrites,
+  queryKey,
   isFetching,
   error,
   refetch,
 }: Resource<unknown>): void => {
-  const syncedWrites = localWrites.filter(({ status }) => status === 'synced');
-  const shouldRefetch =
-    syncedWrites.length >= MAX_PROJECTED_WRITE_COUNT && !isFetching && !error;
+  const hasManyWrites = useAppSelector(
+    state =>
+      state.outbox.syncedCount - selectResponseSyncedCount(state, queryKey) >=
+      MAX_PROJECTED_WRITE_COUNT,
+  );
+  const shouldRefetch = hasManyWrites && !isFetching && !error;
   useEffect(() => {
     if (shouldRefetch) {
       void refetch();

@@ -47,7 +47,7 @@ export const projectLogs = (
   writes: Write[],
   { hasNextPage, includesLog = () => true }: LogListScope,
 ): LocalLog[] => {
-  if (writes.length === 0) {
+  if (!writes.some(({ operation }) => 'log' in operation)) {
     return logs;
   }
   const oldestLoadedDate = hasNextPage
