@@ -2,6 +2,8 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 /** The bound on the cache's serialized size, in UTF-16 code units. */
 export const OFFLINE_CACHE_MAX_SIZE = 4_000_000;
+/** All keys are read in one SQLite statement, which binds at most 999 values before Android 12. */
+const MAX_RESPONSE_COUNT = 900;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 export interface CachedResponse {
@@ -17,7 +19,7 @@ export interface CachedResponse {
 /** The last response of each query, by query key. It outlives RTK Query's cache and the process. */
 export type OfflineCacheState = Record<string, CachedResponse>;
 
-/** Drops expired responses, then the oldest unpinned ones, until the size bound holds. */
+/** Drops expired responses, then the oldest unpinned ones, until both bounds hold. */
 const evictResponses = (
   cache: OfflineCacheState,
   now: number,
@@ -30,7 +32,8 @@ const evictResponses = (
     .sort(
       ([, a], [, b]) =>
         Number(b.isPinned) - Number(a.isPinned) || b.savedAt - a.savedAt,
-    );
+    )
+    .slice(0, MAX_RESPONSE_COUNT);
   const retained: OfflineCacheState = {};
   let totalSize = 0;
   for (const [queryKey, response] of entriesByPriority) {
