@@ -1,6 +1,6 @@
 import type { Album } from '@fullspin/contract/albums';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -62,7 +62,7 @@ const CoverTile = ({ album, stars }: Props): ReactElement => {
   );
 };
 
-export default CoverTile;
+export default memo(CoverTile);
 
 const styles = StyleSheet.create({
   tile: { padding: TILE_PADDING },

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 
 import { catalogueApi } from '../redux/api/catalogue';
 import { projectStars } from '../redux/outbox/projections';
+import { useLocalWrites } from './useLocalWrites';
 import { type PagedResource, usePagedResource } from './usePagedResource';
 import { useSearchQuery } from './useSearchQuery';
 
@@ -19,7 +20,8 @@ export const useAlbumSearch = (text: string): AlbumSearch => {
     catalogueApi.endpoints.searchAlbums,
     queryArg,
   );
-  const { data, localWrites } = resource;
+  const { data } = resource;
+  const localWrites = useLocalWrites(resource);
   const albums = useMemo(
     () =>
       data?.map(album => ({

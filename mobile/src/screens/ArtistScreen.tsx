@@ -9,6 +9,7 @@ import EmptyState from '../components/EmptyState';
 import PagedList from '../components/PagedList';
 import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
+import { useLocalWrites } from '../hooks/useLocalWrites';
 import { usePagedResource } from '../hooks/usePagedResource';
 import { useRequireMember } from '../hooks/useRequireMember';
 import { useResource } from '../hooks/useResource';
@@ -24,6 +25,7 @@ const ArtistScreen = ({
   const { artistId } = route.params;
   const requireMember = useRequireMember();
   const details = useResource(artistsApi.endpoints.getArtist, artistId);
+  const localWrites = useLocalWrites(details);
   const albums = usePagedResource(
     artistsApi.endpoints.getArtistAlbums,
     artistId,
@@ -50,7 +52,7 @@ const ArtistScreen = ({
   const viewerStars = projectArtistStars(
     artistId,
     details.data.viewerStars,
-    details.localWrites,
+    localWrites,
   );
   return (
     <Screen>

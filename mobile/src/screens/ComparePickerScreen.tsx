@@ -15,6 +15,7 @@ import Screen from '../components/Screen';
 import SectionTitle from '../components/SectionTitle';
 import Stars from '../components/Stars';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useLocalWrites } from '../hooks/useLocalWrites';
 import { usePagedResource } from '../hooks/usePagedResource';
 import { useResource } from '../hooks/useResource';
 import { albumsApi } from '../redux/api/albums';
@@ -38,6 +39,7 @@ const ComparePickerScreen = ({
   const { albumId } = route.params;
   const userId = useAppSelector(selectUserId);
   const album = useResource(albumsApi.endpoints.getAlbum, albumId);
+  const localWrites = useLocalWrites(album);
   const ratings = usePagedResource(
     compareApi.endpoints.getFollowedRatings,
     albumId,
@@ -57,7 +59,7 @@ const ComparePickerScreen = ({
   const ownStars = projectStars(
     albumId,
     album.data?.viewerRating?.stars ?? null,
-    album.localWrites,
+    localWrites,
   );
 
   return (

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -64,7 +64,7 @@ const FollowedRatings = ({ albumId }: Props): ReactElement | null => {
   );
 };
 
-export default FollowedRatings;
+export default memo(FollowedRatings);
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },

@@ -5,6 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { CHROME_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLocalWrites } from '../../hooks/useLocalWrites';
+import { albumsApi } from '../../redux/api/albums';
+import { getQueryKey } from '../../redux/api/baseApi';
+import { projectAlbumDetails } from '../../redux/outbox/albumProjections';
 import AppText from '../AppText';
 import RatingHistogram from './RatingHistogram';
 
@@ -12,10 +16,16 @@ interface Props {
   album: AlbumDetails;
 }
 
-const RatingSummary = ({
-  album: { ratingSum, ratingCount, histogram },
-}: Props): ReactElement => {
+/** The album's average and histogram, including the user's unsynced rating. */
+const RatingSummary = ({ album }: Props): ReactElement => {
   const { t } = useTranslation();
+  const localWrites = useLocalWrites({
+    queryKey: getQueryKey(albumsApi.endpoints.getAlbum.name, album.id),
+  });
+  const { ratingSum, ratingCount, histogram } = projectAlbumDetails(
+    album,
+    localWrites,
+  );
   const average = useFormatters().formatAverage(ratingSum, ratingCount);
   const ratings = t('album.ratingCount', { count: ratingCount });
 

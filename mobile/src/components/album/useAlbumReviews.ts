@@ -2,6 +2,7 @@ import type { Page } from '@fullspin/contract/pages';
 import { useDeferredValue, useMemo } from 'react';
 
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useLocalWrites } from '../../hooks/useLocalWrites';
 import {
   type PagedResource,
   usePagedResource,
@@ -11,7 +12,11 @@ import {
   type LocalReview,
   projectReviews,
 } from '../../redux/outbox/albumProjections';
+import type { Operation } from '../../redux/outbox/operations';
 import { selectProfile } from '../../redux/session';
+
+const canChangeReview = (operation: Operation): boolean =>
+  'log' in operation || 'review' in operation;
 
 /** An album's reviews, with the user's unsynced additions, edits and deletions. */
 export const useAlbumReviews = (
@@ -24,7 +29,9 @@ export const useAlbumReviews = (
     sort,
   });
   const { data } = resource;
-  const localWrites = useDeferredValue(resource.localWrites);
+  const localWrites = useDeferredValue(
+    useLocalWrites(resource, canChangeReview),
+  );
   return {
     ...resource,
     data: useMemo(

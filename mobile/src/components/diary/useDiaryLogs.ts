@@ -4,6 +4,7 @@ import type { Page } from '@fullspin/contract/pages';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 
+import { useLocalWrites } from '../../hooks/useLocalWrites';
 import {
   type PagedResource,
   usePagedResource,
@@ -39,9 +40,9 @@ export const useDiaryLogs = (year: number | null, query: string): DiaryLogs => {
     needsFallback ? NO_LISTEN_FILTER : skipToken,
   );
 
-  const { data, localWrites, hasNextPage } = needsFallback
-    ? unfiltered
-    : resource;
+  const source = needsFallback ? unfiltered : resource;
+  const { data, hasNextPage } = source;
+  const localWrites = useLocalWrites(source);
   const searchTerms = useMemo(() => getDiarySearchTerms(query), [query]);
   const logs = useMemo(() => {
     const includesLog = (log: Log): boolean =>

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { useLocalWrites } from '../../hooks/useLocalWrites';
 import { type Resource, useResource } from '../../hooks/useResource';
 import { diaryApi } from '../../redux/api/diary';
 import {
@@ -10,7 +11,8 @@ import {
 /** The user's listen totals, local writes included. */
 export const useDiaryTotals = (): Resource<DiaryTotals> => {
   const summary = useResource(diaryApi.endpoints.getDiarySummary, undefined);
-  const { data, localWrites } = summary;
+  const { data } = summary;
+  const localWrites = useLocalWrites(summary);
   return {
     ...summary,
     data: useMemo(

@@ -2,6 +2,7 @@ import type { Page } from '@fullspin/contract/pages';
 import type { RatedAlbum, RatingGroup } from '@fullspin/contract/ratedAlbums';
 import { useMemo } from 'react';
 
+import { useLocalWrites } from '../../hooks/useLocalWrites';
 import {
   type PagedResource,
   usePagedResource,
@@ -27,7 +28,9 @@ export const useRatedAlbums = (filter: RatingFilter): RatedAlbums => {
   const summary = useResource(diaryApi.endpoints.getRatingsSummary, undefined);
   useRefetchAfterManyWrites(list);
 
-  const { data, localWrites, hasNextPage } = list;
+  const { data, hasNextPage } = list;
+  const localWrites = useLocalWrites(list);
+  const summaryWrites = useLocalWrites(summary);
   return {
     resource: {
       ...list,
@@ -38,7 +41,6 @@ export const useRatedAlbums = (filter: RatingFilter): RatedAlbums => {
       [data, localWrites, filter, hasNextPage],
     ),
     groups:
-      summary.data &&
-      projectRatingGroups(summary.data.groups, summary.localWrites),
+      summary.data && projectRatingGroups(summary.data.groups, summaryWrites),
   };
 };

@@ -3,6 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo, useState } from 'react';
 
 import { useErrorToast } from '../../hooks/useErrorToast';
+import { useLocalWrites } from '../../hooks/useLocalWrites';
 import { type Resource, useResource } from '../../hooks/useResource';
 import { discoverApi, useDismissAlbumMutation } from '../../redux/api/discover';
 import type { Write } from '../../redux/outbox/outboxSlice';
@@ -30,7 +31,8 @@ export const useRecommendations = (isEnabled: boolean): Recommendations => {
     discoverApi.endpoints.getRecommendations,
     isEnabled ? undefined : skipToken,
   );
-  const { data, localWrites } = resource;
+  const { data } = resource;
+  const localWrites = useLocalWrites(resource);
 
   const items = useMemo(
     () =>

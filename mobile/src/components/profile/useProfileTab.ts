@@ -5,6 +5,7 @@ import type { UserProfile } from '@fullspin/contract/users';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 
+import { useLocalWrites } from '../../hooks/useLocalWrites';
 import {
   type PagedResource,
   usePagedResource,
@@ -37,7 +38,8 @@ export const useProfileTab = (
     isContentVisible && tab !== 'logs' ? { userId, type: tab } : skipToken,
   );
 
-  const { data, localWrites, hasNextPage } = logs;
+  const { data, hasNextPage } = logs;
+  const localWrites = useLocalWrites(logs);
   const projectedLogs = useMemo(
     () =>
       projectLogs(data ?? [], isOwnProfile ? localWrites : [], { hasNextPage }),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useLocalWrites } from '../../hooks/useLocalWrites';
 import { useResource } from '../../hooks/useResource';
 import { diaryApi } from '../../redux/api/diary';
 import AppText from '../AppText';
@@ -22,7 +23,8 @@ interface Props {
 const StatsTab = ({ year }: Props): ReactElement => {
   const { t } = useTranslation();
   const resource = useResource(diaryApi.endpoints.getDiaryStats, year);
-  const { data, localWrites } = resource;
+  const { data } = resource;
+  const localWrites = useLocalWrites(resource);
   const unsentCount = localWrites.filter(
     ({ status, operation }) =>
       status === 'pending' &&

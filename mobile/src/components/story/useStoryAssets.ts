@@ -10,7 +10,7 @@ import type { StoryAssets } from '../../utils/story/types';
 /** Loads the fonts and covers of a story. Skia objects are not serializable, so they stay out of the store. */
 export const useStoryAssets = (
   subject: StorySubject,
-): Omit<Resource<StoryAssets & StoryCovers>, 'localWrites' | 'queryKey'> => {
+): Omit<Resource<StoryAssets & StoryCovers>, 'queryKey'> => {
   const { apiUrl, loadStoryFonts } = useDevice();
   const [data, setData] = useState<StoryAssets & StoryCovers>();
   const [error, setError] = useState<ApiError>();

@@ -3,7 +3,7 @@ import type { Log } from '@fullspin/contract/logs';
 import type { RatingChange } from './operations';
 import type { Write } from './outboxSlice';
 
-// A projection applies a resource's `localWrites` to its data. It must be
+// A projection applies the local writes to a resource's data. It must be
 // idempotent, because the data may already include a write whose response was lost.
 
 export const getRatingChanges = (writes: Write[]): RatingChange[] =>
