@@ -1,8 +1,8 @@
 export default {
   compare: 'Compare with a friend',
   shareStory: 'Share story',
-  trackCount_one: '{{count}} track',
-  trackCount_other: '{{count, number}} tracks',
+  trackCount_one: '{{count}}\u00a0track',
+  trackCount_other: '{{count, number}}\u00a0tracks',
   yourRating: 'Your rating',
   continueDraft: 'Finish log',
   listenSummary_one: '{{count}} listen · on {{date}}',

@@ -3,8 +3,8 @@ import type en from '../en/album';
 export default {
   compare: 'Comparar con un amigo',
   shareStory: 'Compartir historia',
-  trackCount_one: '{{count}} pista',
-  trackCount_other: '{{count, number}} pistas',
+  trackCount_one: '{{count}}\u00a0pista',
+  trackCount_other: '{{count, number}}\u00a0pistas',
   yourRating: 'Tu valoración',
   continueDraft: 'Terminar',
   listenSummary_one: '{{count}} escucha · el {{date}}',
