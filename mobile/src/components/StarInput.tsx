@@ -3,11 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg from 'react-native-svg';
 
 import { RADII, SIZES, SPACING } from '../constants/theme';
-import { STAR_BOX_SIZE } from '../utils/artwork';
-import StarShape from './StarShape';
+import StarInputCell from './StarInputCell';
 
 const MAX_STARS = STAR_VALUES.length;
 const DRAG_THRESHOLD = 10;
@@ -98,19 +96,13 @@ const StarInput = ({
         style={[styles.row, { width: cellSize * MAX_STARS, height: cellSize }]}
       >
         {STAR_VALUES.map(stars => (
-          <View
+          <StarInputCell
             key={stars}
-            testID={`star-${stars}`}
-            style={[styles.cell, stars === pressedStars && styles.pressed]}
-          >
-            <Svg
-              width={size}
-              height={size}
-              viewBox={`0 0 ${STAR_BOX_SIZE} ${STAR_BOX_SIZE}`}
-            >
-              <StarShape isFilled={stars <= (draggedStars ?? currentStars)} />
-            </Svg>
-          </View>
+            stars={stars}
+            size={size}
+            isFilled={stars <= (draggedStars ?? currentStars)}
+            isPressed={stars === pressedStars}
+          />
         ))}
       </View>
     </GestureDetector>
@@ -121,6 +113,4 @@ export default StarInput;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderRadius: RADII.md },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  pressed: { transform: [{ scale: 1.15 }] },
 });

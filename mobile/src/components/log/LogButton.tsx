@@ -1,6 +1,6 @@
 import type { Album } from '@fullspin/contract/albums';
 import SquarePlus from 'lucide-react-native/icons/square-plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -37,4 +37,4 @@ const LogButton = ({ album }: Props): ReactElement => {
   );
 };
 
-export default LogButton;
+export default memo(LogButton);
