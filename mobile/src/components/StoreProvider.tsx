@@ -33,6 +33,11 @@ const StoreProvider = ({
   }, [device]);
   useEffect(loadStore, [loadStore]);
 
+  // Recovers from a keystore that can no longer decrypt the tokens. Drafts and the outbox stay.
+  const discardTokens = (): void => {
+    device.tokenStore.clear().then(loadStore, loadStore);
+  };
+
   if (hasFailed) {
     return (
       <SafeAreaView>
@@ -42,6 +47,11 @@ const StoreProvider = ({
           message={t('common.startupFailedMessage')}
         >
           <Button label={t('common.retry')} onPress={loadStore} />
+          <Button
+            label={t('common.signInAgain')}
+            variant="secondary"
+            onPress={discardTokens}
+          />
         </EmptyState>
       </SafeAreaView>
     );

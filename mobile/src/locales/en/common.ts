@@ -16,6 +16,7 @@ export default {
   signIn: 'Sign in',
   loadFailed: "Couldn't load this",
   notAvailable: "This isn't available",
+  signInAgain: 'Sign in again',
   startupFailed: "Fullspin couldn't open",
   startupFailedMessage:
     'What you saved on this phone is untouched. Try again, or update the app.',

@@ -18,6 +18,7 @@ export default {
   signIn: 'Iniciar sesión',
   loadFailed: 'No se ha podido cargar',
   notAvailable: 'Esto no está disponible',
+  signInAgain: 'Volver a iniciar sesión',
   startupFailed: 'Fullspin no se ha podido abrir',
   startupFailedMessage:
     'Lo que guardaste en este teléfono sigue intacto. Inténtalo de nuevo o actualiza la app.',
