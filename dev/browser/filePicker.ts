@@ -15,7 +15,6 @@ export const openFileDialog = (accept: string): Promise<PickResult> =>
               file: {
                 name: file.name,
                 sizeBytes: file.size,
-                uri: URL.createObjectURL(file),
                 formDataPart: file,
               },
             }

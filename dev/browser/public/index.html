@@ -41,7 +41,11 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p id="bundling">
+        Bundling the app. The first time takes about a minute.
+      </p>
+    </div>
     <script src="/dev/browser/index.bundle?platform=web"></script>
   </body>
 </html>

@@ -17,7 +17,6 @@ export const createPickResult = (file: NativeFile): PickResult => {
     file: {
       name,
       sizeBytes: file.size ?? null,
-      uri,
       formDataPart: { uri, name, type },
     },
   };

@@ -21,8 +21,6 @@ export interface PickedFile {
   name: string;
   /** Null if the provider does not report a size. */
   sizeBytes: number | null;
-  /** A URI that an image component can display. */
-  uri: string;
   /** The value to append to a `FormData` to upload the file. */
   formDataPart: Blob | { uri: string; name: string; type: string };
 }

@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 
 import { getListenLater } from '../redux/api/listenLater';
 import { selectListenLaterItems } from '../redux/listenLater';
-import { selectUserId } from '../redux/session';
+import { selectIsMember } from '../redux/session';
 import { useAppSelector } from './useAppStore';
 import { useFocusedSelector } from './useFocusedSelector';
 import { type Resource, useResource } from './useResource';
@@ -14,7 +14,7 @@ export interface ListenLaterResource extends Resource<unknown> {
 }
 
 export const useListenLater = (): ListenLaterResource => {
-  const isMember = useAppSelector(selectUserId) !== null;
+  const isMember = useAppSelector(selectIsMember);
   const resource = useResource(
     getListenLater,
     isMember ? undefined : skipToken,

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { getListenLater } from '../redux/api/listenLater';
-import { selectUserId } from '../redux/session';
+import { selectIsMember } from '../redux/session';
 import { useAppSelector, useAppStore } from './useAppStore';
 
 /** The outbox retains a bounded number of synced writes, so the list reloads before any is dropped. */
@@ -13,7 +13,7 @@ const MAX_AGE_MS = 5 * 60_000;
 /** Loads the list at start-up and keeps it current, whether or not its tab is ever opened. */
 export const useListenLaterSync = (): void => {
   const { getState } = useAppStore();
-  const isMember = useAppSelector(selectUserId) !== null;
+  const isMember = useAppSelector(selectIsMember);
   const reloadIndex = useAppSelector(state =>
     Math.floor(state.outbox.syncedCount / WRITE_COUNT_PER_RELOAD),
   );

@@ -1,23 +1,37 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type ConnectionStatus = 'online' | 'slow' | 'offline';
+type ConnectionStatus = 'online' | 'slow' | 'offline';
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { status: 'online' as ConnectionStatus },
+  initialState: { isOffline: false, slowReadCount: 0 },
   reducers: {
     connectionChanged: (
       state,
-      { payload }: PayloadAction<ConnectionStatus>,
+      { payload }: PayloadAction<'online' | 'offline'>,
     ) => {
-      // A request that hangs while offline is no sign of a connection.
-      if (payload !== 'slow' || state.status !== 'offline') {
-        state.status = payload;
-      }
+      state.isOffline = payload === 'offline';
+    },
+    slowReadDetected: state => {
+      state.slowReadCount += 1;
+    },
+    slowReadSettled: state => {
+      state.slowReadCount -= 1;
     },
   },
-  selectors: { selectConnectionStatus: state => state.status },
+  selectors: {
+    selectConnectionStatus: ({
+      isOffline,
+      slowReadCount,
+    }): ConnectionStatus => {
+      if (isOffline) {
+        return 'offline';
+      }
+      return slowReadCount > 0 ? 'slow' : 'online';
+    },
+  },
 });
 
-export const { connectionChanged } = connectionSlice.actions;
+export const { connectionChanged, slowReadDetected, slowReadSettled } =
+  connectionSlice.actions;
 export const { selectConnectionStatus } = connectionSlice.selectors;

@@ -3,13 +3,32 @@ import type { AxiosRequestConfig } from 'axios';
 
 import type { ApiClient } from '../api/apiClient';
 import { type ApiError, isUnreachableError, toApiError } from '../api/apiError';
-import { connectionChanged } from './connection';
+import {
+  connectionChanged,
+  slowReadDetected,
+  slowReadSettled,
+} from './connection';
 import { accountStatusReceived } from './session';
 
 const SLOW_READ_THRESHOLD_MS = 3000;
 
 export type RequestResult<Data> =
   { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
+
+/** Counts a read as slow from the threshold until the returned function is called. */
+const startSlowReadTimer = (dispatch: Dispatch): (() => void) => {
+  let isSlow = false;
+  const timer = setTimeout(() => {
+    isSlow = true;
+    dispatch(slowReadDetected());
+  }, SLOW_READ_THRESHOLD_MS);
+  return () => {
+    clearTimeout(timer);
+    if (isSlow) {
+      dispatch(slowReadSettled());
+    }
+  };
+};
 
 /** Sends a request, and records what its outcome shows about the connection and the account. */
 export const sendRequest = async <Data>(
@@ -18,12 +37,7 @@ export const sendRequest = async <Data>(
   config: AxiosRequestConfig,
 ): Promise<RequestResult<Data>> => {
   const isRead = config.method === undefined;
-  const slowTimer = isRead
-    ? setTimeout(
-        () => dispatch(connectionChanged('slow')),
-        SLOW_READ_THRESHOLD_MS,
-      )
-    : undefined;
+  const stopTimer = isRead ? startSlowReadTimer(dispatch) : undefined;
   try {
     const data = await apiClient.request<Data>(config);
     dispatch(connectionChanged('online'));
@@ -40,6 +54,6 @@ export const sendRequest = async <Data>(
     }
     return { error };
   } finally {
-    clearTimeout(slowTimer);
+    stopTimer?.();
   }
 };

@@ -11,7 +11,7 @@ test('a picked file is a multipart upload part', async () => {
 
   expect(await filePicker.pickFile()).toEqual({
     status: 'picked',
-    file: { uri, name: 'history.csv', sizeBytes: 12, formDataPart: part },
+    file: { name: 'history.csv', sizeBytes: 12, formDataPart: part },
   });
 });
 

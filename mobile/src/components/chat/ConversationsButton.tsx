@@ -10,7 +10,7 @@ import { usePagedResource } from '../../hooks/usePagedResource';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import { useResource } from '../../hooks/useResource';
 import { chatApi } from '../../redux/api/chat';
-import { selectUserId } from '../../redux/session';
+import { selectIsMember } from '../../redux/session';
 import IconButton from '../IconButton';
 import UnreadBadge from './UnreadBadge';
 
@@ -18,7 +18,7 @@ const ConversationsButton = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const requireMember = useRequireMember();
-  const isMember = useAppSelector(selectUserId) !== null;
+  const isMember = useAppSelector(selectIsMember);
   const queryArgument = isMember ? undefined : skipToken;
   // Keeps the threads cached, so that a message can be written offline before a first visit.
   usePagedResource(chatApi.endpoints.getThreads, queryArgument);
