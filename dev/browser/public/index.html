@@ -38,6 +38,20 @@
       textarea {
         field-sizing: content;
       }
+      #bundling {
+        margin: auto;
+        padding: 32px;
+        color: #8e8e93;
+        font: 15px system-ui;
+        text-align: center;
+        /* Hidden for the first two seconds, which covers an ordinary load. */
+        animation: hidden 2s step-end;
+      }
+      @keyframes hidden {
+        from {
+          visibility: hidden;
+        }
+      }
     </style>
   </head>
   <body>
