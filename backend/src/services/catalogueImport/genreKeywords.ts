@@ -16,6 +16,8 @@ export const GENERAL_TAGS = [
 /** Tags that hint at a genre but are common in others too. A general tag outweighs them. */
 export const WEAK_TAGS = [
   'disco',
+  'funk',
+  'rhythm and blues',
   'ballad',
   'acoustic',
   'abstract',
@@ -45,7 +47,7 @@ export const GENRE_KEYWORDS: Record<Genre, string> = {
   'hip-hop': `hip hop, hiphop, rap, trap, drill, grime, boom bap, gangsta, conscious, g funk, crunk,
     horrorcore, turntablism`,
   soul: `soul, funk, disco, r and b, rnb, rnb swing, rhythm and blues, gospel, motown, doo wop, boogie,
-    new jack swing, swingbeat`,
+    new jack swing, swingbeat, minneapolis sound`,
   electronic: `electronic, electronica, house, techno, trance, electro, edm, idm, ebm, downtempo, trip hop,
     drum n bass, drum and bass, jungle, dubstep, uk garage, breakbeat, breaks, big beat, breakcore,
     synthwave, vaporwave, chillwave, chiptune, glitch, gabber, hardstyle, happy hardcore, eurodance,
