@@ -69,11 +69,14 @@ const PagedList = <Item,>({
       return <ResourceFallback resource={resource} errorTitle={errorTitle} />;
     }
     if (hasNextPage) {
+      // An idle list has no spinner, which would keep animating out of view.
       return (
-        <ResourceFallback
-          resource={{ error, refetch: async () => fetchNextPage?.() }}
-          errorTitle={errorTitle}
-        />
+        (resource.isFetching || error) && (
+          <ResourceFallback
+            resource={{ error, refetch: async () => fetchNextPage?.() }}
+            errorTitle={errorTitle}
+          />
+        )
       );
     }
     return (
