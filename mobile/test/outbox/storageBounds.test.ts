@@ -105,3 +105,11 @@ test('synced writes with long reviews keep the stored outbox under 600,000 chara
   expect(outbox.synced.at(-1).operation.log.id).toBe('199');
   expect(JSON.stringify(outbox).length).toBeLessThan(600_000);
 });
+
+test('the cache holds fewer responses than SQLite can read in one statement', async () => {
+  for (let index = 0; index < 1000; index++) {
+    await saveResponse(`query${index}`, { savedAt: Date.now() });
+  }
+
+  expect(Object.keys(app.store.getState().offlineCache)).toHaveLength(900);
+});
