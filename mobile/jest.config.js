@@ -54,5 +54,6 @@ module.exports = {
   projects: ['android', 'ios'].map(createProject),
   globalSetup: '<rootDir>/test/support/globalSetup.js',
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
+  maxWorkers: 2,
   testTimeout: 120_000,
 };
