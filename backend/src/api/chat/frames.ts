@@ -1,3 +1,5 @@
+import { PassThrough } from 'node:stream';
+
 import type { WebSocket } from '@fastify/websocket';
 import {
   type ClientFrame,
@@ -11,6 +13,22 @@ import { createValidationError } from '../../core/errors';
 const SEND_BUFFER_MAX_BYTES = 2 ** 20;
 
 const identifiedFrameSchema = z.object({ id: z.string() });
+
+/**
+ * Yields each frame's data until `socket` closes, and pauses it while frames are queued up.
+ * `events.on` does the same, but preallocates 32 KB for every socket.
+ */
+export const readFrames = (socket: WebSocket): AsyncIterable<Buffer> => {
+  const queue = new PassThrough({ objectMode: true });
+  queue.on('drain', () => socket.resume());
+  socket.on('message', data => {
+    if (queue.writable && !queue.write(data)) {
+      socket.pause();
+    }
+  });
+  socket.once('close', () => queue.end());
+  return queue;
+};
 
 /** Returns undefined for malformed JSON, which then fails validation like any other non-frame. */
 export const decodeFrame = (data: Buffer): unknown => {

@@ -1,5 +1,3 @@
-import { on } from 'node:events';
-
 import type { WebSocket } from '@fastify/websocket';
 import type { ClientFrame } from '@fullspin/contract/chat';
 
@@ -12,12 +10,16 @@ import {
 import { markMessagesRead, sendMessage } from '../../services/chat/messages';
 import type { AppContext } from '../../services/context';
 import { convertToAppError } from '../hooks/errors';
-import { decodeFrame, getFrameId, sendFrame, validateFrame } from './frames';
+import {
+  decodeFrame,
+  getFrameId,
+  readFrames,
+  sendFrame,
+  validateFrame,
+} from './frames';
 import { CLOSE_CODES, type SocketHub } from './socketHub';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
-/** Beyond this many unprocessed frames, the socket is paused. */
-const MAX_QUEUED_FRAME_COUNT = 32;
 
 interface Dependencies {
   context: AppContext;
@@ -79,11 +81,8 @@ export const serveSocket = async (
   ).unref();
   let sessionId: string | undefined;
 
-  for await (const [data] of on(socket, 'message', {
-    close: ['close'],
-    highWaterMark: MAX_QUEUED_FRAME_COUNT,
-  })) {
-    const json = decodeFrame(data as Buffer);
+  for await (const data of readFrames(socket)) {
+    const json = decodeFrame(data);
     try {
       if (sessionId) {
         await handleFrame(dependencies, sessionId, validateFrame(json));
