@@ -23,24 +23,22 @@ export const getArtistDetails = (
   db: Database,
   viewerId: string | null,
   artistId: string,
-): Promise<ArtistDetails> =>
-  db
-    .selectFrom('artists')
-    .select([
-      'id',
-      'name',
-      sql<number>`(
-        select count(*)::int from albums
-        where albums.artist_id = ${artistId} and ${isAlbumListed(viewerId)}
-      )`.as('albumCount'),
-      sql<ArtistDetails['viewerStars']>`(
-        select coalesce(json_object_agg(albums.id, ratings.stars), '{}')
-        from albums join ratings on ratings.album_id = albums.id
-        where albums.artist_id = ${artistId} and ratings.user_id = ${viewerId}
-      )`.as('viewerStars'),
-    ])
+): Promise<ArtistDetails> => {
+  // One scan gives both figures, because Various Artists can have 100,000 albums.
+  const discography = sql<Pick<ArtistDetails, 'albumCount' | 'viewerStars'>>`(
+    select count(*)::int as "albumCount", coalesce(
+      json_object_agg(id, (select stars from ratings where user_id = ${viewerId} and album_id = albums.id))
+        filter (where id in (select album_id from ratings where user_id = ${viewerId})),
+      '{}'
+    ) as "viewerStars"
+    from albums where artist_id = ${artistId} and ${isAlbumListed(viewerId)}
+  )`;
+  return db
+    .selectFrom(['artists', discography.as('discography')])
+    .select(['id', 'name', 'albumCount', 'viewerStars'])
     .where('id', '=', artistId)
     .executeTakeFirstOrThrow(() => createNotFoundError('Artist'));
+};
 
 /** Pages the artist's albums, earliest release first and unknown dates last. */
 export const listArtistAlbums = async (

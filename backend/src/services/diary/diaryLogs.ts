@@ -8,10 +8,19 @@ import { listLogs } from '../logs/logQueries';
 import { isLogInYear } from './yearFilter';
 
 // With LIKE the planner expects few matches, and scans whole tables instead of stopping at a full page.
-const matchesQuery = (query: string): RawBuilder<boolean> => sql`not exists (
-  select from unnest(${getDiarySearchTerms(query)}::text[]) as term
-  where strpos(concat(' ', albums.search_text, ' ', reviews.search_text), term) = 0
-)`;
+const matchesQuery = (userId: string, query: string): RawBuilder<boolean> => {
+  const terms = getDiarySearchTerms(query);
+  const [firstTerm = ''] = terms;
+  // The second condition implies the first, which rejects most logs before their review is looked up.
+  return sql`(
+    strpos(' ' || albums.search_text, ${firstTerm}) > 0 or logs.id in (
+      select log_id from reviews where user_id = ${userId} and strpos(' ' || search_text, ${firstTerm}) > 0
+    )
+  ) and not exists (
+    select from unnest(${terms}::text[]) as term
+    where strpos(concat(' ', albums.search_text, ' ', reviews.search_text), term) = 0
+  )`;
+};
 
 export const listDiaryLogs = (
   db: Database,
@@ -24,6 +33,6 @@ export const listDiaryLogs = (
     ownerId: userId,
     filters: [
       ...(year ? [isLogInYear(year)] : []),
-      ...(query ? [matchesQuery(query)] : []),
+      ...(query ? [matchesQuery(userId, query)] : []),
     ],
   });
