@@ -26,6 +26,8 @@ export default defineConfig({
             'test/**/*.test.ts',
           ],
           exclude: [BUNDLE_TEST],
+          // Each file has its own database. Sharing modules saves loading the server again.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 
 import { createAlbum } from '../support/albumFactory';
 import { createMember, postLog } from '../support/factories';
@@ -6,6 +6,7 @@ import { createTestApi } from '../support/testApi';
 
 // pg sends PGOPTIONS at connection, which has the effect of these defaults in postgresql.conf.
 vi.stubEnv('PGOPTIONS', '-c datestyle=sql,dmy -c timezone=Europe/Paris');
+afterAll(() => vi.unstubAllEnvs());
 
 const api = await createTestApi();
 const album = await createAlbum(api);
