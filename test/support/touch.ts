@@ -6,6 +6,19 @@ export const getCentre = async locator => {
   return { x: x + width / 2, y: y + height / 2 };
 };
 
+/** Waits on the page's own clock and then for it to be idle, so that its timers and layout keep up. */
+const waitInPage = (page, durationMs) =>
+  page.evaluate(
+    delayMs =>
+      new Promise(resolve =>
+        setTimeout(
+          () => requestIdleCallback(() => resolve(), { timeout: 1000 }),
+          delayMs,
+        ),
+      ),
+    durationMs,
+  );
+
 /**
  * Drags a finger from the locator `source` to `target`: a locator, or an offset `{ x, y }`.
  * The finger rests for `holdMs` before it moves and before it lifts, as drag and drop requires.
@@ -13,6 +26,8 @@ export const getCentre = async locator => {
 export const dragByTouch = async (source, target, { holdMs = 0 } = {}) => {
   const page = source.page();
   await source.scrollIntoViewIfNeeded();
+  // A sortable grid ignores a touch that starts before it has measured its items.
+  await waitInPage(page, holdMs / 2);
   const start = await getCentre(source);
   const end =
     'boundingBox' in target
@@ -23,7 +38,7 @@ export const dragByTouch = async (source, target, { holdMs = 0 } = {}) => {
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
 
   await dispatchTouch('touchStart', [start]);
-  await page.waitForTimeout(holdMs);
+  await waitInPage(page, holdMs);
   for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
     const progress = step / MOVE_STEP_COUNT;
     await dispatchTouch('touchMove', [
@@ -34,7 +49,9 @@ export const dragByTouch = async (source, target, { holdMs = 0 } = {}) => {
     ]);
     await page.waitForTimeout(FRAME_MS);
   }
-  await page.waitForTimeout(holdMs);
+  if (holdMs > 0) {
+    await waitInPage(page, holdMs);
+  }
   await dispatchTouch('touchEnd', []);
   await session.detach();
 };
