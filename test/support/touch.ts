@@ -12,7 +12,7 @@ const waitInPage = (page, durationMs) =>
     delayMs =>
       new Promise(resolve =>
         setTimeout(
-          () => requestIdleCallback(() => resolve(), { timeout: 1000 }),
+          () => requestIdleCallback(() => resolve(), { timeout: 200 }),
           delayMs,
         ),
       ),
