@@ -19,6 +19,14 @@ test.each([
   ['Folk, World, & Country; Rock; Folk; Folk Rock', 'folk'],
   ['Pop; Disco', 'pop'],
   ['Funk / Soul; Hip Hop; Conscious; Contemporary R&B', 'hip-hop'],
+  [
+    'Funk / Soul; Hip Hop; Conscious; Funk; Gospel; Neo Soul; Pop Rap',
+    'hip-hop',
+  ],
+  ['Funk / Soul; Pop; Contemporary R&B; Disco', 'pop'],
+  ['Funk / Soul; Pop; Contemporary R&B', 'soul'],
+  ['Funk / Soul; Contemporary R&B; Disco; Synth-pop', 'soul'],
+  ['Pop; Rock; Pop Rock', 'rock'],
   ['Folk, World, & Country', null],
   ['seen live; constructor', null],
 ])('the tags "%s" give the genre %s', (tags, expected) => {

@@ -1,19 +1,23 @@
 import type { Genre } from '@fullspin/contract/genres';
 
-/** Tags that sources put on whole families of music. A specific tag outweighs them. */
-export const GENERAL_TAGS = [
-  'rock',
-  'pop',
-  'electronic',
-  'jazz',
-  'blues',
-  'classical',
-  'latin',
-  'reggae',
-  'funk / soul',
-];
+export const TAG_WEIGHTS = { weak: 1, general: 2, specific: 3 };
 
-/** Tags that hint at a genre but are common in others too. A general tag outweighs them. */
+/** The weights of the tags that sources put on whole families of music. Any other tag is a style. */
+export const FAMILY_TAG_WEIGHTS = new Map([
+  ['rock', TAG_WEIGHTS.general],
+  ['pop', TAG_WEIGHTS.general],
+  ['electronic', TAG_WEIGHTS.general],
+  ['jazz', TAG_WEIGHTS.general],
+  ['blues', TAG_WEIGHTS.general],
+  ['classical', TAG_WEIGHTS.general],
+  ['latin', TAG_WEIGHTS.general],
+  ['reggae', TAG_WEIGHTS.general],
+  ['funk / soul', TAG_WEIGHTS.general],
+  // Hip-hop albums are often tagged with the families that they sample, but seldom the reverse.
+  ['hip hop', TAG_WEIGHTS.specific],
+]);
+
+/** Styles that hint at a genre but are common in others too. A family tag outweighs them. */
 export const WEAK_TAGS = [
   'disco',
   'funk',
@@ -32,6 +36,14 @@ export const PARENT_TAGS = new Map<string, Genre[]>([
   ['folk world and country', ['folk', 'world', 'country']],
 ]);
 
+/** Styles that pop shares with another genre. They support both if the album is also tagged `pop`. */
+export const POP_CROSSOVER_TAGS = [
+  'contemporary r and b',
+  'disco',
+  'minneapolis sound',
+  'pop rock',
+];
+
 /** Tags that contain a keyword but do not name its genre. */
 export const INCONCLUSIVE_TAGS = [
   'folk world and country',
@@ -45,7 +57,7 @@ export const GENRE_KEYWORDS: Record<Genre, string> = {
   pop: `pop, europop, synthpop, electropop, hyperpop, mandopop, cantopop, chanson, schlager,
     bubblegum, kayokyoku, ye ye, ballad`,
   'hip-hop': `hip hop, hiphop, rap, trap, drill, grime, boom bap, gangsta, conscious, g funk, crunk,
-    horrorcore, turntablism`,
+    horrorcore, turntablism, miami bass, bounce, hyphy, phonk`,
   soul: `soul, funk, disco, r and b, rnb, rnb swing, rhythm and blues, gospel, motown, doo wop, boogie,
     new jack swing, swingbeat, minneapolis sound`,
   electronic: `electronic, electronica, house, techno, trance, electro, edm, idm, ebm, downtempo, trip hop,

@@ -2,14 +2,17 @@ import { type Genre, GENRES } from '@fullspin/contract/genres';
 import { splitSearchWords } from '@fullspin/contract/searchText';
 
 import {
-  GENERAL_TAGS,
+  FAMILY_TAG_WEIGHTS,
   GENRE_KEYWORDS,
   INCONCLUSIVE_TAGS,
   PARENT_TAGS,
+  POP_CROSSOVER_TAGS,
+  TAG_WEIGHTS,
   WEAK_TAGS,
 } from './genreKeywords';
 
-const TAG_WEIGHTS = { weak: 1, general: 2, specific: 3 };
+/** The styles of one genre overlap, so the second counts half, the third a quarter, and so on. */
+const REPEATED_STYLE_FACTOR = 0.5;
 const KEYWORD_MAX_WORD_COUNT = 3;
 
 // Tags of these genres often describe an aspect of another one, so they lose a tie. The last is weakest.
@@ -49,33 +52,72 @@ const findKeywordGenre = (words: string[]): Genre | undefined => {
   return undefined;
 };
 
-const getTagWeight = (tag: string): number => {
-  if (WEAK_TAGS.includes(tag)) {
-    return TAG_WEIGHTS.weak;
+interface ClassifiedTag {
+  /** The tag as `splitSearchWords` spells it. */
+  text: string;
+  count: number;
+  genre: Genre | undefined;
+}
+
+const classifyTag = ({ name, count }: GenreTag): ClassifiedTag => {
+  const words = splitSearchWords(name);
+  const text = words.join(' ');
+  const isConclusive = !INCONCLUSIVE_TAGS.includes(text);
+  return {
+    text,
+    count,
+    genre: isConclusive ? findKeywordGenre(words) : undefined,
+  };
+};
+
+/** Scores the tags that name `genre`. */
+const scoreOwnTags = (genre: Genre, tags: ClassifiedTag[]): number => {
+  let familyScore = 0;
+  const styleScores: number[] = [];
+  for (const { text, count } of tags.filter(tag => tag.genre === genre)) {
+    const familyWeight = FAMILY_TAG_WEIGHTS.get(text);
+    if (familyWeight) {
+      familyScore += count * familyWeight;
+    } else {
+      styleScores.push(
+        count * TAG_WEIGHTS[WEAK_TAGS.includes(text) ? 'weak' : 'specific'],
+      );
+    }
   }
-  return GENERAL_TAGS.includes(tag)
-    ? TAG_WEIGHTS.general
-    : TAG_WEIGHTS.specific;
+  return styleScores
+    .sort((first, second) => second - first)
+    .reduce(
+      (sum, score, index) => sum + score * REPEATED_STYLE_FACTOR ** index,
+      familyScore,
+    );
+};
+
+/** Scores the parent and crossover tags that support `genre` without naming it. */
+const scoreSupportingTags = (genre: Genre, tags: ClassifiedTag[]): number => {
+  const acceptsCrossovers =
+    genre === 'pop' && tags.some(tag => tag.text === 'pop');
+  let score = 0;
+  for (const { text, count } of tags) {
+    if (PARENT_TAGS.get(text)?.includes(genre)) {
+      score += count * TAG_WEIGHTS.general;
+    } else if (acceptsCrossovers && POP_CROSSOVER_TAGS.includes(text)) {
+      score += count * TAG_WEIGHTS.specific;
+    }
+  }
+  return score;
 };
 
 /** Returns the genre that `tags` support most, or null if none of them names one. */
 export const selectGenre = (tags: GenreTag[]): Genre | null => {
-  const scores = new Map<Genre, number>();
-  const parentScores = new Map<Genre, number>();
-  for (const { name, count } of tags.filter(tag => tag.count > 0)) {
-    const words = splitSearchWords(name);
-    const tag = words.join(' ');
-    const genre = findKeywordGenre(words);
-    if (genre && !INCONCLUSIVE_TAGS.includes(tag)) {
-      scores.set(genre, (scores.get(genre) ?? 0) + count * getTagWeight(tag));
-    }
-    for (const subgenre of PARENT_TAGS.get(tag) ?? []) {
-      parentScores.set(subgenre, count * TAG_WEIGHTS.general);
-    }
-  }
-  const [best] = Array.from(scores, ([genre, score]) => ({
+  const classifiedTags = tags.filter(tag => tag.count > 0).map(classifyTag);
+  const namedGenres = new Set(
+    classifiedTags.map(tag => tag.genre).filter(genre => genre !== undefined),
+  );
+  const [best] = Array.from(namedGenres, genre => ({
     genre,
-    score: score + (parentScores.get(genre) ?? 0),
+    score:
+      scoreOwnTags(genre, classifiedTags) +
+      scoreSupportingTags(genre, classifiedTags),
   })).sort(
     (first, second) =>
       second.score - first.score ||
