@@ -1,11 +1,26 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database, DatabaseTransaction } from './database';
-import { type Bindables, precompileQuery } from './precompiledQuery';
+import {
+  type Bindable,
+  type Bindables,
+  precompileQuery,
+} from './precompiledQuery';
+
+const getLockKey = (userId: Bindable<string>): RawBuilder<string> =>
+  sql`hashtextextended(${userId}, 0)`;
 
 const lockUser = precompileQuery(
   (_db, { userId }: Bindables<{ userId: string }>) =>
-    sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`,
+    sql`select pg_advisory_xact_lock(${getLockKey(userId)})`,
+);
+
+/** Takes the lock of `runUserTransaction` for each of `userIds` that is free, and returns those users. */
+export const tryLockUsers = precompileQuery(
+  (_db, { userIds }: Bindables<{ userIds: string[] }>) => sql<{ id: string }>`
+    select id from unnest(${userIds}::text[]) as id
+    where pg_try_advisory_xact_lock(${getLockKey(sql.ref('id'))})
+  `,
 );
 
 /**

@@ -31,7 +31,6 @@ export const insertRatings = (api, member, albumIds, stars) => {
   const rating = { ...direct, sourceLogId: null, direct };
   return saveRatingChanges(
     api.db,
-    member.id,
-    albumIds.map(albumId => ({ albumId, rating })),
+    albumIds.map(albumId => ({ userId: member.id, albumId, rating })),
   );
 };

@@ -5,12 +5,14 @@ import {
   updateLogSchema,
 } from '@fullspin/contract/logs';
 
-import { createLog } from '../../services/logs/createLog';
+import { createLogWriter } from '../../services/logs/createLog';
 import { deleteLog, updateLog } from '../../services/logs/logEdits';
 import { NO_CONTENT_RESPONSE } from '../responses';
 import type { RouteRegistrar } from '../types';
 
 export const registerLogRoutes: RouteRegistrar = (server, { db }) => {
+  const writeLog = createLogWriter(db);
+
   server.post(
     '/logs',
     {
@@ -20,7 +22,7 @@ export const registerLogRoutes: RouteRegistrar = (server, { db }) => {
         response: { 200: logSchema },
       },
     },
-    ({ caller, body }) => createLog(db, caller.userId, body),
+    ({ caller, body }) => writeLog(caller.userId, body),
   );
 
   server.patch(

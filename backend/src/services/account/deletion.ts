@@ -77,8 +77,7 @@ const removeFromTotals = async (
     .execute();
   await saveRatingChanges(
     transaction,
-    userId,
-    ratings.map(row => ({ albumId: row.album_id, rating: null })),
+    ratings.map(row => ({ userId, albumId: row.album_id, rating: null })),
   );
 };
 

@@ -84,9 +84,9 @@ const moveRating: MoveStep = async (transaction, userId, input) => {
     .execute();
   const keptRow = rows.find(row => row.album_id === targetAlbumId) ?? rows[0];
   if (keptRow) {
-    await saveRatingChanges(transaction, userId, [
-      { albumId: sourceAlbumId, rating: null },
-      { albumId: targetAlbumId, rating: mapRatingRow(keptRow) },
+    await saveRatingChanges(transaction, [
+      { userId, albumId: sourceAlbumId, rating: null },
+      { userId, albumId: targetAlbumId, rating: mapRatingRow(keptRow) },
     ]);
   }
 };

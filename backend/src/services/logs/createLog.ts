@@ -1,105 +1,12 @@
 import type { CreateLogInput, Log } from '@fullspin/contract/logs';
-import { applyLogStars } from '@fullspin/contract/ratings';
-import { buildSearchText } from '@fullspin/contract/searchText';
-import { type RawBuilder, sql } from 'kysely';
 
+import { batchCalls } from '../../core/batching';
 import { AppError } from '../../core/errors';
 import type { Database } from '../../db/database';
-import { type Bindables, precompileQuery } from '../../db/precompiledQuery';
-import { runUserTransaction } from '../../db/userTransaction';
-import { saveRatingChanges } from '../ratings/ratingChanges';
-import { LOG_COLUMNS, mapLogRow } from '../rows/logRow';
-import { mapRatingRow, RATING_COLUMNS } from '../rows/ratingRow';
+import { isDatabaseUnavailable } from '../../db/errors';
+import { runUserTransaction, tryLockUsers } from '../../db/userTransaction';
+import { insertLogs, type LogRequest } from './insertLogs';
 import { findOwnLog } from './logQueries';
-
-interface NewLog {
-  id: string;
-  userId: string;
-  albumId: string;
-  listenedOn: string;
-  stars: number | null;
-  starsGivenAt: string | null;
-  /** If null, the user's history decides. */
-  isRelisten: boolean | null;
-  reviewBody: string | null;
-  reviewSearchText: string;
-  hasSpoilers: boolean;
-}
-
-const buildNewLog = (userId: string, input: CreateLogInput): NewLog => ({
-  id: input.id,
-  userId,
-  albumId: input.albumId,
-  listenedOn: input.listenedOn,
-  stars: input.stars ?? null,
-  starsGivenAt: input.stars ? new Date().toISOString() : null,
-  isRelisten: input.isRelisten === undefined ? false : input.isRelisten,
-  reviewBody: input.review?.body ?? null,
-  reviewSearchText: buildSearchText(input.review?.body ?? ''),
-  hasSpoilers: input.review?.hasSpoilers ?? false,
-});
-
-const hasHeardAlbum = ({
-  userId,
-  albumId,
-}: Bindables<NewLog>): RawBuilder<boolean> =>
-  sql`exists (select from logs where user_id = ${userId} and album_id = ${albumId})
-    or exists (select from ratings where user_id = ${userId} and album_id = ${albumId})`;
-
-/**
- * Inserts the log, its review and its activity in one round trip, and returns the log
- * with the user's current rating. Returns no row if `log.id` already exists.
- */
-const insertLog = precompileQuery((db, log: Bindables<NewLog>) =>
-  db
-    .with('new_log', query =>
-      query
-        .insertInto('logs')
-        .values({
-          id: log.id,
-          user_id: log.userId,
-          album_id: log.albumId,
-          listened_on: log.listenedOn,
-          stars: log.stars,
-          stars_given_at: log.starsGivenAt,
-          is_relisten: sql`coalesce(${log.isRelisten}, ${hasHeardAlbum(log)})`,
-        })
-        .onConflict(conflict => conflict.column('id').doNothing())
-        .returningAll(),
-    )
-    .with('new_review', query =>
-      query
-        .insertInto('reviews')
-        .columns([
-          'log_id',
-          'user_id',
-          'album_id',
-          'body',
-          'search_text',
-          'has_spoilers',
-        ])
-        .expression(
-          sql`select id, user_id, album_id, ${log.reviewBody}, ${log.reviewSearchText}, ${log.hasSpoilers}
-              from new_log where ${log.reviewBody}::text is not null`,
-        )
-        .returningAll(),
-    )
-    .with('new_activity', query =>
-      query
-        .insertInto('activities')
-        .columns(['log_id', 'actor_id'])
-        .expression(sql`select id, user_id from new_log`),
-    )
-    .selectFrom('new_log as logs')
-    .innerJoin('albums', 'albums.id', 'logs.album_id')
-    .leftJoin('new_review as reviews', 'reviews.log_id', 'logs.id')
-    .leftJoin('ratings', join =>
-      join
-        .onRef('ratings.user_id', '=', 'logs.user_id')
-        .onRef('ratings.album_id', '=', 'logs.album_id'),
-    )
-    .select([...LOG_COLUMNS, ...RATING_COLUMNS]),
-);
 
 /** Creates a log. Repeating `input.id` returns the existing log and changes nothing. */
 export const createLog = (
@@ -108,24 +15,52 @@ export const createLog = (
   input: CreateLogInput,
 ): Promise<Log> =>
   runUserTransaction(db, userId, async transaction => {
-    const [row] = await insertLog(transaction, buildNewLog(userId, input));
-    if (!row) {
-      const existingLog = await findOwnLog(transaction, userId, input.id);
-      if (!existingLog) {
-        throw new AppError('conflict', 'id is already in use');
-      }
-      return existingLog;
-    }
-
-    const log = mapLogRow(row);
-    if (log.stars && log.starsGivenAt) {
-      const rating = applyLogStars(mapRatingRow(row), log.id, {
-        stars: log.stars,
-        givenAt: log.starsGivenAt,
-      });
-      await saveRatingChanges(transaction, userId, [
-        { albumId: log.album.id, rating },
-      ]);
+    const newLogs = await insertLogs(transaction, [{ userId, input }]);
+    const log =
+      newLogs.get(userId) ?? (await findOwnLog(transaction, userId, input.id));
+    if (!log) {
+      throw new AppError('conflict', 'id is already in use');
     }
     return log;
   });
+
+/**
+ * Creates the logs of `requests` in one transaction. The result is undefined for a request that
+ * is not its user's first, whose user is locked by another transaction, or whose id already exists.
+ */
+const createLogBatch = (
+  db: Database,
+  requests: readonly LogRequest[],
+): Promise<(Log | undefined)[]> =>
+  db.transaction().execute(async transaction => {
+    const userIds = [...new Set(requests.map(request => request.userId))];
+    const lockedUsers = await tryLockUsers(transaction, { userIds });
+    const acceptedRequests = lockedUsers.map(user =>
+      requests.find(request => request.userId === user.id)!,
+    );
+    const newLogs = await insertLogs(transaction, acceptedRequests);
+    return requests.map(request =>
+      acceptedRequests.includes(request)
+        ? newLogs.get(request.userId)
+        : undefined,
+    );
+  });
+
+/** Returns `createLog` with group commit: the concurrent calls of different users share a transaction. */
+export const createLogWriter = (
+  db: Database,
+): ((userId: string, input: CreateLogInput) => Promise<Log>) => {
+  const createInBatch = batchCalls((requests: readonly LogRequest[]) =>
+    createLogBatch(db, requests),
+  );
+  return async (userId, input) => {
+    const log = await createInBatch({ userId, input }).catch((error: Error) => {
+      if (isDatabaseUnavailable(error)) {
+        throw error;
+      }
+      // Another request may have caused the error, so this one is repeated alone.
+      return undefined;
+    });
+    return log ?? createLog(db, userId, input);
+  };
+};

@@ -15,7 +15,7 @@ export const setDirectRating = (
       stars,
       givenAt: new Date().toISOString(),
     });
-    await saveRatingChanges(transaction, userId, [{ albumId, rating }]);
+    await saveRatingChanges(transaction, [{ userId, albumId, rating }]);
     return rating;
   });
 
@@ -26,5 +26,5 @@ export const deleteRating = (
   albumId: string,
 ): Promise<void> =>
   runUserTransaction(db, userId, transaction =>
-    saveRatingChanges(transaction, userId, [{ albumId, rating: null }]),
+    saveRatingChanges(transaction, [{ userId, albumId, rating: null }]),
   );

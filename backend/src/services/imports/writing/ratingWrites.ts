@@ -90,10 +90,10 @@ export const importRatings = async (
   `.execute(transaction);
   await saveRatingChanges(
     transaction,
-    userId,
     proposals
       .filter(proposal => proposal.existingStars === null)
       .map(proposal => ({
+        userId,
         albumId: proposal.albumId,
         rating: resolveRating(proposal),
       })),
