@@ -5,7 +5,7 @@ import { AppError, createValidationError } from '../../core/errors';
 import {
   assertNotSuspended,
   assertOnboarded,
-  type CallerLoader,
+  loadCaller,
 } from '../../services/auth/callers';
 import { markMessagesRead, sendMessage } from '../../services/chat/messages';
 import type { AppContext } from '../../services/context';
@@ -24,13 +24,12 @@ const AUTHENTICATION_TIMEOUT_MS = 10_000;
 interface Dependencies {
   context: AppContext;
   hub: SocketHub;
-  loadCaller: CallerLoader;
   consumeWriteLimit(userId: string): Promise<void>;
 }
 
 /** Returns the session id. */
 const authenticateSocket = async (
-  { context, hub, loadCaller }: Dependencies,
+  { context, hub }: Dependencies,
   socket: WebSocket,
   frame: ClientFrame,
 ): Promise<string> => {
@@ -41,16 +40,17 @@ const authenticateSocket = async (
     );
   }
   const caller = await loadCaller(
+    context.db,
     context.tokenCodec.verifyAccessToken(frame.accessToken),
   );
   assertOnboarded(caller);
   await hub.addSocket(socket, caller);
   // The session may have ended before the hub could deliver its disconnect event.
-  return (await loadCaller(caller.sessionId)).sessionId;
+  return (await loadCaller(context.db, caller.sessionId)).sessionId;
 };
 
 const handleFrame = async (
-  { context, loadCaller, consumeWriteLimit }: Dependencies,
+  { context, consumeWriteLimit }: Dependencies,
   sessionId: string,
   frame: ClientFrame,
 ): Promise<void> => {
@@ -59,7 +59,7 @@ const handleFrame = async (
       type: 'must not be "auth" after authentication',
     });
   }
-  const { userId, status } = await loadCaller(sessionId);
+  const { userId, status } = await loadCaller(context.db, sessionId);
   await consumeWriteLimit(userId);
   if (frame.type === 'message.send') {
     assertNotSuspended(status);

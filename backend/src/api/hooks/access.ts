@@ -5,8 +5,7 @@ import {
   assertNotSuspended,
   assertOnboarded,
   type Caller,
-  type CallerLoader,
-  createCallerLoader,
+  loadCaller,
 } from '../../services/auth/callers';
 import type { AppContext } from '../../services/context';
 import { createWriteLimiter } from '../../services/rateLimits';
@@ -30,7 +29,6 @@ declare module 'fastify' {
   }
 
   interface FastifyInstance {
-    loadCaller: CallerLoader;
     consumeWriteLimit(userId: string): Promise<void>;
   }
 
@@ -60,7 +58,6 @@ export const registerAccessControl = (
   server: ApiServer,
   context: AppContext,
 ): void => {
-  server.decorate('loadCaller', createCallerLoader(context.db));
   server.decorate('consumeWriteLimit', createWriteLimiter());
   server.decorateRequest('caller');
   server.decorateRequest('viewerId', null);
@@ -72,7 +69,8 @@ export const registerAccessControl = (
       return;
     }
 
-    const caller = await server.loadCaller(
+    const caller = await loadCaller(
+      context.db,
       context.tokenCodec.verifyAccessToken(readBearerToken(request)),
     );
     request.caller = caller;

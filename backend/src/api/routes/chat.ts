@@ -5,7 +5,7 @@ import { createSocketHub } from '../chat/socketHub';
 import type { RouteRegistrar } from '../types';
 
 export const registerChatRoutes: RouteRegistrar = (server, context) => {
-  const { loadCaller, consumeWriteLimit } = server;
+  const { consumeWriteLimit } = server;
   const hub = createSocketHub(context.databaseUrl);
   server.addHook('onClose', hub.close);
 
@@ -20,10 +20,7 @@ export const registerChatRoutes: RouteRegistrar = (server, context) => {
     },
     wsHandler: socket => {
       startHeartbeat(socket);
-      return serveSocket(
-        { context, hub, loadCaller, consumeWriteLimit },
-        socket,
-      );
+      return serveSocket({ context, hub, consumeWriteLimit }, socket);
     },
   });
 };

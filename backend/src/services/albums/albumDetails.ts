@@ -2,8 +2,9 @@ import type { AlbumDetails } from '@fullspin/contract/albumDetails';
 import { STAR_VALUES } from '@fullspin/contract/stars';
 
 import { createNotFoundError } from '../../core/errors';
+import { precompileBatchedQuery } from '../../db/batchedQuery';
 import type { Database } from '../../db/database';
-import { type Bindables, precompileQuery } from '../../db/precompiledQuery';
+import type { Bindables } from '../../db/precompiledQuery';
 import { ALBUM_COLUMNS, mapAlbumRow } from '../rows/albumRow';
 import { mapRatingRow, RATING_COLUMNS } from '../rows/ratingRow';
 
@@ -11,7 +12,8 @@ const HISTOGRAM_COLUMNS = STAR_VALUES.map(
   stars => `star_${stars}_count` as const,
 );
 
-const loadAlbumRows = precompileQuery(
+const loadAlbumRows = precompileBatchedQuery(
+  { valueTypes: { viewerId: 'uuid', albumId: 'bigint' } },
   (
     db,
     {
@@ -48,11 +50,11 @@ export const getAlbumDetails = async (
     throw createNotFoundError('Album');
   }
   return {
-    ...mapAlbumRow(row),
     trackCount: row.track_count,
     ratingSum: row.rating_sum ?? 0,
     ratingCount: row.rating_count ?? 0,
     histogram: HISTOGRAM_COLUMNS.map(column => row[column] ?? 0),
     viewerRating: mapRatingRow(row),
+    ...mapAlbumRow(row),
   };
 };

@@ -1,10 +1,9 @@
 import type { Profile } from '@fullspin/contract/profiles';
-import DataLoader from 'dataloader';
-import { sql } from 'kysely';
 
 import { AppError } from '../../core/errors';
+import { precompileBatchedQuery } from '../../db/batchedQuery';
 import type { Database } from '../../db/database';
-import { type Bindables, precompileQuery } from '../../db/precompiledQuery';
+import type { Bindables } from '../../db/precompiledQuery';
 
 /** The authenticated sender of a request. `role` and `status` are null before onboarding. */
 export interface Caller {
@@ -43,8 +42,9 @@ export const assertOnboarded = (caller: Caller): void => {
   }
 };
 
-const loadCallers = precompileQuery(
-  (db, { sessionIds }: Bindables<{ sessionIds: readonly string[] }>) =>
+const loadCallerRows = precompileBatchedQuery(
+  { valueTypes: { sessionId: 'uuid' } },
+  (db, { sessionId }: Bindables<{ sessionId: string }>) =>
     db
       .selectFrom('sessions')
       .leftJoin('profiles', 'profiles.id', 'sessions.user_id')
@@ -54,30 +54,18 @@ const loadCallers = precompileQuery(
         'role',
         'status',
       ])
-      .where(sql<boolean>`sessions.id = any(${sessionIds})`),
+      .where('sessions.id', '=', sessionId),
 );
 
-export type CallerLoader = (sessionId: string) => Promise<Caller>;
-
-/**
- * Creates a loader that reads the session on every call, so that sign-out and suspension apply
- * immediately. The calls of one event loop iteration share a query, which starts after all of them.
- */
-export const createCallerLoader = (db: Database): CallerLoader => {
-  const loader = new DataLoader<string, Caller>(
-    async sessionIds => {
-      const callers = await loadCallers(db, { sessionIds });
-      return sessionIds.map(
-        sessionId =>
-          callers.find(caller => caller.sessionId === sessionId) ??
-          new AppError('unauthenticated', 'The session has ended'),
-      );
-    },
-    { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 },
-  );
-  return async sessionId => {
-    const caller = await loader.load(sessionId);
-    assertNotDeleting(caller.status);
-    return caller;
-  };
+/** Reads the session on every call, so that sign-out and suspension apply immediately. */
+export const loadCaller = async (
+  db: Database,
+  sessionId: string,
+): Promise<Caller> => {
+  const [caller] = await loadCallerRows(db, { sessionId });
+  if (!caller) {
+    throw new AppError('unauthenticated', 'The session has ended');
+  }
+  assertNotDeleting(caller.status);
+  return caller;
 };

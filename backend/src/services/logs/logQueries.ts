@@ -16,8 +16,9 @@ import {
   LATEST_SORT_KEY,
 } from '../../core/cursors';
 import { createNotFoundError } from '../../core/errors';
+import { PAGE_BATCH_SIZE, precompileBatchedQuery } from '../../db/batchedQuery';
 import type { Database } from '../../db/database';
-import { type Bindables, precompileQuery } from '../../db/precompiledQuery';
+import type { Bindables } from '../../db/precompiledQuery';
 import type { Tables } from '../../db/tables';
 import { LOG_COLUMNS, type LogRow, mapLogRow } from '../rows/logRow';
 import { isNotHidden, type ViewerId } from '../visibility';
@@ -87,7 +88,19 @@ const selectLogPage = (
     .orderBy('logs.sequence_number', 'desc')
     .limit(values.rowCount);
 
-const loadLogPageRows = precompileQuery(selectLogPage);
+const loadLogPageRows = precompileBatchedQuery(
+  {
+    valueTypes: {
+      viewerId: 'uuid',
+      ownerId: 'uuid',
+      listenedOn: 'date',
+      sequenceNumber: 'bigint',
+      rowCount: 'integer',
+    },
+    maxBatchSize: PAGE_BATCH_SIZE,
+  },
+  selectLogPage,
+);
 
 interface LogPageRequest extends PageQuery {
   viewerId: string | null;
