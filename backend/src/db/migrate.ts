@@ -23,7 +23,7 @@ const assertUsableDatabase = async (db: Database): Promise<void> => {
   }
 };
 
-const getMigrations = async (): Promise<Record<string, Migration>> =>
+export const getMigrations = async (): Promise<Record<string, Migration>> =>
   Object.fromEntries(
     Object.entries(MIGRATION_SCRIPTS).map(([name, script]) => [
       name,

@@ -1,3 +1,4 @@
+import { refreshAlbumCounts } from '../services/artists/artistDetails';
 import { indexQueuedEntries } from '../services/search/searchQueue';
 import { refreshSearchRanks } from '../services/search/searchRanks';
 import type { JobDefinition } from './types';
@@ -12,5 +13,11 @@ export const CATALOGUE_JOBS: JobDefinition[] = [
     name: 'refresh_search_ranks',
     schedule: '40 * * * *',
     run: ({ db }) => refreshSearchRanks(db),
+  },
+  {
+    // An interrupted catalogue import has not refreshed the counts itself.
+    name: 'refresh_album_counts',
+    schedule: '50 * * * *',
+    run: ({ db }) => refreshAlbumCounts(db),
   },
 ];

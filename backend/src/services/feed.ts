@@ -1,12 +1,15 @@
 import type { FeedItem } from '@fullspin/contract/feed';
 import type { ListSummary } from '@fullspin/contract/lists';
 import type { Page, PageQuery } from '@fullspin/contract/pages';
-import { type Nullable, type RawBuilder, sql } from 'kysely';
+import { type Nullable, type RawBuilder, type Selectable, sql } from 'kysely';
 import { z } from 'zod';
 
 import { buildPage, cursorBigintSchema, decodeCursor } from '../core/cursors';
+import { PAGE_BATCH_SIZE, precompileBatchedQuery } from '../db/batchedQuery';
 import type { Database } from '../db/database';
-import { type Bindables, precompileQuery } from '../db/precompiledQuery';
+import { lookUpRow } from '../db/lookUpRow';
+import type { Bindables } from '../db/precompiledQuery';
+import type { Tables } from '../db/tables';
 import { loadListSummaries } from './lists/listQueries';
 import { isLikedBy } from './reviews/likes';
 import { LOG_COLUMNS, type LogRow, mapLogRow } from './rows/logRow';
@@ -30,56 +33,62 @@ interface FeedValues {
 }
 
 /**
- * Selects an array of the latest `count` activity ids below `beforeId`. Only the `count`
- * most recently active followees can contribute, so each other followee costs one index probe.
+ * A subquery of the latest `count` activities below `beforeId`. Only the `count` most
+ * recently active followees can contribute, so each other followee costs one index probe.
  */
-const selectActivityIds = ({
+const selectActivities = ({
   viewerId,
   beforeId,
   count,
-}: Bindables<FeedValues>): RawBuilder<string[]> => {
-  const followeeActivityIds = sql`
-    select id from activities
+}: Bindables<FeedValues>): RawBuilder<Selectable<Tables['activities']>> => {
+  const followeeActivities = sql`
+    select * from activities
     where actor_id = followees.followee_id and id < ${beforeId}
       and activities.followee_id is null
       and (list_id is null or (select ${isListStateVisible(viewerId)} from lists where lists.id = list_id))`;
   // If there are `count` contributors, their latest activities fill the page, so no earlier one is read.
   const minId = sql`(select case when count(*) = ${count} then min(latest_id) else 0 end from contributors)`;
-  return sql`array(
+  return sql`(
     with contributors as (
-      select followee_id, latest.id as latest_id
+      select followees.followee_id, latest.id as latest_id
       from ${selectFollowees(viewerId)} as followees,
-        lateral (${followeeActivityIds} order by id desc limit 1) as latest
+        lateral (${followeeActivities} order by id desc limit 1) as latest
       order by latest.id desc limit ${count}
     )
-    select latest.id
+    select latest.*
     from contributors as followees,
-      lateral (${followeeActivityIds} and id >= ${minId} order by id desc limit ${count}) as latest
+      lateral (${followeeActivities} and id >= ${minId} order by id desc limit ${count}) as latest
     order by latest.id desc limit ${count}
   )`;
 };
 
-const loadFeedRows = precompileQuery((db, values: Bindables<FeedValues>) =>
-  db
-    .selectFrom('activities')
-    .innerJoin('profiles', 'profiles.id', 'activities.actor_id')
-    .leftJoin('logs', 'logs.id', 'activities.log_id')
-    .leftJoin('albums', 'albums.id', 'logs.album_id')
-    .leftJoin('reviews', join =>
-      join
-        .onRef('reviews.log_id', '=', 'logs.id')
-        .on(isNotHidden(values.viewerId, 'reviews')),
-    )
-    .select([
-      'activities.id as activity_id',
-      'activities.created_at as activity_created_at',
-      'activities.list_id',
-      ...USER_COLUMNS,
-      ...LOG_COLUMNS,
-      isLikedBy(values.viewerId).as('is_liked'),
-    ])
-    .where(sql<boolean>`activities.id = any(${selectActivityIds(values)})`)
-    .orderBy('activities.id', 'desc'),
+const loadFeedRows = precompileBatchedQuery(
+  {
+    valueTypes: { viewerId: 'uuid', beforeId: 'bigint', count: 'integer' },
+    maxBatchSize: PAGE_BATCH_SIZE,
+  },
+  (db, values: Bindables<FeedValues>) =>
+    db
+      .selectFrom(selectActivities(values).as('activities'))
+      .crossJoinLateral(lookUpRow('profiles', sql`id = activities.actor_id`))
+      .leftJoinLateral(lookUpRow('logs', sql`id = activities.log_id`), join =>
+        join.onTrue(),
+      )
+      .leftJoinLateral(lookUpRow('albums', sql`id = logs.album_id`), join =>
+        join.onTrue(),
+      )
+      .leftJoinLateral(lookUpRow('reviews', sql`log_id = logs.id`), join =>
+        join.on(isNotHidden(values.viewerId, 'reviews')),
+      )
+      .select([
+        'activities.id as activity_id',
+        'activities.created_at as activity_created_at',
+        'activities.list_id',
+        ...USER_COLUMNS,
+        ...LOG_COLUMNS,
+        isLikedBy(values.viewerId).as('is_liked'),
+      ])
+      .orderBy('activities.id', 'desc'),
 );
 
 const hasLog = (row: FeedRow): row is FeedRow & LogRow => row.log_id !== null;

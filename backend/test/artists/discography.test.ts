@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { refreshAlbumCounts } from '../../src/services/artists/artistDetails';
 import { createAlbum } from '../support/albumFactory';
 import { createDiscography } from '../support/diaryFactory';
 import { createMember, postLog } from '../support/factories';
@@ -66,6 +67,29 @@ test('500 albums of one year each appear once', async () => {
   const albums = await getAlbums(member, discography.artistId, 100);
 
   expect(albums.map(({ id }) => id)).toEqual(discography.albumIds);
+});
+
+test("an artist with a stored album count includes the viewer's additions and ratings", async () => {
+  const discography = await createDiscography(api, 1000);
+  const { name } = await getArtist(member, discography.artistId);
+  const { body: addedAlbum } = await member.post('/catalogue/albums', {
+    artistName: name,
+    title: 'Rehearsal Tape',
+  });
+  await postLog(member, addedAlbum, { stars: 2 });
+  await postLog(member, { id: discography.albumIds[999] }, { stars: 4 });
+
+  await refreshAlbumCounts(api.db);
+
+  expect(
+    await api.db.selectFrom('large_discographies').selectAll().execute(),
+  ).toEqual([{ artist_id: discography.artistId, album_count: 1000 }]);
+  expect(await getArtist(member, discography.artistId)).toEqual({
+    id: discography.artistId,
+    name,
+    albumCount: 1001,
+    viewerStars: { [addedAlbum.id]: 2, [discography.albumIds[999]]: 4 },
+  });
 });
 
 test('an unknown artist is a 404', async () => {

@@ -3,10 +3,8 @@ import { artistDetailsSchema } from '@fullspin/contract/artists';
 import { catalogueIdParamsSchema } from '@fullspin/contract/ids';
 import { createPageSchema, pageQuerySchema } from '@fullspin/contract/pages';
 
-import {
-  getArtistDetails,
-  listArtistAlbums,
-} from '../../services/artists/discography';
+import { getArtistDetails } from '../../services/artists/artistDetails';
+import { listArtistAlbums } from '../../services/artists/discography';
 import type { RouteRegistrar } from '../types';
 
 export const registerArtistRoutes: RouteRegistrar = (server, { db }) => {

@@ -7,6 +7,7 @@ import social from './006-social';
 import chat from './007-chat';
 import reports from './008-reports';
 import imports from './009-imports';
+import readIndexes from './011-read-indexes';
 
 /** SQL scripts by migration name, applied in name order. A released script is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -19,4 +20,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '007-chat': chat,
   '008-reports': reports,
   '009-imports': imports,
+  '011-read-indexes': readIndexes,
 };

@@ -7,9 +7,11 @@ import type { AppContext } from '../context';
 import { sendNotification } from '../notifications/sendNotification';
 import { isReviewVisible, type ViewerId } from '../visibility';
 
-/** True if the viewer likes the row of `reviews`. */
+/** True if the viewer likes the row of `reviews`. With EXISTS, the planner would load all of the viewer's likes. */
 export const isLikedBy = (viewerId: ViewerId): RawBuilder<boolean> =>
-  sql`exists (select from review_likes where review_id = reviews.id and user_id = ${viewerId})`;
+  sql`coalesce(reviews.like_count > 0 and (
+    select true from review_likes where review_id = reviews.id and user_id = ${viewerId}
+  ), false)`;
 
 /** Returns the change in the like count: 1, -1, or 0 if the like was already in that state. */
 const writeLike = async (
