@@ -137,7 +137,7 @@ test('an unmatched album is moved to a catalogue album by search', async ({
   await app.open('/settings/import', member);
 
   await page.getByRole('button', { name: 'Match Trsut' }).tap();
-  await page.getByRole('button', { name: /Trust/ }).tap();
+  await page.getByRole('button', { name: /^Trust/ }).tap();
   await page.getByRole('button', { name: 'Move' }).tap();
 
   await expect(getFinishedHeading(page)).toBeVisible();

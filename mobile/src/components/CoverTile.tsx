@@ -11,11 +11,8 @@ import {
   RADII,
   SPACING,
 } from '../constants/theme';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { joinDetails } from '../utils/albums';
 import AppText from './AppText';
-import Cover from './Cover';
-import Touchable from './Touchable';
+import CoverButton from './CoverButton';
 
 export const GRID_COLUMN_COUNT = 3;
 const TILE_PADDING = 1;
@@ -25,40 +22,35 @@ interface Props {
   stars: number | null;
 }
 
-/** A cell of a full-width cover grid. It opens the Album screen. */
+/** A cell of a full-width cover grid. */
 const CoverTile = ({ album, stars }: Props): ReactElement => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { width } = useSafeAreaFrame();
 
   return (
-    <Touchable
-      aria-label={joinDetails([
-        album.title,
-        album.artistName,
-        stars !== null && t('common.stars', { count: stars }),
-      ])}
-      onPress={() => navigation.navigate('Album', { albumId: album.id })}
-      style={styles.tile}
-    >
-      <Cover
+    <View style={styles.tile}>
+      <CoverButton
         album={album}
         size={width / GRID_COLUMN_COUNT - TILE_PADDING * 2}
         radius={0}
-      />
-      {stars !== null && (
-        <View style={styles.badge}>
-          <Star color={COLORS.star} fill={COLORS.star} size={12} />
-          <AppText
-            variant="time"
-            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
-            isBold
-          >
-            {stars}
-          </AppText>
-        </View>
-      )}
-    </Touchable>
+        detail={
+          stars === null ? undefined : t('common.stars', { count: stars })
+        }
+      >
+        {stars !== null && (
+          <View aria-hidden style={styles.badge}>
+            <Star color={COLORS.star} fill={COLORS.star} size={12} />
+            <AppText
+              variant="time"
+              maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+              isBold
+            >
+              {stars}
+            </AppText>
+          </View>
+        )}
+      </CoverButton>
+    </View>
   );
 };
 
@@ -77,5 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxs,
     borderRadius: RADII.pill,
     backgroundColor: COLORS.backdrop,
+    pointerEvents: 'none',
   },
 });

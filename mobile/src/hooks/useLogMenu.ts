@@ -1,6 +1,4 @@
 import type { Log } from '@fullspin/contract/logs';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import MessageSquareX from 'lucide-react-native/icons/message-square-x';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -10,42 +8,35 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { refreshAlbumHistory } from '../redux/albumHistory';
-import { selectListenLaterItem } from '../redux/listenLater';
 import { useAppNavigation } from './useAppNavigation';
-import { useAppStore } from './useAppStore';
+import { useAppDispatch } from './useAppStore';
+import { useBookmarkOption } from './useBookmarkOption';
 import { useDeleteLog } from './useDeleteLog';
 import { useDeleteReview } from './useDeleteReview';
 import { useDialog } from './useDialog';
 import { useLogSheet } from './useLogSheet';
 import { useRequireMember } from './useRequireMember';
-import { useToggleBookmark } from './useToggleBookmark';
 
 /** Returns a function that opens the menu of one of the user's own logs. */
 export const useLogMenu = (): ((log: Log) => Promise<void>) => {
   const { t } = useTranslation();
-  const { dispatch, getState } = useAppStore();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const requireMember = useRequireMember();
   const { showMenu } = useDialog();
   const { editLog } = useLogSheet();
   const deleteLog = useDeleteLog();
   const deleteReview = useDeleteReview();
-  const toggleBookmark = useToggleBookmark();
+  const getBookmarkOption = useBookmarkOption();
 
   return useCallback(
     async log => {
       const { album, review, stars } = log;
       // Loads while the menu is open: the deletion's confirmation depends on the other logs.
       const historyRefresh = dispatch(refreshAlbumHistory(album.id));
-      const isBookmarked =
-        selectListenLaterItem(getState(), album.id) !== undefined;
       const runAction = await showMenu<() => void>(album.title, [
         { label: t('log.editLog'), icon: Pencil, value: () => editLog(log) },
-        {
-          label: t(isBookmarked ? 'listenLater.remove' : 'listenLater.add'),
-          icon: isBookmarked ? BookmarkX : Bookmark,
-          value: () => toggleBookmark(album),
-        },
+        getBookmarkOption(album),
         {
           label: t('album.shareStory'),
           icon: Share,
@@ -82,12 +73,11 @@ export const useLogMenu = (): ((log: Log) => Promise<void>) => {
       deleteReview,
       dispatch,
       editLog,
-      getState,
+      getBookmarkOption,
       navigation,
       requireMember,
       showMenu,
       t,
-      toggleBookmark,
     ],
   );
 };

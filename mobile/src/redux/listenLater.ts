@@ -57,6 +57,11 @@ export const selectListenLaterItem = (
   albumId: string,
 ): ListenLaterItem | undefined => selectItemsByAlbumId(state).get(albumId);
 
+export const selectIsBookmarked = (
+  state: RootState,
+  albumId: string,
+): boolean => selectItemsByAlbumId(state).has(albumId);
+
 /** Returns the whole list with the user's unsent changes, newest first. */
 export const selectListenLaterItems = createSelector(
   [selectItemsByAlbumId],

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import AlbumRow from '../components/AlbumRow';
 import AgreementCard from '../components/compare/AgreementCard';
 import NamedStars from '../components/compare/NamedStars';
-import BookmarkButton from '../components/listenLater/BookmarkButton';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import { usePagedResource } from '../hooks/usePagedResource';
@@ -31,10 +30,7 @@ const CompareScreen = ({
           comparison && <AgreementCard comparison={comparison} />
         }
         renderItem={({ item }) => (
-          <AlbumRow
-            album={item.album}
-            trailing={<BookmarkButton album={item.album} />}
-          >
+          <AlbumRow album={item.album}>
             <NamedStars name={t('compare.you')} stars={item.viewerStars} />
             {comparison && (
               <NamedStars

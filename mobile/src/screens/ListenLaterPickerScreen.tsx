@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import AlbumRow from '../components/AlbumRow';
-import BookmarkButton from '../components/listenLater/BookmarkButton';
 import Screen from '../components/Screen';
 import AlbumPicker from '../components/search/AlbumPicker';
 
@@ -13,9 +12,7 @@ const ListenLaterPickerScreen = (): ReactElement => {
     <Screen title={t('listenLater.addAlbums')}>
       <AlbumPicker
         searchLabel={t('listenLater.searchCatalogue')}
-        renderRow={album => (
-          <AlbumRow album={album} trailing={<BookmarkButton album={album} />} />
-        )}
+        renderRow={album => <AlbumRow album={album} />}
       />
     </Screen>
   );

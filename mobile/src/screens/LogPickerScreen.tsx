@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import AlbumRow from '../components/AlbumRow';
-import BookmarkButton from '../components/listenLater/BookmarkButton';
 import SuggestedAlbums from '../components/log/SuggestedAlbums';
 import Screen from '../components/Screen';
 import AlbumSearchResults from '../components/search/AlbumSearchResults';
@@ -26,7 +25,6 @@ const LogPickerScreen = ({
   ): ReactElement => (
     <AlbumRow
       album={album}
-      trailing={<BookmarkButton album={album} />}
       onPress={() =>
         openLogSheet({
           subject: { type: 'newLog', album },

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import AlbumRow from '../components/AlbumRow';
 import EmptyState from '../components/EmptyState';
-import BookmarkButton from '../components/listenLater/BookmarkButton';
 import ListActions from '../components/lists/ListActions';
 import ListHeading from '../components/lists/ListHeading';
 import RankedCover from '../components/lists/RankedCover';
@@ -33,7 +32,6 @@ const RankingScreen = ({
           <AlbumRow
             album={item}
             leading={<RankedCover album={item} index={index} />}
-            trailing={<BookmarkButton album={item} />}
           />
         )}
         ListHeaderComponent={list && <ListHeading list={list} />}

@@ -26,6 +26,7 @@ const ListenRow = ({ log, searchTerms }: Props): ReactElement => {
   return (
     <AlbumRow
       album={log.album}
+      hasBookmark={false}
       leading={
         <>
           <ListenDay date={log.listenedOn} />

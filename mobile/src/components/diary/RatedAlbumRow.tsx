@@ -7,7 +7,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { toLocalDate } from '../../utils/dates';
 import AlbumRow from '../AlbumRow';
 import AppText from '../AppText';
-import BookmarkButton from '../listenLater/BookmarkButton';
 import Stars from '../Stars';
 
 interface Props {
@@ -17,14 +16,7 @@ interface Props {
 const RatedAlbumRow = ({ rating }: Props): ReactElement => {
   const { formatShortDate } = useFormatters();
   return (
-    <AlbumRow
-      album={rating.album}
-      trailing={
-        <View style={styles.bookmark}>
-          <BookmarkButton album={rating.album} variant="icon" />
-        </View>
-      }
-    >
+    <AlbumRow album={rating.album}>
       <View style={styles.details}>
         <Stars value={rating.stars} />
         <AppText variant="time" color="secondary">
@@ -38,8 +30,6 @@ const RatedAlbumRow = ({ rating }: Props): ReactElement => {
 export default RatedAlbumRow;
 
 const styles = StyleSheet.create({
-  // The touch target extends into the row's edge padding.
-  bookmark: { marginRight: -SPACING.md },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

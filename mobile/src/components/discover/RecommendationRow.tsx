@@ -8,7 +8,6 @@ import { SPACING } from '../../constants/theme';
 import AlbumRow from '../AlbumRow';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
-import BookmarkButton from '../listenLater/BookmarkButton';
 
 interface Props {
   recommendation: Recommendation;
@@ -24,8 +23,7 @@ const RecommendationRow = ({
     <AlbumRow
       album={album}
       trailing={
-        <View style={styles.actions}>
-          <BookmarkButton album={album} />
+        <View style={styles.dismiss}>
           <IconButton
             icon={X}
             label={t('discover.dismissAlbum', { title: album.title })}
@@ -47,6 +45,6 @@ const RecommendationRow = ({
 export default RecommendationRow;
 
 const styles = StyleSheet.create({
-  // The last icon's touch target supplies part of the row's edge padding.
-  actions: { flexDirection: 'row', marginRight: -SPACING.row },
+  // The icon's touch target supplies part of the row's edge padding.
+  dismiss: { marginRight: -SPACING.row },
 });

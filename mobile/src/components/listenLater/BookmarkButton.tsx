@@ -7,14 +7,17 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useToggleBookmark } from '../../hooks/useToggleBookmark';
-import { selectListenLaterItem } from '../../redux/listenLater';
+import { selectIsBookmarked } from '../../redux/listenLater';
 import Button from '../Button';
 import IconButton from '../IconButton';
+import Touchable from '../Touchable';
+import BookmarkBadge from './BookmarkBadge';
 
 interface Props {
   album: Album;
-  variant?: 'icon' | 'button';
-  /** Applies to the `button` variant. */
+  /** `icon` is for a row, `badge` lies on a cover, and `button` has a text label. */
+  variant?: 'icon' | 'badge' | 'button';
+  /** Applies to the `badge` and `button` variants. */
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,31 +28,44 @@ const BookmarkButton = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const toggleBookmark = useToggleBookmark();
-  const savedItem = useAppSelector(state =>
-    selectListenLaterItem(state, album.id),
+  const isBookmarked = useAppSelector(state =>
+    selectIsBookmarked(state, album.id),
   );
 
   const label = t(
-    savedItem ? 'listenLater.removeAlbum' : 'listenLater.saveAlbum',
+    isBookmarked ? 'listenLater.removeAlbum' : 'listenLater.saveAlbum',
     { title: album.title },
   );
-  return variant === 'icon' ? (
-    <IconButton
-      icon={Bookmark}
-      label={label}
-      isFilled={savedItem !== undefined}
-      onPress={() => toggleBookmark(album)}
-    />
-  ) : (
-    <Button
-      icon={savedItem ? BookmarkCheck : Bookmark}
-      label={t(savedItem ? 'listenLater.saved' : 'tabs.ListenLater')}
-      accessibilityLabel={label}
-      variant="secondary"
-      onPress={() => toggleBookmark(album)}
-      style={style}
-    />
-  );
+  const handlePress = (): void => toggleBookmark(album);
+
+  switch (variant) {
+    case 'icon':
+      return (
+        <IconButton
+          icon={Bookmark}
+          label={label}
+          isFilled={isBookmarked}
+          onPress={handlePress}
+        />
+      );
+    case 'badge':
+      return (
+        <Touchable aria-label={label} onPress={handlePress} style={style}>
+          <BookmarkBadge isFilled={isBookmarked} />
+        </Touchable>
+      );
+    case 'button':
+      return (
+        <Button
+          icon={isBookmarked ? BookmarkCheck : Bookmark}
+          label={t(isBookmarked ? 'listenLater.saved' : 'tabs.ListenLater')}
+          accessibilityLabel={label}
+          variant="secondary"
+          onPress={handlePress}
+          style={style}
+        />
+      );
+  }
 };
 
 export default memo(BookmarkButton);

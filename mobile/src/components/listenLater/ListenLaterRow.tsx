@@ -81,6 +81,7 @@ const ListenLaterRow = ({ item }: Props): ReactElement => {
     >
       <AlbumRow
         album={album}
+        hasBookmark={false}
         onPress={openAlbum}
         trailing={
           <View style={styles.actions}>

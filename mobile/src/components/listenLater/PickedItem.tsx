@@ -11,6 +11,7 @@ import { useLogSheet } from '../../hooks/useLogSheet';
 import Button from '../Button';
 import Touchable from '../Touchable';
 import AlbumSummary from './AlbumSummary';
+import BookmarkButton from './BookmarkButton';
 import ItemCaption from './ItemCaption';
 
 interface Props {
@@ -39,13 +40,17 @@ const PickedItem = ({
       aria-label={t('listenLater.pickTitle')}
       style={styles.pick}
     >
-      <Touchable
-        onPress={() => navigation.navigate('Album', { albumId: album.id })}
-      >
-        <AlbumSummary album={album}>
-          <ItemCaption item={item} />
-        </AlbumSummary>
-      </Touchable>
+      <View style={styles.album}>
+        <Touchable
+          onPress={() => navigation.navigate('Album', { albumId: album.id })}
+          style={styles.fill}
+        >
+          <AlbumSummary album={album}>
+            <ItemCaption item={item} />
+          </AlbumSummary>
+        </Touchable>
+        <BookmarkButton album={album} />
+      </View>
       <View style={styles.buttons}>
         <Button
           label={t('listenLater.another')}
@@ -53,13 +58,13 @@ const PickedItem = ({
           variant="secondary"
           isDisabled={!canPickAnother}
           onPress={onPickAnother}
-          style={styles.button}
+          style={styles.fill}
         />
         <Button
           label={t('log.log')}
           icon={Plus}
           onPress={() => logAlbum(album)}
-          style={styles.button}
+          style={styles.fill}
         />
       </View>
     </View>
@@ -70,6 +75,7 @@ export default PickedItem;
 
 const styles = StyleSheet.create({
   pick: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xxs },
+  album: { flexDirection: 'row', alignItems: 'center' },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -15,10 +15,11 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { usePagedResource } from '../../hooks/usePagedResource';
 import { artistsApi } from '../../redux/api/artists';
 import AppText from '../AppText';
+import Cover from '../Cover';
 import InlineRetry from '../InlineRetry';
 import LoadingState from '../LoadingState';
 import AlbumSortGrid from './AlbumSortGrid';
-import CaptionedCover, { CAPTION_HEIGHT } from './CaptionedCover';
+import CoverCaption, { CAPTION_HEIGHT } from './CoverCaption';
 import SortableButton from './SortableButton';
 
 const COVER_SIZE = 72;
@@ -99,8 +100,10 @@ const AlbumPool = ({
               <SortableButton
                 label={album.title}
                 onPress={() => onPress(album)}
+                style={styles.album}
               >
-                <CaptionedCover album={album} size={COVER_SIZE} />
+                <Cover album={album} size={COVER_SIZE} />
+                <CoverCaption title={album.title} />
               </SortableButton>
             )}
           />
@@ -126,6 +129,7 @@ const AlbumPool = ({
 export default AlbumPool;
 
 const styles = StyleSheet.create({
+  album: { width: COVER_SIZE },
   padded: { paddingHorizontal: SPACING.lg },
   empty: { paddingBottom: SPACING.md },
 });

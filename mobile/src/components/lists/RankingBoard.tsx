@@ -12,6 +12,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import type { SortableGridRenderItem } from 'react-native-sortables';
 
 import { SPACING } from '../../constants/theme';
+import { useBookmarkOption } from '../../hooks/useBookmarkOption';
 import { useDialog } from '../../hooks/useDialog';
 import { insertAlbum, removeAlbum } from '../../utils/listEdits';
 import AppText from '../AppText';
@@ -36,6 +37,7 @@ const RankingBoard = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { showMenu } = useDialog();
+  const getBookmarkOption = useBookmarkOption();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
   const openMenu = useCallback(
@@ -53,22 +55,22 @@ const RankingBoard = ({
       ].filter(
         ({ value }) => value !== index && value >= 0 && value <= lastIndex,
       );
-      const choice = await showMenu<number | 'remove'>(album.title, [
-        ...moves,
+      const runAction = await showMenu<() => void>(album.title, [
+        ...moves.map(move => ({
+          ...move,
+          value: () => onChange(insertAlbum(albums, album, move.value)),
+        })),
+        getBookmarkOption(album),
         {
-          value: 'remove',
+          value: () => onChange(removeAlbum(albums, album)),
           label: t('common.remove'),
           icon: Trash,
           isDestructive: true,
         },
       ]);
-      if (choice === 'remove') {
-        onChange(removeAlbum(albums, album));
-      } else if (choice !== undefined) {
-        onChange(insertAlbum(albums, album, choice));
-      }
+      runAction?.();
     },
-    [albums, onChange, showMenu, t],
+    [albums, getBookmarkOption, onChange, showMenu, t],
   );
 
   // Memoized, so that typing the name does not render every row again.

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import Touchable from '../Touchable';
-import CaptionedCover from './CaptionedCover';
+import CoverButton from '../CoverButton';
+import CoverCaption from './CoverCaption';
 import TierLabel from './TierLabel';
 import type { TierLayout } from './useTierLayout';
 
@@ -19,7 +18,6 @@ interface Props {
 const TierRow = ({ tier, layout }: Props): ReactElement => {
   const { index, label, albums } = tier;
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
 
   return (
     <View
@@ -30,12 +28,9 @@ const TierRow = ({ tier, layout }: Props): ReactElement => {
       <TierLabel label={label} tierIndex={index} width={layout.labelWidth} />
       <View style={styles.albums}>
         {albums.map(album => (
-          <Touchable
-            key={album.id}
-            onPress={() => navigation.navigate('Album', { albumId: album.id })}
-          >
-            <CaptionedCover album={album} size={layout.coverSize} />
-          </Touchable>
+          <CoverButton key={album.id} album={album} size={layout.coverSize}>
+            <CoverCaption title={album.title} />
+          </CoverButton>
         ))}
       </View>
     </View>

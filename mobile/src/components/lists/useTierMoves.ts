@@ -3,6 +3,7 @@ import { LIMITS } from '@fullspin/contract/limits';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBookmarkOption } from '../../hooks/useBookmarkOption';
 import { useDialog } from '../../hooks/useDialog';
 import { useToast } from '../../hooks/useToast';
 import {
@@ -27,6 +28,7 @@ export const useTierMoves = (
   const { t } = useTranslation();
   const { showMenu } = useDialog();
   const showToast = useToast();
+  const getBookmarkOption = useBookmarkOption();
   const hoveredTargets = useRef(new Set<TierTarget>()).current;
 
   return useMemo(() => {
@@ -69,18 +71,29 @@ export const useTierMoves = (
       album: Album,
       source: TierTarget,
     ): Promise<void> => {
-      const target = await showMenu<TierTarget>(
-        album.title,
-        [
-          ...tiers.map(({ label }, value) => ({ value, label })),
-          { value: 'pool' as const, label: t('lists.pool') },
-        ].map(option => ({ ...option, isSelected: option.value === source })),
-      );
-      if (target !== undefined && target !== source) {
-        moveAlbum(album, target);
-      }
+      const moves = [
+        ...tiers.map(({ label }, target) => ({ target, label })),
+        { target: 'pool' as const, label: t('lists.pool') },
+      ].map(({ target, label }) => ({
+        label,
+        isSelected: target === source,
+        value: target === source ? undefined : () => moveAlbum(album, target),
+      }));
+      const runAction = await showMenu(album.title, [
+        ...moves,
+        getBookmarkOption(album),
+      ]);
+      runAction?.();
     };
 
     return { trackHover, dropAlbum, openMoveMenu };
-  }, [tiers, onChange, hoveredTargets, showMenu, showToast, t]);
+  }, [
+    tiers,
+    onChange,
+    getBookmarkOption,
+    hoveredTargets,
+    showMenu,
+    showToast,
+    t,
+  ]);
 };

@@ -5,12 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTileSize } from '../../hooks/useTileSize';
-import { joinDetails } from '../../utils/albums';
-import Cover from '../Cover';
+import CoverButton from '../CoverButton';
 import SectionTitle from '../SectionTitle';
-import Touchable from '../Touchable';
 
 interface Props {
   albums: Album[];
@@ -18,7 +15,6 @@ interface Props {
 
 const PinnedAlbums = ({ albums }: Props): ReactElement | null => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const coverSize = useTileSize(LIMITS.pinnedAlbumMaxCount);
   if (albums.length === 0) {
     return null;
@@ -29,13 +25,7 @@ const PinnedAlbums = ({ albums }: Props): ReactElement | null => {
       <SectionTitle title={t('profile.favouriteAlbums')} />
       <View style={styles.covers}>
         {albums.map(album => (
-          <Touchable
-            key={album.id}
-            aria-label={joinDetails([album.title, album.artistName])}
-            onPress={() => navigation.navigate('Album', { albumId: album.id })}
-          >
-            <Cover album={album} size={coverSize} />
-          </Touchable>
+          <CoverButton key={album.id} album={album} size={coverSize} />
         ))}
       </View>
     </View>
@@ -49,6 +39,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.lg,
   },
 });

@@ -2,7 +2,6 @@ import type { AlbumResult } from '@fullspin/contract/catalogue';
 import type { ReactElement } from 'react';
 
 import AlbumRow from '../AlbumRow';
-import BookmarkButton from '../listenLater/BookmarkButton';
 import LogButton from '../log/LogButton';
 import Stars from '../Stars';
 
@@ -11,15 +10,7 @@ interface Props {
 }
 
 const AlbumResultRow = ({ album }: Props): ReactElement => (
-  <AlbumRow
-    album={album}
-    trailing={
-      <>
-        <BookmarkButton album={album} variant="icon" />
-        <LogButton album={album} />
-      </>
-    }
-  >
+  <AlbumRow album={album} trailing={<LogButton album={album} />}>
     {album.viewerStars !== null && <Stars value={album.viewerStars} />}
   </AlbumRow>
 );
