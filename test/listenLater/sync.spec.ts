@@ -1,12 +1,15 @@
 import { createAlbum } from '../../backend/test/support/albumFactory';
 import {
+  createDiscography,
+  insertListenLaterItems,
+} from '../../backend/test/support/diaryFactory';
+import {
   createMember,
   updateProfileRow,
 } from '../../backend/test/support/factories';
 import { expect, test } from '../support/fixtures';
 import {
   chooseOption,
-  createMemberWithList,
   fetchItems,
   fetchTitles,
   getButton,
@@ -100,30 +103,25 @@ test.describe('on the Album screen', () => {
   });
 });
 
-test('500 albums open offline although the tab was never visited', async ({
+test('10,000 albums with notes open offline although the tab was never visited', async ({
   api,
   app,
   page,
 }) => {
   test.slow();
-  const member = await createMemberWithList(
-    api,
-    Array.from({ length: 500 }, (_, index) => ({
-      title: `Volume ${index + 1}`,
-      artistName: 'Various',
-    })),
-  );
-  const [{ album }] = await fetchItems(member);
-  await app.open(`/albums/${album.id}`, member);
+  const member = await createMember(api);
+  const { albumIds } = await createDiscography(api, 10_000);
+  await insertListenLaterItems(api, member, albumIds, '音'.repeat(200));
+  await app.open(`/albums/${albumIds[0]}`, member);
   await expect(
-    getButton(page, 'Remove Volume 500 from Listen Later'),
-  ).toBeVisible();
+    getButton(page, 'Remove Volume 1 from Listen Later'),
+  ).toBeVisible({ timeout: 60_000 });
   await app.goOffline();
 
   await app.open('/listen-later');
   await chooseOption(page, 'Sort', 'Oldest');
 
-  await expect(page.getByText('500 albums waiting')).toBeVisible();
+  await expect(page.getByText('10,000 albums waiting')).toBeVisible();
   await expect(getButton(page, 'Log Volume 1')).toBeInViewport();
   expect(await getRows(page).count()).toBeLessThan(40);
 });

@@ -34,3 +34,11 @@ export const insertRatings = (api, member, albumIds, stars) => {
     albumIds.map(albumId => ({ userId: member.id, albumId, rating })),
   );
 };
+
+/** Saves every album to Listen Later with `note`, a minute apart and the first album first. */
+export const insertListenLaterItems = (api, member, albumIds, note) =>
+  sql`
+    insert into listen_later_items (user_id, album_id, note, added_at)
+    select ${member.id}, album_id, ${note}, timestamptz '2024-01-01' + n * interval '1 minute'
+    from unnest(${albumIds}::bigint[]) with ordinality as album_ids (album_id, n)
+  `.execute(api.db);

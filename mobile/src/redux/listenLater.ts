@@ -2,13 +2,10 @@ import type { ListenLaterItem } from '@fullspin/contract/listenLater';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { sortItems } from '../utils/listenLaterView';
-import { getQueryKey } from './api/baseApi';
-import { getListenLater } from './api/listenLater';
+import { getListenLater, LISTEN_LATER_QUERY_KEY } from './api/listenLater';
 import { createWritesSelector } from './outbox/localWrites';
 import type { Write } from './outbox/outboxSlice';
 import type { RootState } from './types';
-
-const QUERY_KEY = getQueryKey(getListenLater.name, undefined);
 
 /** Applies `writes` to `items` by the server's rules, and indexes the result by album id. */
 export const projectListenLater = (
@@ -39,10 +36,11 @@ const selectQueryResult = getListenLater.select();
 
 const selectServerItems = (state: RootState): ListenLaterItem[] | undefined =>
   selectQueryResult(state).data ??
-  (state.offlineCache[QUERY_KEY]?.data as ListenLaterItem[] | undefined);
+  (state.offlineCache[LISTEN_LATER_QUERY_KEY]?.data as
+    ListenLaterItem[] | undefined);
 
 const selectItemWrites = createWritesSelector(
-  state => state.offlineCache[QUERY_KEY]?.syncedCount ?? 0,
+  state => state.offlineCache[LISTEN_LATER_QUERY_KEY]?.syncedCount ?? 0,
   operation => 'item' in operation,
 );
 

@@ -1,5 +1,7 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
+import { LISTEN_LATER_QUERY_KEY } from './api/listenLater';
+
 /** The bound on the cache's serialized size, in UTF-16 code units. */
 export const OFFLINE_CACHE_MAX_SIZE = 4_000_000;
 /** All keys are read in one SQLite statement, which binds at most 999 values before Android 12. */
@@ -19,12 +21,15 @@ export interface CachedResponse {
 /** The last response of each query, by query key. It outlives RTK Query's cache and the process. */
 export type OfflineCacheState = Record<string, CachedResponse>;
 
-/** Drops expired responses, then the oldest unpinned ones, until both bounds hold. */
+/**
+ * Drops expired responses, then the oldest unpinned ones, until both bounds hold.
+ * Listen Later must open whole offline, so it is always kept and counts towards neither bound.
+ */
 const evictResponses = (
-  cache: OfflineCacheState,
+  { [LISTEN_LATER_QUERY_KEY]: listenLater, ...responses }: OfflineCacheState,
   now: number,
 ): OfflineCacheState => {
-  const entriesByPriority = Object.entries(cache)
+  const entriesByPriority = Object.entries(responses)
     .filter(
       ([, response]) =>
         response.isPinned || now - response.savedAt < MAX_AGE_MS,
@@ -34,7 +39,9 @@ const evictResponses = (
         Number(b.isPinned) - Number(a.isPinned) || b.savedAt - a.savedAt,
     )
     .slice(0, MAX_RESPONSE_COUNT);
-  const retained: OfflineCacheState = {};
+  const retained: OfflineCacheState = listenLater
+    ? { [LISTEN_LATER_QUERY_KEY]: listenLater }
+    : {};
   let totalSize = 0;
   for (const [queryKey, response] of entriesByPriority) {
     if (totalSize + response.size <= OFFLINE_CACHE_MAX_SIZE) {

@@ -7,11 +7,6 @@ import type { RootState } from './types';
 
 const MAX_SAVED_PAGE_COUNT = 5;
 const RESPONSE_OVERHEAD_SIZE = 500;
-/** Android cannot read back a row that exceeds its 2 MB cursor window, which would block start-up. */
-const MAX_RESPONSE_BYTES = 1_900_000;
-
-// Hermes has it, and React Native's types omit it.
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 interface QueryAction {
   type: string;
@@ -71,10 +66,6 @@ export const offlineCacheMiddleware: Middleware<object, RootState> = ({
       const policy = meta.baseQueryMeta?.offlineCache;
       const data = policy === 'none' ? undefined : truncatePages(payload);
       const json = JSON.stringify(data) ?? '';
-      if (new TextEncoder().encode(json).length > MAX_RESPONSE_BYTES) {
-        dispatch(responseRemoved(queryKey));
-        return;
-      }
       const size = RESPONSE_OVERHEAD_SIZE + json.length;
       const response = {
         data,

@@ -1,6 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { RootState } from '../rootReducer';
+import { openChunkedStorage } from './chunkedStorage';
 import {
   DEVICE_PREFIX,
   getAccountPrefix,
@@ -22,7 +23,8 @@ export const openStateStorage = async (
   storage: AsyncStorage,
 ): Promise<StateStorage> => {
   const storedVersion = await storage.getItem(VERSION_KEY);
-  if (storedVersion === null) {
+  // Version 1 has no chunked values and is otherwise the same, so its records need no change.
+  if (storedVersion === null || storedVersion === '1') {
     await storage.setItem(VERSION_KEY, String(STORAGE_VERSION));
   } else if (Number(storedVersion) !== STORAGE_VERSION) {
     throw new Error(
@@ -30,6 +32,7 @@ export const openStateStorage = async (
     );
   }
 
+  const chunkedStorage = await openChunkedStorage(storage);
   /** Values that are not yet written, by key. `undefined` marks a deletion. */
   const dirtyRecords = new Map<string, unknown>();
   let lastWrite = Promise.resolve();
@@ -38,12 +41,10 @@ export const openStateStorage = async (
     const batch = [...dirtyRecords];
     const updates = batch.filter(([, value]) => value !== undefined);
     const deletions = batch.filter(([, value]) => value === undefined);
-    if (deletions.length > 0) {
-      await storage.removeMany(deletions.map(([key]) => key));
-    }
+    await chunkedStorage.deleteValues(deletions.map(([key]) => key));
     // One transaction: a draft is never removed without its outbox entry being stored.
     if (updates.length > 0) {
-      await storage.setMany(
+      await chunkedStorage.writeValues(
         Object.fromEntries(
           updates.map(([key, value]) => [key, JSON.stringify(value)]),
         ),
@@ -63,11 +64,16 @@ export const openStateStorage = async (
 
   const listKeys = async (prefix: string): Promise<string[]> => {
     await Promise.allSettled([lastWrite]);
-    return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+    return (await chunkedStorage.listKeys()).filter(key =>
+      key.startsWith(prefix),
+    );
   };
 
   const loadState = async (prefix: string): Promise<Partial<RootState>> =>
-    parseRecords(prefix, await storage.getMany(await listKeys(prefix)));
+    parseRecords(
+      prefix,
+      await chunkedStorage.readValues(await listKeys(prefix)),
+    );
 
   return {
     loadDeviceState: () => loadState(DEVICE_PREFIX),

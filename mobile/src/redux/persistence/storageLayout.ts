@@ -13,7 +13,7 @@ import { selectUserId } from '../session';
 //   account/<user id or "guest">/offlineCache/<query key>
 
 /** Increment this, and migrate in `openStateStorage`, when a stored shape changes. */
-export const STORAGE_VERSION = 1;
+export const STORAGE_VERSION = 2;
 export const VERSION_KEY = 'version';
 export const DEVICE_PREFIX = 'device/';
 const CACHE_PREFIX = 'offlineCache/';
@@ -80,17 +80,17 @@ export const getChangedRecords = (
 /** Rebuilds slices from the JSON records whose keys start with `prefix`. */
 export const parseRecords = (
   prefix: string,
-  records: Record<string, string | null>,
+  records: Record<string, string>,
 ): Partial<RootState> => {
   const slices: Record<string, unknown> = {};
   const offlineCache: OfflineCacheState = {};
   for (const [key, json] of Object.entries(records)) {
     const name = key.slice(prefix.length);
-    if (json !== null && name.startsWith(CACHE_PREFIX)) {
+    if (name.startsWith(CACHE_PREFIX)) {
       offlineCache[name.slice(CACHE_PREFIX.length)] = JSON.parse(
         json,
       ) as CachedResponse;
-    } else if (json !== null) {
+    } else {
       slices[name] = JSON.parse(json);
     }
   }
