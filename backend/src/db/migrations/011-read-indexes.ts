@@ -5,9 +5,6 @@ export default `
 
   create index listen_later_items_by_date on listen_later_items (user_id, added_at, album_id) include (note);
 
-  -- One album's ratings are adjacent here, whereas the primary key has each followee's on another page.
-  create index ratings_by_album on ratings (album_id, user_id);
-
   create index albums_added_by_members on albums (artist_id) where is_member_added;
 
   -- Various Artists can have 100,000 albums, which is too many to count on each request.
