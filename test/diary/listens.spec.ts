@@ -60,6 +60,22 @@ test.describe('a diary of two years', () => {
     await expect(getFigure(page, '4.5 average')).toBeVisible();
   });
 
+  test("a double tap on a row's menu button leaves the menu open", async ({
+    page,
+  }) => {
+    const { x, y } = await getMenuButtons(page).first().boundingBox();
+    // A paused clock keeps the two taps close together on a slow machine.
+    await page.clock.pauseAt(Date.now() + 60_000);
+
+    await page.touchscreen.tap(x + 20, y + 20);
+    await page.getByRole('dialog').waitFor();
+    await page.touchscreen.tap(x + 20, y + 20);
+    await page.clock.resume();
+
+    await page.getByText('Edit log').tap();
+    await expect(page.getByRole('slider', { name: 'Stars' })).toBeVisible();
+  });
+
   test('search finds a word of a review without its accent', async ({
     page,
   }) => {

@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import {
   type PropsWithChildren,
   type ReactElement,
@@ -25,13 +26,18 @@ import {
   type ShowDialog,
 } from '../../hooks/useDialog';
 import AlertDialog from './AlertDialog';
+import DoubleTapGuard from './DoubleTapGuard';
 import MenuDialog from './MenuDialog';
 import { ModalLockContext } from './useModalLock';
 
 interface QueuedDialog {
+  id: string;
   request: DialogRequest<unknown>;
   resolve(value: unknown): void;
 }
+
+const isMenu = ({ request }: QueuedDialog): boolean =>
+  request.layout === 'menu';
 
 /** Shows dialogs one at a time, in the order requested. */
 const DialogProvider = ({ children }: PropsWithChildren): ReactElement => {
@@ -49,14 +55,20 @@ const DialogProvider = ({ children }: PropsWithChildren): ReactElement => {
 
   const showDialog = useCallback<ShowDialog>(request => {
     Keyboard.dismiss();
+    const id = nanoid();
     return new Promise(resolve =>
-      setQueue(dialogs => [...dialogs, { request, resolve }]),
+      setQueue(dialogs => [...dialogs, { id, request, resolve }]),
     );
   }, []);
 
   const resolveDialog = (value: unknown): void => {
+    // A menu behind the dialog comes from a second tap that preceded the modal.
+    const extraMenus = queue.slice(1).filter(isMenu);
     dialog?.resolve(value);
-    setQueue(dialogs => dialogs.filter(other => other !== dialog));
+    extraMenus.forEach(menu => menu.resolve(undefined));
+    setQueue(dialogs =>
+      dialogs.filter(other => other !== dialog && !extraMenus.includes(other)),
+    );
     setChoice(null);
   };
 
@@ -87,6 +99,7 @@ const DialogProvider = ({ children }: PropsWithChildren): ReactElement => {
           <View style={[styles.frame, { width, paddingTop }]}>
             <Content request={dialog.request} onClose={closeDialog} />
           </View>
+          <DoubleTapGuard key={dialog.id} />
         </Modal>
       )}
     </DialogContext>

@@ -1,0 +1,25 @@
+import {
+  act,
+  fireEvent,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
+
+import DialogProvider from '../src/components/overlays/DialogProvider';
+import { useDialog } from '../src/hooks/useDialog';
+import '../src/locales/i18n';
+
+test('a menu requested twice before its modal appears is shown once', () => {
+  jest.useFakeTimers();
+  const { result } = renderHook(useDialog, { wrapper: DialogProvider });
+  const showMenu = () =>
+    result.current.showMenu('Karma', [{ label: 'Edit log', value: true }]);
+  act(() => {
+    showMenu();
+    showMenu();
+  });
+
+  fireEvent.press(screen.getByText('Edit log'));
+
+  expect(screen.queryByText('Edit log')).toBeNull();
+});
