@@ -9,7 +9,11 @@ import { accountSwitched } from '../rootReducer';
 import { selectUserId } from '../session';
 import { refreshProfile } from '../sessionThunks';
 import type { StartListening } from '../types';
-import { frameReceived, selectIsChatConnected } from './chatSlice';
+import {
+  frameReceived,
+  selectIsChatConnected,
+  socketClosed,
+} from './chatSlice';
 
 const NOTIFICATION_TAGS: Record<NotificationType, TagType[]> = {
   message: [],
@@ -49,13 +53,21 @@ export const startChatListeners = (startListening: StartListening): void => {
     },
   });
 
+  // The server closes the socket on suspension, so the status may have changed by the reconnection.
+  startListening({
+    actionCreator: socketClosed,
+    effect: async (_action, { cancelActiveListeners, condition, dispatch }) => {
+      cancelActiveListeners();
+      await condition((_nextAction, state) => selectIsChatConnected(state));
+      dispatch(refreshProfile());
+    },
+  });
+
   startListening({
     actionCreator: frameReceived,
     effect: async ({ payload: frame }, { dispatch }) => {
       if (frame.type === 'ready') {
         dispatch(syncRequested());
-        // The server closes the socket on suspension, so the status may have changed.
-        dispatch(refreshProfile());
       }
       await dispatch(refetchTags(getFrameTags(frame)));
     },
