@@ -1,38 +1,30 @@
 import { createMember, postLog } from '../../backend/test/support/factories';
 import { signInWithCode } from '../support/signIn';
 import {
+  confirmDeletion,
   expect,
   getAverage,
   getButton,
   getOwnRating,
   getReviewInput,
-  getServerStars,
   getSheet,
   getSheetStars,
-  listLogs,
   openSheet,
   saveSheet,
   tapStar,
   test,
 } from './logSheet';
 
-const postReview = async (api, album, handle, review) =>
-  (
-    await postLog(await createMember(api, { handle }), album, {
-      stars: 5,
-      review,
-    })
-  ).review;
-
 test('a rating is given, changed and removed with one tap each, and makes no log', async ({
   api,
-  app,
   page,
-  member,
   album,
+  openAlbum,
+  listLogs,
+  getServerStars,
 }) => {
   await postLog(await createMember(api), album, { stars: 5 });
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
 
   await tapStar(getOwnRating(page), 2);
   await expect(getAverage(page)).toHaveAccessibleName('Average 3.5, 2 ratings');
@@ -41,27 +33,26 @@ test('a rating is given, changed and removed with one tap each, and makes no log
   await expect(
     page.getByRole('img', { name: '5 stars: 2 ratings' }),
   ).toBeVisible();
-  await expect.poll(() => getServerStars(member, album)).toBe(5);
+  await expect.poll(getServerStars).toBe(5);
 
   await tapStar(getOwnRating(page), 5);
   await expect(getAverage(page)).toHaveAccessibleName('Average 5.0, 1 rating');
-  await expect.poll(() => getServerStars(member, album)).toBeNull();
-  expect(await listLogs(member)).toEqual([]);
+  await expect.poll(getServerStars).toBeNull();
+  expect(await listLogs()).toEqual([]);
 });
 
 test('reviews sort by Popular or Recent, and a like shows in both', async ({
   api,
-  app,
   page,
-  member,
-  album,
+  openAlbum,
+  postOtherReview,
 }) => {
-  const olderReview = await postReview(api, album, 'b_sides', {
+  const olderReview = await postOtherReview('b_sides', {
     body: 'Older',
   });
-  await postReview(api, album, 'tape_loop', { body: 'Newer' });
+  await postOtherReview('tape_loop', { body: 'Newer' });
   await (await createMember(api)).put(`/reviews/${olderReview.id}/like`);
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
   const reviews = page.getByRole('article');
   const getTopReviewText = () =>
     reviews.evaluateAll(
@@ -86,12 +77,12 @@ test('reviews sort by Popular or Recent, and a like shows in both', async ({
 });
 
 test('a guest reveals a spoiler and unfolds its long text', async ({
-  api,
   app,
   page,
   album,
+  postOtherReview,
 }) => {
-  await postReview(api, album, 'b_sides', {
+  await postOtherReview('b_sides', {
     body: 'The hidden track returns. '.repeat(30),
     hasSpoilers: true,
   });
@@ -125,16 +116,14 @@ test('a guest who taps Log signs in and returns to the Log sheet', async ({
 });
 
 test("another member's review can be reported and not edited", async ({
-  api,
-  app,
   page,
-  member,
-  album,
+  openAlbum,
+  postOtherReview,
 }) => {
-  const review = await postReview(api, album, 'b_sides', {
+  const review = await postOtherReview('b_sides', {
     body: 'Buy followers',
   });
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
 
   await getButton(page, 'Options for the review by b_sides').tap();
   await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
@@ -148,10 +137,10 @@ test("another member's review can be reported and not edited", async ({
 
 test('an imported review without a log can be edited and deleted', async ({
   api,
-  app,
   page,
   member,
   album,
+  openAlbum,
 }) => {
   await api.db
     .insertInto('reviews')
@@ -166,7 +155,7 @@ test('an imported review without a log can be edited and deleted', async ({
   const listReviews = () =>
     api.db.selectFrom('reviews').select(['body', 'log_id']).execute();
   const menuButton = getButton(page, 'Options for the review by vinyl_fan');
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
 
   await menuButton.tap();
   await openSheet(page, 'Edit review');
@@ -177,11 +166,7 @@ test('an imported review without a log can be edited and deleted', async ({
   await expect.poll(listReviews).toEqual([{ body: 'Rewritten', log_id: null }]);
 
   await menuButton.tap();
-  await getButton(page, 'Delete review').tap();
-  await getButton(
-    page.getByRole('dialog', { name: 'Delete this review?' }),
-    'Delete review',
-  ).tap();
+  await confirmDeletion(page, 'review');
   await expect(page.getByText('No reviews yet')).toBeVisible();
   await expect.poll(listReviews).toEqual([]);
 });

@@ -1,12 +1,10 @@
-import { postLog } from '../../backend/test/support/factories';
 import {
+  confirmDeletion,
   expect,
   getButton,
   getReviewInput,
-  getServerStars,
   getSheet,
   getSheetStars,
-  listLogs,
   openSheet,
   saveSheet,
   tapStar,
@@ -17,13 +15,13 @@ const openLogMenu = page =>
   getButton(page, 'Options for the listen on 15 Jun 2026').tap();
 
 test('an edit of every field survives a restart as a draft and is then saved', async ({
-  app,
   page,
-  member,
-  album,
+  openAlbum,
+  postOwnLog,
+  listLogs,
 }) => {
-  await postLog(member, album, { stars: 3, review: { body: 'Cold' } });
-  await app.open(`/albums/${album.id}/listens`, member);
+  await postOwnLog({ stars: 3, review: { body: 'Cold' } });
+  await openAlbum('/listens');
   await openLogMenu(page);
   await openSheet(page, 'Edit log');
   await tapStar(getSheetStars(page), 5);
@@ -42,26 +40,24 @@ test('an edit of every field survives a restart as a draft and is then saved', a
   await expect(page.getByRole('article', { name: '3 Jun 2026' })).toContainText(
     'Warm after allEdited',
   );
-  await expect
-    .poll(() => listLogs(member))
-    .toMatchObject([
-      {
-        listenedOn: '2026-06-03',
-        stars: 5,
-        isRelisten: true,
-        review: { body: 'Warm after all' },
-      },
-    ]);
+  await expect.poll(listLogs).toMatchObject([
+    {
+      listenedOn: '2026-06-03',
+      stars: 5,
+      isRelisten: true,
+      review: { body: 'Warm after all' },
+    },
+  ]);
 });
 
 test('an old log gains a review and keeps its stars when the review is deleted', async ({
-  app,
   page,
-  member,
-  album,
+  openAlbum,
+  postOwnLog,
+  listLogs,
 }) => {
-  await postLog(member, album, { stars: 3 });
-  await app.open(`/albums/${album.id}/listens`, member);
+  await postOwnLog({ stars: 3 });
+  await openAlbum('/listens');
 
   await openLogMenu(page);
   await openSheet(page, 'Add a review');
@@ -73,27 +69,21 @@ test('an old log gains a review and keeps its stars when the review is deleted',
   });
 
   await openLogMenu(page);
-  await getButton(page, 'Delete review').tap();
-  await getButton(
-    page.getByRole('dialog', { name: 'Delete this review?' }),
-    'Delete review',
-  ).tap();
+  await confirmDeletion(page, 'review');
 
   await expect(page.getByText('An afterthought')).toBeHidden();
-  await expect
-    .poll(() => listLogs(member))
-    .toMatchObject([{ stars: 3, review: null }]);
+  await expect.poll(listLogs).toMatchObject([{ stars: 3, review: null }]);
 });
 
 test('deleting the log that gave the rating restores the earlier stars', async ({
-  app,
   page,
-  member,
-  album,
+  openAlbum,
+  postOwnLog,
+  getServerStars,
 }) => {
-  await postLog(member, album, { stars: 2, listenedOn: '2025-01-01' });
-  await postLog(member, album, { stars: 5 });
-  await app.open(`/albums/${album.id}/listens`, member);
+  await postOwnLog({ stars: 2, listenedOn: '2025-01-01' });
+  await postOwnLog({ stars: 5 });
+  await openAlbum('/listens');
   await expect(
     page.getByRole('img', { name: 'How your stars changed: 2, 5' }),
   ).toBeVisible();
@@ -107,16 +97,18 @@ test('deleting the log that gave the rating restores the earlier stars', async (
   await getButton(page, 'Delete log').tap();
 
   await expect(page.getByRole('article')).toHaveCount(1);
-  await expect.poll(() => getServerStars(member, album)).toBe(2);
+  await expect.poll(getServerStars).toBe(2);
 });
 
 test('deleting the last log offers to keep its stars as a direct rating', async ({
   app,
   page,
   member,
-  album,
+  postOwnLog,
+  listLogs,
+  getServerStars,
 }) => {
-  await postLog(member, album, { stars: 4 });
+  await postOwnLog({ stars: 4 });
   await app.open('/diary', member);
 
   await getButton(page, 'Options for Homogenic').tap();
@@ -126,6 +118,6 @@ test('deleting the last log offers to keep its stars as a direct rating', async 
   );
   await getButton(page, 'Delete, but keep my 4 stars').tap();
 
-  await expect.poll(() => listLogs(member)).toEqual([]);
-  await expect.poll(() => getServerStars(member, album)).toBe(4);
+  await expect.poll(listLogs).toEqual([]);
+  await expect.poll(getServerStars).toBe(4);
 });

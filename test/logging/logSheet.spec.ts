@@ -1,5 +1,4 @@
 import { createAlbum } from '../../backend/test/support/albumFactory';
-import { postLog } from '../../backend/test/support/factories';
 import { dragByTouch } from '../support/touch';
 import {
   expect,
@@ -8,7 +7,6 @@ import {
   getReviewInput,
   getSheet,
   getSheetStars,
-  listLogs,
   openSheet,
   saveSheet,
   tapStar,
@@ -16,13 +14,12 @@ import {
 } from './logSheet';
 
 test('acceptance 2: a first rating sets the average and appears in this month of the Diary', async ({
-  app,
   page,
-  member,
-  album,
+  openAlbum,
+  listLogs,
 }) => {
   await page.clock.install({ time: '2026-06-15T12:00:00Z' });
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
   await expect(getAverage(page)).toContainText('—');
 
   await openSheet(page);
@@ -35,18 +32,17 @@ test('acceptance 2: a first rating sets the average and appears in this month of
   await expect(page.getByText('June 2026').first()).toBeVisible();
   await expect(getButton(page, 'Options for Homogenic')).toHaveCount(1);
   await expect
-    .poll(() => listLogs(member))
+    .poll(listLogs)
     .toMatchObject([{ stars: 4, listenedOn: '2026-06-15', isRelisten: false }]);
 });
 
 test('acceptance 3: a second log replaces the rating and adds a Diary entry', async ({
-  app,
   page,
-  member,
-  album,
+  openAlbum,
+  postOwnLog,
 }) => {
-  await postLog(member, album, { stars: 4 });
-  await app.open(`/albums/${album.id}`, member);
+  await postOwnLog({ stars: 4 });
+  await openAlbum();
 
   await openSheet(page);
   await tapStar(getSheetStars(page), 2);
@@ -62,13 +58,11 @@ test('acceptance 3: a second log replaces the rating and adds a Diary entry', as
 });
 
 test('acceptance 4: a future date or an overlong review disables Save with an error', async ({
-  app,
   page,
-  member,
-  album,
+  openAlbum,
 }) => {
   await page.clock.install({ time: '2026-06-15T12:00:00Z' });
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
   await openSheet(page);
 
   await getButton(page, 'Pick a date').tap();
@@ -91,12 +85,10 @@ test('acceptance 4: a future date or an overlong review disables Save with an er
 });
 
 test('stars are set by a drag and cleared by a second tap', async ({
-  app,
   page,
-  member,
-  album,
+  openAlbum,
 }) => {
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
   await openSheet(page);
   const slider = getSheetStars(page);
 
@@ -108,13 +100,12 @@ test('stars are set by a drag and cleared by a second tap', async ({
 });
 
 test('an album is logged with the keyboard alone', async ({
-  app,
   page,
-  member,
-  album,
+  openAlbum,
+  listLogs,
 }) => {
   await page.clock.install({ time: '2026-06-15T12:00:00Z' });
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
   const pressKeys = async (...keys) => {
     for (const key of keys) {
       await page.keyboard.press(key);
@@ -128,24 +119,20 @@ test('an album is logged with the keyboard alone', async ({
   await page.keyboard.type('Icy');
   await pressKeys('Tab', 'Tab', 'Tab', 'Enter', 'Tab', 'Enter');
 
-  await expect
-    .poll(() => listLogs(member))
-    .toMatchObject([
-      {
-        stars: 3,
-        listenedOn: '2026-06-14',
-        review: { body: 'Icy', hasSpoilers: true },
-      },
-    ]);
+  await expect.poll(listLogs).toMatchObject([
+    {
+      stars: 3,
+      listenedOn: '2026-06-14',
+      review: { body: 'Icy', hasSpoilers: true },
+    },
+  ]);
 });
 
 test('a draft survives Escape, a swipe and a restart, until it is discarded', async ({
-  app,
   page,
-  member,
-  album,
+  openAlbum,
 }) => {
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
   await openSheet(page);
   await tapStar(getSheetStars(page), 3);
   await getReviewInput(page).fill('Strings and');
@@ -169,12 +156,11 @@ test('a draft survives Escape, a swipe and a restart, until it is discarded', as
 });
 
 test('a double tap on Save makes one log', async ({
-  app,
   page,
-  member,
-  album,
+  openAlbum,
+  listLogs,
 }) => {
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
   await openSheet(page);
 
   await getButton(page, 'Save').evaluate(button => {
@@ -184,20 +170,19 @@ test('a double tap on Save makes one log', async ({
 
   await expect(page.getByRole('button', { name: /^1 listen/ })).toBeVisible();
   await expect(page.getByText('Waiting to sync')).toBeHidden();
-  expect(await listLogs(member)).toHaveLength(1);
+  expect(await listLogs()).toHaveLength(1);
 });
 
 test('Save closes the sheet before the response, and a rejection reopens it', async ({
-  app,
   page,
-  member,
-  album,
+  openAlbum,
+  listLogs,
 }) => {
   const heldRoutes = [];
   await page.route('**/api/logs', route => heldRoutes.push(route), {
     times: 1,
   });
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
   await openSheet(page);
   await getReviewInput(page).fill('Volcanic');
 
@@ -214,7 +199,7 @@ test('Save closes the sheet before the response, and a rejection reopens it', as
   await expect(getReviewInput(page)).toHaveValue('Volcanic');
   await saveSheet(page);
   await expect
-    .poll(() => listLogs(member))
+    .poll(listLogs)
     .toMatchObject([{ review: { body: 'Volcanic', editedAt: null } }]);
   await expect(page.getByRole('group', { name: /wasn't saved/ })).toBeHidden();
 });
@@ -252,11 +237,11 @@ test('the picker offers recent albums and Listen Later, and returns to the Diary
   app,
   page,
   member,
-  album,
+  postOwnLog,
 }) => {
   const savedAlbum = await createAlbum(api, { title: 'Promises' });
   await member.put(`/listen-later/${savedAlbum.id}`, {});
-  await postLog(member, album);
+  await postOwnLog();
   await app.open('/diary', member);
   await expect(getButton(page, 'Options for Homogenic')).toBeVisible();
 

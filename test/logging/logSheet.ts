@@ -1,5 +1,5 @@
 import { createAlbum } from '../../backend/test/support/albumFactory';
-import { createMember } from '../../backend/test/support/factories';
+import { createMember, postLog } from '../../backend/test/support/factories';
 import { test as base, expect } from '../support/fixtures';
 
 export const test = base.extend({
@@ -9,6 +9,27 @@ export const test = base.extend({
     provide(
       await createAlbum(api, { title: 'Homogenic', artistName: 'Björk' }),
     ),
+  /** Starts the app as `member`, at the Album screen of `album` or at `subpath` below it. */
+  openAlbum: ({ app, member, album }, provide) =>
+    provide((subpath = '') =>
+      app.open(`/albums/${album.id}${subpath}`, member),
+    ),
+  /** Logs `album` as `member` through the API. */
+  postOwnLog: ({ member, album }, provide) =>
+    provide(fields => postLog(member, album, fields)),
+  /** Reviews `album` with 5 stars as a new member named `handle`, and returns the review. */
+  postOtherReview: ({ api, album }, provide) =>
+    provide(async (handle, review) => {
+      const author = await createMember(api, { handle });
+      return (await postLog(author, album, { stars: 5, review })).review;
+    }),
+  listLogs: ({ member }, provide) =>
+    provide(async () => (await member.get('/diary')).body.items),
+  getServerStars: ({ member, album }, provide) =>
+    provide(async () => {
+      const { body } = await member.get(`/catalogue/albums/${album.id}`);
+      return body.viewerRating?.stars ?? null;
+    }),
 });
 
 export { expect };
@@ -45,8 +66,11 @@ export const saveSheet = async page => {
   await expect(getSheet(page)).toBeHidden();
 };
 
-export const listLogs = async member => (await member.get('/diary')).body.items;
-
-export const getServerStars = async (member, album) =>
-  (await member.get(`/catalogue/albums/${album.id}`)).body.viewerRating
-    ?.stars ?? null;
+/** In an open menu, taps Delete for `recordName` ("log" or "review") and confirms. */
+export const confirmDeletion = async (page, recordName) => {
+  await getButton(page, `Delete ${recordName}`).tap();
+  const dialog = page.getByRole('dialog', {
+    name: `Delete this ${recordName}?`,
+  });
+  await getButton(dialog, `Delete ${recordName}`).tap();
+};

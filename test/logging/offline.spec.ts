@@ -1,13 +1,11 @@
-import { postLog } from '../../backend/test/support/factories';
 import {
+  confirmDeletion,
   expect,
   getAverage,
   getButton,
   getOwnRating,
   getReviewInput,
-  getServerStars,
   getSheetStars,
-  listLogs,
   openSheet,
   saveSheet,
   tapStar,
@@ -17,11 +15,14 @@ import {
 test('a log, an edit and a deletion made offline survive a restart and sync', async ({
   app,
   page,
-  member,
   album,
+  openAlbum,
+  postOwnLog,
+  listLogs,
+  getServerStars,
 }) => {
-  await postLog(member, album, { stars: 1 });
-  await app.open(`/albums/${album.id}/listens`, member);
+  await postOwnLog({ stars: 1 });
+  await openAlbum('/listens');
   await expect(page.getByRole('article')).toHaveCount(1);
   await expect(getButton(page, 'Log Homogenic')).toBeVisible();
   await app.goOffline();
@@ -38,11 +39,7 @@ test('a log, an edit and a deletion made offline survive a restart and sync', as
   await tapStar(getSheetStars(page), 5);
   await saveSheet(page);
   await getButton(page, 'Options for the listen on 15 Jun 2026').tap();
-  await getButton(page, 'Delete log').tap();
-  await getButton(
-    page.getByRole('dialog', { name: 'Delete this log?' }),
-    'Delete log',
-  ).tap();
+  await confirmDeletion(page, 'log');
   await expect(page.getByRole('article')).toHaveCount(1);
 
   await app.open(`/albums/${album.id}`);
@@ -52,21 +49,21 @@ test('a log, an edit and a deletion made offline survive a restart and sync', as
   await app.goOnline();
 
   await expect
-    .poll(() => listLogs(member))
+    .poll(listLogs)
     .toMatchObject([
       { stars: 5, isRelisten: true, review: { body: 'Written in a tunnel' } },
     ]);
-  expect(await getServerStars(member, album)).toBe(5);
+  expect(await getServerStars()).toBe(5);
   await expect(page.getByText('Waiting to sync')).toHaveCount(0);
 });
 
 test('a log whose response is lost is stored once', async ({
   app,
   page,
-  member,
-  album,
+  openAlbum,
+  listLogs,
 }) => {
-  await app.open(`/albums/${album.id}`, member);
+  await openAlbum();
   await app.dropNextResponse('POST', '/logs');
   await openSheet(page);
   await tapStar(getSheetStars(page), 4);
@@ -75,7 +72,7 @@ test('a log whose response is lost is stored once', async ({
   await saveSheet(page);
 
   expect((await retryResponse).status()).toBe(200);
-  expect(await listLogs(member)).toHaveLength(1);
+  expect(await listLogs()).toHaveLength(1);
   await expect(getAverage(page)).toHaveAccessibleName('Average 4.0, 1 rating');
 });
 
@@ -83,9 +80,9 @@ test('an album seen only in the Diary opens offline with its rating and Relisten
   app,
   page,
   member,
-  album,
+  postOwnLog,
 }) => {
-  await postLog(member, album, { stars: 4 });
+  await postOwnLog({ stars: 4 });
   await app.open('/diary', member);
   await expect(getButton(page, 'Options for Homogenic')).toBeVisible();
   await app.goOffline();
@@ -104,9 +101,10 @@ test('an offline edit of a log deleted elsewhere keeps its text and can be saved
   app,
   page,
   member,
-  album,
+  postOwnLog,
+  listLogs,
 }) => {
-  const log = await postLog(member, album, { stars: 4 });
+  const log = await postOwnLog({ stars: 4 });
   await app.open('/diary', member);
   await getButton(page, 'Options for Homogenic').tap();
   await app.goOffline();
@@ -125,13 +123,11 @@ test('an offline edit of a log deleted elsewhere keeps its text and can be saved
   await openSheet(page, 'Edit');
   await saveSheet(page);
   await expect(rejectedWrite).toBeHidden();
-  await expect
-    .poll(() => listLogs(member))
-    .toMatchObject([
-      {
-        listenedOn: '2026-06-15',
-        stars: 4,
-        review: { body: 'Too good to lose' },
-      },
-    ]);
+  await expect.poll(listLogs).toMatchObject([
+    {
+      listenedOn: '2026-06-15',
+      stars: 4,
+      review: { body: 'Too good to lose' },
+    },
+  ]);
 });

@@ -2,7 +2,6 @@ import {
   expect,
   getButton,
   getReviewInput,
-  listLogs,
   openSheet,
   saveSheet,
   test,
@@ -18,13 +17,12 @@ for (const { timezoneId, offset } of ZONES) {
     test.use({ timezoneId });
 
     test("listen dates are the phone's days across midnight on New Year's Eve", async ({
-      app,
       page,
-      member,
-      album,
+      openAlbum,
+      listLogs,
     }) => {
       await page.clock.install({ time: `2025-12-31T23:30:00${offset}` });
-      await app.open(`/albums/${album.id}/listens`, member);
+      await openAlbum('/listens');
       await openSheet(page, 'Log Homogenic');
       await expect(page.getByRole('radio', { name: 'Today' })).toBeChecked();
 
@@ -51,16 +49,14 @@ for (const { timezoneId, offset } of ZONES) {
       await expect(
         page.getByRole('article', { name: '31 Dec 2025' }),
       ).toContainText('The last of the year');
-      await expect
-        .poll(() => listLogs(member))
-        .toMatchObject([
-          { listenedOn: '2026-01-01' },
-          {
-            listenedOn: '2025-12-31',
-            review: { body: 'The last of the year' },
-          },
-          { listenedOn: '2025-12-01' },
-        ]);
+      await expect.poll(listLogs).toMatchObject([
+        { listenedOn: '2026-01-01' },
+        {
+          listenedOn: '2025-12-31',
+          review: { body: 'The last of the year' },
+        },
+        { listenedOn: '2025-12-01' },
+      ]);
     });
   });
 }
