@@ -36,6 +36,14 @@ export const periodTotalsSchema = listenTotalsSchema.extend({
 });
 export type PeriodTotals = z.infer<typeof periodTotalsSchema>;
 
+/** The fields of a log that the totals depend on. */
+const countedLogSchema = z.object({
+  id: z.string(),
+  listenedOn: z.string(),
+  stars: z.number().nullable(),
+});
+export type CountedLog = z.infer<typeof countedLogSchema>;
+
 /** `years` and `months` are latest first, and omit periods without a log. */
 export const diarySummarySchema = z.object({
   years: z.array(
@@ -49,5 +57,7 @@ export const diarySummarySchema = z.object({
   months: z.array(listenTotalsSchema.extend({ month: z.string() })),
   /** The log created last, by which a client detects writes that the summary already counts. */
   latestLogId: z.string().nullable(),
+  /** The logs that the totals count for each requested album, by which a client applies an unacknowledged write once. */
+  logsByAlbumId: z.record(z.string(), z.array(countedLogSchema)).optional(),
 });
 export type DiarySummary = z.infer<typeof diarySummarySchema>;

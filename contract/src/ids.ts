@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { LIMITS } from './limits';
+
 /** The id of a user, log, review, list, thread or message. */
 export const uuidSchema = z.guid().toLowerCase();
 
@@ -10,3 +12,12 @@ export const uuidParamsSchema = z.object({ id: uuidSchema });
 export const userIdParamsSchema = z.object({ userId: uuidSchema });
 export const catalogueIdParamsSchema = z.object({ id: catalogueIdSchema });
 export const albumIdParamsSchema = z.object({ albumId: catalogueIdSchema });
+
+/** `albumIds` is separated by commas. */
+export const albumIdsQuerySchema = z.object({
+  albumIds: z
+    .string()
+    .transform(text => text.split(','))
+    .pipe(z.array(catalogueIdSchema).max(LIMITS.pageMaxSize))
+    .optional(),
+});

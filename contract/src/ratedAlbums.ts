@@ -50,5 +50,7 @@ export type RatingGroup = z.infer<typeof ratingGroupSchema>;
 /** One group per combination of filter values, from which the totals of any filter follow. */
 export const ratingsSummarySchema = z.object({
   groups: z.array(ratingGroupSchema),
+  /** The stars that `groups` counts for each requested album, by which a client applies an unacknowledged write once. */
+  starsByAlbumId: z.record(z.string(), z.number().nullable()).optional(),
 });
 export type RatingsSummary = z.infer<typeof ratingsSummarySchema>;

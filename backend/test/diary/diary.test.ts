@@ -174,6 +174,37 @@ describe('summary', async () => {
     expect(summary.latestLogId).toBe(latestLog.id);
   });
 
+  test('albumIds adds the logs of those albums', async () => {
+    const { body } = await member.get(
+      `/diary/summary?albumIds=${otherAlbum.id}`,
+    );
+
+    expect(body.logsByAlbumId).toEqual({
+      [otherAlbum.id]: [
+        { id: expect.any(String), listenedOn: '2026-02-28', stars: null },
+      ],
+    });
+  });
+
+  test("albumIds adds no other member's logs", async () => {
+    const otherMember = await createMember(api);
+
+    const { body } = await otherMember.get(
+      `/diary/summary?albumIds=${album.id}`,
+    );
+
+    expect(body.logsByAlbumId).toEqual({ [album.id]: [] });
+  });
+
+  test.each([
+    ['a malformed id', '1,x'],
+    ['101 ids', Array(101).fill(1).join()],
+  ])('albumIds with %s is a 400', async (_name, albumIds) => {
+    const { status } = await member.get(`/diary/summary?albumIds=${albumIds}`);
+
+    expect(status).toBe(400);
+  });
+
   test('is empty for a new member', async () => {
     const { body } = await (await createMember(api)).get('/diary/summary');
 

@@ -85,3 +85,19 @@ test('the summary groups ratings by stars, genre and decade', async () => {
     ]),
   );
 });
+
+test("albumIds adds the member's own stars to the summary", async () => {
+  const [{ album: unratedAlbum }] = (await member.get('/ratings')).body.items;
+  const ratedAlbum = await createAlbum(api);
+  const otherMember = await createMember(api);
+  await otherMember.put(`/ratings/${ratedAlbum.id}`, { stars: 5 });
+
+  const { body } = await otherMember.get(
+    `/ratings/summary?albumIds=${ratedAlbum.id},${unratedAlbum.id}`,
+  );
+
+  expect(body.starsByAlbumId).toEqual({
+    [ratedAlbum.id]: 5,
+    [unratedAlbum.id]: null,
+  });
+});

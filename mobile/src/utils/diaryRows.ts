@@ -1,10 +1,11 @@
 import type { Log } from '@fullspin/contract/logs';
 
-export const getListenYear = (log: Log): number =>
+export const getListenYear = (log: Pick<Log, 'listenedOn'>): number =>
   Number(log.listenedOn.slice(0, 4));
 
 /** Returns `YYYY-MM`. */
-export const getListenMonth = (log: Log): string => log.listenedOn.slice(0, 7);
+export const getListenMonth = (log: Pick<Log, 'listenedOn'>): string =>
+  log.listenedOn.slice(0, 7);
 
 interface DiaryRows<DiaryLog> {
   /** A string is the header of a `YYYY-MM` month. */

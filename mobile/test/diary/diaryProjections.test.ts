@@ -95,3 +95,34 @@ test('a deletion whose response was lost is subtracted once', () => {
     savedTotals,
   );
 });
+
+describe('a summary that lists the logs of a pending album', () => {
+  const getAllTimeTotals = (...operations) =>
+    projectDiaryTotals(
+      { ...summary, latestLogId: 'other', logsByAlbumId: { 1: [savedLog] } },
+      operations.map(operation => ({ operation, status: 'pending' })),
+    ).allTime;
+  const earlierVersion = { ...savedLog, stars: 1 };
+  const edit = {
+    type: 'updateLog',
+    log: savedLog,
+    previousLog: earlierVersion,
+  };
+
+  test.each([
+    { type: 'createLog', log: savedLog },
+    edit,
+    { type: 'deleteLog', log: buildLog('relisten', '1', '2026-12-01', 5) },
+  ])('is not changed by a $type that it already counts', operation => {
+    expect(getAllTimeTotals(operation)).toEqual(savedTotals);
+  });
+
+  test('is changed by the edits that follow a counted one', () => {
+    const buildEdit = stars => ({ ...edit, log: { ...savedLog, stars } });
+
+    expect(getAllTimeTotals(edit, buildEdit(2), buildEdit(5))).toEqual({
+      ...savedTotals,
+      starSum: 5,
+    });
+  });
+});

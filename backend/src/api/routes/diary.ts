@@ -4,6 +4,7 @@ import {
   yearQuerySchema,
 } from '@fullspin/contract/diary';
 import { diaryStatsSchema } from '@fullspin/contract/diaryStats';
+import { albumIdsQuerySchema } from '@fullspin/contract/ids';
 import { logSchema } from '@fullspin/contract/logs';
 import { createPageSchema } from '@fullspin/contract/pages';
 
@@ -30,10 +31,11 @@ export const registerDiaryRoutes: RouteRegistrar = (server, { db }) => {
     {
       schema: {
         summary: 'Get my listen totals by year and month',
+        querystring: albumIdsQuerySchema,
         response: { 200: diarySummarySchema },
       },
     },
-    ({ caller }) => getDiarySummary(db, caller.userId),
+    ({ caller, query }) => getDiarySummary(db, caller.userId, query.albumIds),
   );
 
   server.get(

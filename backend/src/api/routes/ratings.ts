@@ -1,4 +1,7 @@
-import { albumIdParamsSchema } from '@fullspin/contract/ids';
+import {
+  albumIdParamsSchema,
+  albumIdsQuerySchema,
+} from '@fullspin/contract/ids';
 import { createPageSchema } from '@fullspin/contract/pages';
 import {
   ratedAlbumSchema,
@@ -36,10 +39,11 @@ export const registerRatingRoutes: RouteRegistrar = (server, { db }) => {
     {
       schema: {
         summary: 'Count my ratings by stars, genre and decade',
+        querystring: albumIdsQuerySchema,
         response: { 200: ratingsSummarySchema },
       },
     },
-    ({ caller }) => getRatingsSummary(db, caller.userId),
+    ({ caller, query }) => getRatingsSummary(db, caller.userId, query.albumIds),
   );
 
   server.put(

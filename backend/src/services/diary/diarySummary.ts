@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { groupBy } from '../../core/collections';
 import type { Database } from '../../db/database';
+import { runSnapshotTransaction } from '../../db/snapshotTransaction';
 
 interface MonthRow extends ListenTotals {
   month: string;
@@ -25,7 +26,7 @@ const sumMonths = (
   };
 };
 
-export const getDiarySummary = async (
+const loadTotals = async (
   db: Database,
   userId: string,
 ): Promise<DiarySummary> => {
@@ -50,3 +51,33 @@ export const getDiarySummary = async (
     latestLogId: months[0]?.latestLogId ?? null,
   };
 };
+
+const loadLogsByAlbumId = async (
+  db: Database,
+  userId: string,
+  albumIds: string[],
+): Promise<DiarySummary['logsByAlbumId']> => {
+  const logs = await db
+    .selectFrom('logs')
+    .select(['id', 'album_id', 'listened_on as listenedOn', 'stars'])
+    .where('user_id', '=', userId)
+    .where(sql<boolean>`album_id = any(${albumIds}::bigint[])`)
+    .execute();
+  const logsByAlbumId = groupBy(logs, log => log.album_id);
+  return Object.fromEntries(
+    albumIds.map(albumId => [albumId, logsByAlbumId.get(albumId) ?? []]),
+  );
+};
+
+/** With `albumIds`, also returns the logs that the totals count for those albums. */
+export const getDiarySummary = (
+  db: Database,
+  userId: string,
+  albumIds: string[] | undefined,
+): Promise<DiarySummary> =>
+  albumIds
+    ? runSnapshotTransaction(db, async snapshot => ({
+        ...(await loadTotals(snapshot, userId)),
+        logsByAlbumId: await loadLogsByAlbumId(snapshot, userId, albumIds),
+      }))
+    : loadTotals(db, userId);

@@ -5,6 +5,7 @@ import { getAvatarStorageKey } from '@fullspin/contract/media';
 import { ZipFile } from 'yazl';
 
 import type { DatabaseTransaction } from '../../db/database';
+import { runSnapshotTransaction } from '../../db/snapshotTransaction';
 import type { MediaStorage } from '../../storage/mediaStorage';
 import type { AppContext } from '../context';
 import { CSV_GENERATORS } from './csvFiles';
@@ -45,22 +46,18 @@ export const writeAccountArchive = async (
   const abortController = new AbortController();
   output.once('close', () => abortController.abort());
 
-  await db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(async snapshot => {
-      const avatar = await readAvatar(snapshot, mediaStorage, userId);
-      if (avatar) {
-        archive.addBuffer(avatar, 'avatar.jpg', { compress: false });
-      }
-      for (const [fileName, generateFile] of Object.entries(FILE_GENERATORS)) {
-        const content = new PassThrough();
-        archive.addReadStream(content, fileName);
-        await pipeline(generateFile(snapshot, userId), content, {
-          signal: abortController.signal,
-        });
-      }
-    });
+  await runSnapshotTransaction(db, async snapshot => {
+    const avatar = await readAvatar(snapshot, mediaStorage, userId);
+    if (avatar) {
+      archive.addBuffer(avatar, 'avatar.jpg', { compress: false });
+    }
+    for (const [fileName, generateFile] of Object.entries(FILE_GENERATORS)) {
+      const content = new PassThrough();
+      archive.addReadStream(content, fileName);
+      await pipeline(generateFile(snapshot, userId), content, {
+        signal: abortController.signal,
+      });
+    }
+  });
   archive.end();
 };

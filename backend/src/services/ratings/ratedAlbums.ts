@@ -18,6 +18,7 @@ import {
   decodeCursor,
 } from '../../core/cursors';
 import type { Database } from '../../db/database';
+import { runSnapshotTransaction } from '../../db/snapshotTransaction';
 import { getReleaseSortKey, RELEASE_DECADE } from '../albums/releaseDates';
 import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
 
@@ -137,11 +138,11 @@ export const listRatedAlbums = async (
   );
 };
 
-export const getRatingsSummary = async (
+const listRatingGroups = (
   db: Database,
   userId: string,
-): Promise<RatingsSummary> => ({
-  groups: await db
+): Promise<RatingsSummary['groups']> =>
+  db
     .selectFrom('ratings')
     .innerJoin('albums', 'albums.id', 'ratings.album_id')
     .select([
@@ -152,5 +153,29 @@ export const getRatingsSummary = async (
     ])
     .where('ratings.user_id', '=', userId)
     .groupBy(['ratings.stars', 'decade', 'albums.genre'])
-    .execute(),
-});
+    .execute();
+
+const loadStarsByAlbumId = async (
+  db: Database,
+  userId: string,
+  albumIds: string[],
+): Promise<RatingsSummary['starsByAlbumId']> => {
+  const { rows } = await sql<{ id: string; stars: number | null }>`
+    select id, stars from unnest(${albumIds}::bigint[]) as id
+    left join ratings on user_id = ${userId} and album_id = id
+  `.execute(db);
+  return Object.fromEntries(rows.map(({ id, stars }) => [id, stars]));
+};
+
+/** With `albumIds`, also returns the stars that the groups count for those albums. */
+export const getRatingsSummary = async (
+  db: Database,
+  userId: string,
+  albumIds: string[] | undefined,
+): Promise<RatingsSummary> =>
+  albumIds
+    ? runSnapshotTransaction(db, async snapshot => ({
+        groups: await listRatingGroups(snapshot, userId),
+        starsByAlbumId: await loadStarsByAlbumId(snapshot, userId, albumIds),
+      }))
+    : { groups: await listRatingGroups(db, userId) };

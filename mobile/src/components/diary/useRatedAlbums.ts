@@ -40,7 +40,6 @@ export const useRatedAlbums = (filter: RatingFilter): RatedAlbums => {
       () => projectRatedAlbums(data ?? [], localWrites, filter, hasNextPage),
       [data, localWrites, filter, hasNextPage],
     ),
-    groups:
-      summary.data && projectRatingGroups(summary.data.groups, summaryWrites),
+    groups: summary.data && projectRatingGroups(summary.data, summaryWrites),
   };
 };

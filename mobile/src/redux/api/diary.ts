@@ -1,6 +1,7 @@
 import type { DiarySummary } from '@fullspin/contract/diary';
 import type { DiaryStats } from '@fullspin/contract/diaryStats';
 import type { Genre } from '@fullspin/contract/genres';
+import { LIMITS } from '@fullspin/contract/limits';
 import type { Log } from '@fullspin/contract/logs';
 import type { Page } from '@fullspin/contract/pages';
 import type {
@@ -8,8 +9,13 @@ import type {
   RatingSort,
   RatingsSummary,
 } from '@fullspin/contract/ratedAlbums';
+import type { BaseQueryApi } from '@reduxjs/toolkit/query';
+import type { AxiosRequestConfig } from 'axios';
 
-import { baseApi, type TagType } from './baseApi';
+import { getPendingAlbumIds } from '../outbox/localWrites';
+import type { OutboxState } from '../outbox/outboxSlice';
+import type { RequestResult } from '../sendRequest';
+import { baseApi, type BaseQuery, type TagType } from './baseApi';
 import { fetchAllPages } from './fetchAllPages';
 import {
   type Cursor,
@@ -63,6 +69,24 @@ const defineLongList = (url: string, syncTag: TagType): LongListDefinition => ({
     result && result.pages.length > 1 ? ['Diary'] : ['Diary', syncTag],
 });
 
+/**
+ * Returns the `queryFn` of a summary. The server may already count a pending write whose
+ * response was lost, so the request asks what it counts for the albums of pending writes.
+ */
+const createSummaryQuery =
+  <Summary>(url: string) =>
+  async (
+    _arg: void,
+    { getState }: BaseQueryApi,
+    _options: unknown,
+    baseQuery: (config: AxiosRequestConfig) => ReturnType<BaseQuery>,
+  ): Promise<RequestResult<Summary>> => {
+    const { outbox } = getState() as { outbox: OutboxState };
+    const albumIds = getPendingAlbumIds(outbox).slice(0, LIMITS.pageMaxSize);
+    const params = albumIds.length > 0 ? { albumIds: albumIds.join(',') } : {};
+    return (await baseQuery({ url, params })) as RequestResult<Summary>;
+  };
+
 export const diaryApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getDiary: build.infiniteQuery<Page<Log>, ListenFilter, Cursor>({
@@ -74,7 +98,7 @@ export const diaryApi = baseApi.injectEndpoints({
       extraOptions: { offlineCache: 'none' },
     }),
     getDiarySummary: build.query<DiarySummary, void>({
-      query: () => ({ url: '/diary/summary' }),
+      queryFn: createSummaryQuery<DiarySummary>('/diary/summary'),
       providesTags: ['Logs'],
       extraOptions: { offlineCache: 'pinned' },
     }),
@@ -99,7 +123,7 @@ export const diaryApi = baseApi.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     getRatingsSummary: build.query<RatingsSummary, void>({
-      query: () => ({ url: '/ratings/summary' }),
+      queryFn: createSummaryQuery<RatingsSummary>('/ratings/summary'),
       providesTags: ['Ratings'],
     }),
   }),

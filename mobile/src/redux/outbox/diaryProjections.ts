@@ -1,8 +1,12 @@
-import type { DiarySummary, PeriodTotals } from '@fullspin/contract/diary';
-import type { Log } from '@fullspin/contract/logs';
+import type {
+  CountedLog,
+  DiarySummary,
+  PeriodTotals,
+} from '@fullspin/contract/diary';
 
 import { getListenMonth, getListenYear } from '../../utils/diaryRows';
 import { sumBy } from '../../utils/sumBy';
+import type { Operation } from './operations';
 import type { Write } from './outboxSlice';
 
 type YearTotals = DiarySummary['years'][number];
@@ -22,25 +26,10 @@ const EMPTY_TOTALS: PeriodTotals = {
 };
 
 interface LogDelta {
-  log: Log;
+  albumId: string;
+  log: CountedLog;
   sign: 1 | -1;
 }
-
-const getLogDeltas = ({ operation }: Write): LogDelta[] => {
-  switch (operation.type) {
-    case 'createLog':
-      return [{ log: operation.log, sign: 1 }];
-    case 'updateLog':
-      return [
-        { log: operation.previousLog, sign: -1 },
-        { log: operation.log, sign: 1 },
-      ];
-    case 'deleteLog':
-      return [{ log: operation.log, sign: -1 }];
-    default:
-      return [];
-  }
-};
 
 /** Writes are sent in order, so the summary counts every write up to the one that created its latest log. */
 const omitCountedWrites = (summary: DiarySummary, writes: Write[]): Write[] =>
@@ -52,11 +41,58 @@ const omitCountedWrites = (summary: DiarySummary, writes: Write[]): Write[] =>
     ) + 1,
   );
 
-const applyLogDelta = (totals: YearTotals, { log, sign }: LogDelta): void => {
+/** Returns the version of the log that `operation` replaced when it was queued. */
+const getPreviousLog = (operation: Operation): CountedLog | undefined => {
+  switch (operation.type) {
+    case 'updateLog':
+      return operation.previousLog;
+    case 'deleteLog':
+      return operation.log;
+    default:
+      return undefined;
+  }
+};
+
+/** Each write subtracts the version of its log that the totals count, and adds the new version. */
+const getLogDeltas = (summary: DiarySummary, writes: Write[]): LogDelta[] => {
+  const { logsByAlbumId = {} } = summary;
+  const countedLogsById = new Map(
+    Object.values(logsByAlbumId)
+      .flat()
+      .map(log => [log.id, log]),
+  );
+  const deltas: LogDelta[] = [];
+  for (const { operation } of omitCountedWrites(summary, writes)) {
+    if (!('log' in operation)) {
+      continue;
+    }
+    const { log } = operation;
+    const albumId = log.album.id;
+    const countedLog =
+      albumId in logsByAlbumId
+        ? countedLogsById.get(log.id)
+        : getPreviousLog(operation);
+    if (countedLog) {
+      deltas.push({ albumId, log: countedLog, sign: -1 });
+    }
+    if (operation.type === 'deleteLog') {
+      countedLogsById.delete(log.id);
+    } else {
+      countedLogsById.set(log.id, log);
+      deltas.push({ albumId, log, sign: 1 });
+    }
+  }
+  return deltas;
+};
+
+const applyLogDelta = (
+  totals: YearTotals,
+  { albumId, log, sign }: LogDelta,
+): void => {
   if (sign === 1) {
-    totals.albumIds.push(log.album.id);
+    totals.albumIds.push(albumId);
   } else {
-    totals.albumIds.splice(totals.albumIds.indexOf(log.album.id), 1);
+    totals.albumIds.splice(totals.albumIds.indexOf(albumId), 1);
   }
   totals.listenCount += sign;
   totals.albumCount = new Set(totals.albumIds).size;
@@ -80,10 +116,8 @@ export const projectDiaryTotals = (
     summary.months.map(({ month, listenCount }) => [month, listenCount]),
   );
 
-  for (const delta of omitCountedWrites(summary, writes).flatMap(
-    getLogDeltas,
-  )) {
-    const { log, sign } = delta;
+  for (const delta of getLogDeltas(summary, writes)) {
+    const { albumId, log, sign } = delta;
     const year = getListenYear(log);
     const month = getListenMonth(log);
     const totals: YearTotals = totalsByYear.get(year) ?? {
@@ -91,8 +125,7 @@ export const projectDiaryTotals = (
       year,
       albumIds: [],
     };
-    const isAlreadyRemoved =
-      sign === -1 && !totals.albumIds.includes(log.album.id);
+    const isAlreadyRemoved = sign === -1 && !totals.albumIds.includes(albumId);
     if (!isAlreadyRemoved) {
       applyLogDelta(totals, delta);
       totalsByYear.set(year, totals);

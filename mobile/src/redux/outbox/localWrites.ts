@@ -2,8 +2,8 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import type { RootState } from '../types';
-import type { Operation } from './operations';
-import { getWritesSince, type Write } from './outboxSlice';
+import { getOperationAlbum, type Operation } from './operations';
+import { getWritesSince, type OutboxState, type Write } from './outboxSlice';
 
 /** Returns the outbox's `syncedCount` at the time that the response of `queryKey` was requested. */
 export const selectResponseSyncedCount = (
@@ -30,3 +30,15 @@ export const createWritesSelector = (
       memoizeOptions: { resultEqualityCheck: shallowEqual },
     },
   );
+
+/** Returns the albums that have a pending log or rating write, in the order of sending. */
+export const getPendingAlbumIds = ({ queue }: OutboxState): string[] => [
+  ...new Set(
+    queue.flatMap(({ operation, status }) =>
+      status === 'pending' &&
+      ('log' in operation || 'ratingChange' in operation)
+        ? getOperationAlbum(operation).id
+        : [],
+    ),
+  ),
+];

@@ -3,6 +3,7 @@ import type {
   RatedAlbum,
   RatingGroup,
   RatingSort,
+  RatingsSummary,
 } from '@fullspin/contract/ratedAlbums';
 import { createNameKey } from '@fullspin/contract/searchText';
 
@@ -124,15 +125,24 @@ export const projectRatedAlbums = (
 
 /** Appends a group per changed rating. A replaced rating has an `albumCount` of -1. */
 export const projectRatingGroups = (
-  groups: RatingGroup[],
+  summary: RatingsSummary,
   writes: Write[],
-): RatingGroup[] => [
-  ...groups,
-  ...getRatingChanges(writes).flatMap(({ album, previousStars, rating }) => [
-    ...(previousStars ? [createRatingGroup(album, previousStars, -1)] : []),
-    ...(rating ? [createRatingGroup(album, rating.stars, 1)] : []),
-  ]),
-];
+): RatingGroup[] => {
+  const groups = [...summary.groups];
+  const starsByAlbumId = { ...summary.starsByAlbumId };
+  for (const { album, previousStars, rating } of getRatingChanges(writes)) {
+    const countedStars =
+      album.id in starsByAlbumId ? starsByAlbumId[album.id] : previousStars;
+    if (countedStars) {
+      groups.push(createRatingGroup(album, countedStars, -1));
+    }
+    if (rating) {
+      groups.push(createRatingGroup(album, rating.stars, 1));
+    }
+    starsByAlbumId[album.id] = rating?.stars ?? null;
+  }
+  return groups;
+};
 
 /** Applies `writes` to the user's stars for the albums of `artistId`. */
 export const projectArtistStars = (
