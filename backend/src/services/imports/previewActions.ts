@@ -4,19 +4,42 @@ import type {
   HistoryImport,
   ImportOptionChanges,
 } from '@fullspin/contract/imports';
+import type { Updateable } from 'kysely';
 
 import { AppError } from '../../core/errors';
 import type { Database } from '../../db/database';
 import { enqueueJob } from '../../db/jobQueue';
+import type { ImportTables } from '../../db/tables/imports';
 import { getImport } from './importQueries';
 import { IMPORT_STEP_JOB } from './importSteps';
 import { buildPreview } from './preview';
 
-const assertPreviewState = ({ state }: HistoryImport): void => {
+/** Returns the import, or throws a conflict if it has left the preview state. */
+const getPreviewImport = async (
+  db: Database,
+  userId: string,
+  importId: string,
+): Promise<HistoryImport> => {
+  const historyImport = await getImport(db, userId, importId);
+  const { state } = historyImport;
   if (state !== 'preview') {
     throw new AppError('conflict', `state must be preview, but is ${state}`);
   }
+  return historyImport;
 };
+
+/** Changes nothing if a concurrent request has started the import. */
+const updatePreviewRow = (
+  db: Database,
+  importId: string,
+  columns: Updateable<ImportTables['imports']>,
+): Promise<unknown> =>
+  db
+    .updateTable('imports')
+    .set(columns)
+    .where('id', '=', importId)
+    .where('state', '=', 'preview')
+    .execute();
 
 const saveOptions = async (
   db: Database,
@@ -29,12 +52,11 @@ const saveOptions = async (
     return;
   }
   const { preview, namesakeKeys } = await buildPreview(db, id, format, options);
-  await db
-    .updateTable('imports')
-    .set({ options, preview, namesake_keys: namesakeKeys })
-    .where('id', '=', id)
-    .where('state', '=', 'preview')
-    .execute();
+  await updatePreviewRow(db, id, {
+    options,
+    preview,
+    namesake_keys: namesakeKeys,
+  });
 };
 
 /** Stores the answers to the preview's questions, and returns the preview that they give. */
@@ -44,8 +66,7 @@ export const updateImportOptions = async (
   importId: string,
   changes: ImportOptionChanges,
 ): Promise<HistoryImport> => {
-  const historyImport = await getImport(db, userId, importId);
-  assertPreviewState(historyImport);
+  const historyImport = await getPreviewImport(db, userId, importId);
   await saveOptions(db, historyImport, changes);
   return getImport(db, userId, importId);
 };
@@ -63,12 +84,7 @@ export const confirmImport = async (
   }
   await saveOptions(db, historyImport, changes);
   await db.transaction().execute(async transaction => {
-    await transaction
-      .updateTable('imports')
-      .set({ state: 'running' })
-      .where('id', '=', importId)
-      .where('state', '=', 'preview')
-      .execute();
+    await updatePreviewRow(transaction, importId, { state: 'running' });
     await enqueueJob(transaction, IMPORT_STEP_JOB, importId);
   });
   return getImport(db, userId, importId);
@@ -80,8 +96,7 @@ export const discardPreview = async (
   userId: string,
   importId: string,
 ): Promise<void> => {
-  const historyImport = await getImport(db, userId, importId);
-  assertPreviewState(historyImport);
+  const historyImport = await getPreviewImport(db, userId, importId);
   await db
     .deleteFrom('imports')
     .where('user_id', '=', userId)
