@@ -1,29 +1,37 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../constants/theme';
 import type { DialogOption } from '../hooks/useDialog';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-interface Props extends Omit<DialogOption<unknown>, 'value'> {
+export interface OptionRowProps extends Omit<DialogOption<unknown>, 'value'> {
   onPress: () => void;
+  /** Adds a chevron. */
+  opensScreen?: boolean;
+  isBusy?: boolean;
 }
 
+/** A row of a menu or of Settings. */
 const OptionRow = ({
   label,
   icon: Icon,
   isDestructive,
   isSelected,
+  opensScreen,
+  isBusy,
   onPress,
-}: Props): ReactElement => {
+}: OptionRowProps): ReactElement => {
   const color = isDestructive ? 'danger' : 'text';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      onPress={onPress}
+      aria-busy={isBusy}
+      onPress={() => onPress()}
       style={styles.row}
     >
       {Icon && <Icon color={COLORS[color]} size={SIZES.icon} />}
@@ -31,6 +39,8 @@ const OptionRow = ({
         {label}
       </AppText>
       {isSelected && <Check color={COLORS.text} size={SIZES.icon} />}
+      {isBusy && <ActivityIndicator aria-hidden color={COLORS.text} />}
+      {opensScreen && <ChevronRight color={COLORS.secondary} size={20} />}
     </Touchable>
   );
 };

@@ -1,17 +1,14 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import DiaryTabs, { type DiaryTab } from '../components/diary/DiaryTabs';
 import GuestPrompt from '../components/GuestPrompt';
-import IconButton from '../components/IconButton';
 import LogPickerButton from '../components/log/LogPickerButton';
 import Screen from '../components/Screen';
+import SearchToggleButton from '../components/SearchToggleButton';
 import { useAppSelector } from '../hooks/useAppStore';
-import { useCloseOnBack } from '../hooks/useCloseOnBack';
 import { selectIsMember } from '../redux/session';
 import type { TabParamList } from '../types/navigation';
 
@@ -28,7 +25,6 @@ const DiaryScreen = ({
     setTab('listens');
     setIsSearching(!isSearching);
   };
-  useCloseOnBack(isSearching, toggleSearch);
   const changeTab = (nextTab: DiaryTab): void => {
     setTab(nextTab);
     setIsSearching(false);
@@ -48,10 +44,10 @@ const DiaryScreen = ({
       left={<LogPickerButton />}
       right={
         isMember && (
-          <IconButton
-            icon={isSearching ? X : Search}
-            label={t(isSearching ? 'diary.closeSearch' : 'diary.openSearch')}
-            onPress={toggleSearch}
+          <SearchToggleButton
+            isOpen={isSearching}
+            openLabel={t('diary.openSearch')}
+            onToggle={toggleSearch}
           />
         )
       }

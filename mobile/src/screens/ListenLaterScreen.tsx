@@ -1,7 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +8,9 @@ import IconButton from '../components/IconButton';
 import ListenLaterList from '../components/listenLater/ListenLaterList';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
+import SearchToggleButton from '../components/SearchToggleButton';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
-import { useCloseOnBack } from '../hooks/useCloseOnBack';
 import { selectIsMember } from '../redux/session';
 import { NO_FILTERS } from '../utils/listenLaterView';
 
@@ -28,7 +26,6 @@ const ListenLaterScreen = (): ReactElement => {
     setIsSearchOpen(!isSearchOpen);
     setQuery('');
   };
-  useCloseOnBack(isSearchOpen, toggleSearch);
 
   if (!isMember) {
     return (
@@ -53,12 +50,10 @@ const ListenLaterScreen = (): ReactElement => {
         />
       }
       right={
-        <IconButton
-          icon={isSearchOpen ? X : Search}
-          label={t(
-            isSearchOpen ? 'listenLater.closeSearch' : 'listenLater.searchList',
-          )}
-          onPress={toggleSearch}
+        <SearchToggleButton
+          isOpen={isSearchOpen}
+          openLabel={t('listenLater.searchList')}
+          onToggle={toggleSearch}
         />
       }
     >

@@ -14,10 +14,10 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import OptionRow from '../components/OptionRow';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import PrivateAccountSwitch from '../components/settings/PrivateAccountSwitch';
-import SettingsRow from '../components/settings/SettingsRow';
 import SettingsSection from '../components/settings/SettingsSection';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
@@ -112,7 +112,8 @@ const SettingsScreen = (): ReactElement => {
           ]}
         >
           {isModerator && (
-            <SettingsRow
+            <OptionRow
+              opensScreen
               icon={Shield}
               label={t('settings.moderation')}
               onPress={() => navigate('Moderation')}

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
 import AppText from '../AppText';
-import SettingsRow, { type SettingsRowProps } from './SettingsRow';
+import OptionRow, { type OptionRowProps } from '../OptionRow';
 
 interface Props {
   title?: string;
-  rows: SettingsRowProps[];
+  /** `opensScreen` defaults to true. */
+  rows: OptionRowProps[];
   /** Rendered above the rows. */
   children?: ReactNode;
 }
@@ -21,7 +22,7 @@ const SettingsSection = ({ title, rows, children }: Props): ReactElement => (
     )}
     {children}
     {rows.map(row => (
-      <SettingsRow key={row.label} {...row} />
+      <OptionRow key={row.label} opensScreen {...row} />
     ))}
   </View>
 );

@@ -3,6 +3,7 @@ export default {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  closeSearch: 'Close search',
   save: 'Save',
   edit: 'Edit',
   delete: 'Delete',

@@ -12,7 +12,6 @@ export default {
   year: 'Year',
   allYears: 'All',
   openSearch: 'Search your diary',
-  closeSearch: 'Close search',
   searchLabel: 'Albums, artists, your reviews',
   noMatchesTitle: 'No listens match',
   noMatchesMessage:

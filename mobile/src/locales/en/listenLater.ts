@@ -14,7 +14,6 @@ export default {
   addAlbums: 'Add albums',
   searchCatalogue: 'Album or artist',
   searchList: 'Search your list',
-  closeSearch: 'Close search',
   waitingCount_one: '{{count, number}} album waiting',
   waitingCount_other: '{{count, number}} albums waiting',
   matchCount_one: '{{matchCount, number}} of {{count, number}} album',

@@ -5,6 +5,7 @@ export default {
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',
+  closeSearch: 'Cerrar la búsqueda',
   save: 'Guardar',
   edit: 'Editar',
   delete: 'Eliminar',

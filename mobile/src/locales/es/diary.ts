@@ -14,7 +14,6 @@ export default {
   year: 'Año',
   allYears: 'Todo',
   openSearch: 'Buscar en tu diario',
-  closeSearch: 'Cerrar la búsqueda',
   searchLabel: 'Álbumes, artistas, tus reseñas',
   noMatchesTitle: 'Ninguna escucha coincide',
   noMatchesMessage:

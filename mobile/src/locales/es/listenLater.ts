@@ -17,7 +17,6 @@ export default {
   addAlbums: 'Añadir álbumes',
   searchCatalogue: 'Álbum o artista',
   searchList: 'Buscar en tu lista',
-  closeSearch: 'Cerrar la búsqueda',
   waitingCount_one: '{{count, number}} álbum pendiente',
   waitingCount_other: '{{count, number}} álbumes pendientes',
   matchCount_one: '{{matchCount, number}} de {{count, number}} álbum',
