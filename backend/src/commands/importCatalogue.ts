@@ -30,6 +30,7 @@ import {
 
 const USAGE =
   'Usage: npm run catalogue:import -- [--format csv|musicbrainz] [--source NAME] [--date-order dmy|mdy] FILE... (- is standard input)';
+const CHUNK_BYTE_COUNT = 256 * 1024;
 const READERS = { csv: readCsvRecords, musicbrainz: readMusicBrainzRecords };
 
 const optionsSchema = z.object({
@@ -61,7 +62,8 @@ const describeInput = async (argument: string): Promise<InputFile> => {
     name: path.basename(filePath),
     directory: path.dirname(filePath),
     byteCount: (await stat(filePath)).size,
-    openStream: () => createReadStream(filePath),
+    openStream: () =>
+      createReadStream(filePath, { highWaterMark: CHUNK_BYTE_COUNT }),
   };
 };
 

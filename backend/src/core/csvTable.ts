@@ -107,6 +107,19 @@ async function* readRecords(
   yield* flushPendingLines();
 }
 
+const buildCells = (
+  values: string[],
+  columnNames: string[],
+): CsvRow['cells'] => {
+  const cells: CsvRow['cells'] = {};
+  columnNames.forEach((columnName, index) => {
+    if (values[index]) {
+      cells[columnName] = values[index];
+    }
+  });
+  return cells;
+};
+
 async function* readRows(
   records: AsyncIterable<CsvRecord>,
   columnNames: string[],
@@ -116,13 +129,12 @@ async function* readRows(
       yield { lineNumber, cells: {}, error: 'unclosed_quote' };
       continue;
     }
-    const entries = values
-      .map((value, index) => [columnNames[index], value.trim()])
-      .filter(([, value]) => value);
-    if (entries.some(([columnName]) => columnName === undefined)) {
+    const trimmedValues = values.map(value => value.trim());
+    const cellCount = trimmedValues.findLastIndex(Boolean) + 1;
+    if (cellCount > columnNames.length) {
       yield { lineNumber, cells: {}, error: 'extra_cells' };
-    } else if (entries.length > 0) {
-      yield { lineNumber, cells: Object.fromEntries(entries) };
+    } else if (cellCount > 0) {
+      yield { lineNumber, cells: buildCells(trimmedValues, columnNames) };
     }
   }
 }

@@ -92,6 +92,19 @@ test('concurrent imports of several batches add each album once', async () => {
   );
 });
 
+test('concurrent imports and a member add a shared artist once', async () => {
+  await Promise.all([
+    importCsv(api, ['artist,title', 'Stereolab,Peng!']),
+    importCsv(api, ['artist,title', 'Stereolab,Sound-Dust'], 'other.csv'),
+    member.post('/catalogue/albums', {
+      artistName: 'Stereolab',
+      title: 'Demos',
+    }),
+  ]);
+
+  expect(await searchIds(member, 'stereolab', 'artist')).toHaveLength(1);
+});
+
 test('a second source fills gaps and overwrites nothing', async () => {
   const header = 'artist,title,release_date,genres,track_count';
   await importCsv(api, [header, 'The Band,Stage Fright,1970,Rock,']);

@@ -102,6 +102,21 @@ test('an alias in a later dump is indexed', async () => {
   ]);
 });
 
+test('an artist is found by each name under which an album credits them', async () => {
+  const { artist } = buildCredit('Will Oldham');
+  for (const name of ['Palace Brothers', 'Bonnie Billy']) {
+    await importMusicBrainz(api, [
+      buildReleaseGroup('Songs', { 'artist-credit': [{ name, artist }] }),
+    ]);
+  }
+
+  for (const query of ['palace brot', 'bonnie bil']) {
+    expect(await searchItems(api.guest, query, 'artist')).toMatchObject([
+      { name: 'Will Oldham' },
+    ]);
+  }
+});
+
 test('the track count is that of the shortest official release', async () => {
   const releaseGroup = buildReleaseGroup('Counted');
 

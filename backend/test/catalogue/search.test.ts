@@ -174,6 +174,17 @@ test('paging lists 300 equal matches, and one added midway, exactly once', async
   expect(listedIds).toEqual(albums.map(album => album.id));
 });
 
+test('paging lists each of 70 albums with one artist and title', async () => {
+  const albums = await createAlbums(70, () => ({
+    artistName: 'Various Artists',
+    title: 'Carols',
+  }));
+
+  expect(await listAllIds('various artists carols')).toEqual(
+    albums.map(album => album.id),
+  );
+});
+
 test('a long unfinished word matches by all of its characters', async () => {
   const album = await createAlbum(api, { title: 'Marble Stations' });
   await createAlbum(api, { title: 'Marble Statues' });
@@ -188,7 +199,7 @@ test('paging continues through every tier', async () => {
   for (const [index, { id }] of albums.entries()) {
     await api.db
       .updateTable('album_search')
-      .set({ tier: index % 3 })
+      .set({ tier: (index % 4) - 1 })
       .where('id', '=', id)
       .execute();
   }

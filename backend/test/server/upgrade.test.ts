@@ -12,6 +12,8 @@ import { createLogger } from '../../src/core/logger';
 import { connectDatabase } from '../../src/db/database';
 import { getMigrations, migrateDatabase } from '../../src/db/migrate';
 import { createSession } from '../../src/services/auth/sessions';
+import { importCsv } from '../catalogue/importSupport';
+import { searchIds, searchItems } from '../catalogue/searchClient';
 import { postLog } from '../support/factories';
 import { createIsolatedApi } from '../support/isolatedApi';
 
@@ -27,6 +29,9 @@ const ROWS_OF_1_0_0 = `
   insert into albums (artist_id, artist_name, artist_key, title, title_key, search_text)
   select 1, 'Can', 'can', 'Tape ' || n, 'tape' || n, 'can tape ' || n from generate_series(1, 1000) as n;
   insert into album_search (id, weight, tier, tokens) select id, 0, 0, search_text::tsvector from albums;
+  insert into artist_external_ids values ('albums.csv', '7', 1);
+  insert into search_queue (table_name, entries)
+  values ('artist_search', '[{"id": "1", "searchText": "can", "popularity": 0, "isMemberAdded": false}]');
 
   insert into logs (id, user_id, album_id, listened_on, stars, stars_given_at, is_relisten)
   values ('${logId}', '${authorId}', 1, '2026-06-15', 4, now(), false);
@@ -73,6 +78,15 @@ test.each([
   ],
 ])('%s shows the rows of release 1.0.0', async (url, client, expectedBody) => {
   expect((await client.get(url)).body).toMatchObject(expectedBody);
+});
+
+test('an import resumes the catalogue of release 1.0.0', async () => {
+  await importCsv(api, ['artist_id,artist,title', '7,Inner Space,Agilok']);
+
+  expect(await searchItems(reader, 'agilok')).toMatchObject([
+    { artistId: '1' },
+  ]);
+  expect(await searchIds(reader, 'ca', 'artist')).toEqual(['1']);
 });
 
 test('a new log replaces a rating of release 1.0.0', async () => {

@@ -8,6 +8,7 @@ import chat from './007-chat';
 import reports from './008-reports';
 import imports from './009-imports';
 import readIndexes from './011-read-indexes';
+import searchTiers from './012-search-tiers';
 
 /** SQL scripts by migration name, applied in name order. A released script is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -21,4 +22,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '008-reports': reports,
   '009-imports': imports,
   '011-read-indexes': readIndexes,
+  '012-search-tiers': searchTiers,
 };

@@ -24,7 +24,11 @@ export interface CatalogueTables {
   };
   /** The name keys of an artist's other names, romanised ones included. */
   artist_aliases: { name_key: string; artist_id: string };
-  artist_external_ids: ExternalIdColumns & { artist_id: string };
+  artist_external_ids: ExternalIdColumns & {
+    artist_id: string;
+    /** Of the aliases that the source last listed. They are in `artist_aliases`. */
+    alias_checksum: string | null;
+  };
   albums: {
     id: Generated<string>;
     artist_id: string;

@@ -1,5 +1,5 @@
 import { buildSearchText, createNameKey } from '@fullspin/contract/searchText';
-import { type Selectable, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 
 import { acquireLock } from '../../db/advisoryLock';
 import type { Database, DatabaseTransaction } from '../../db/database';
@@ -21,6 +21,10 @@ export const lockCatalogue = (
   transaction: DatabaseTransaction,
 ): Promise<void> => acquireLock(transaction, 'catalogue');
 
+/** Does the same for artists. A transaction that takes both locks calls `lockCatalogue` first. */
+export const lockArtists = (transaction: DatabaseTransaction): Promise<void> =>
+  acquireLock(transaction, 'artists');
+
 export const buildAlbumNameColumns = (
   artistName: string,
   title: string,
@@ -35,16 +39,58 @@ export const buildAlbumNameColumns = (
 /** The `id` of a row that is not saved yet. `saveArtists` and `saveAlbums` replace it in place. */
 export const UNSAVED_ID = '';
 
-const assignIds = async (
+const UPDATABLE_COLUMNS = {
+  artists: ['name', 'name_key', 'is_member_added'],
+  albums: [
+    'artist_id',
+    'artist_name',
+    'title',
+    'release_date',
+    'genre',
+    'track_count',
+    'popularity',
+    'is_member_added',
+    'source',
+    'artist_key',
+    'title_key',
+    'search_text',
+  ],
+};
+
+type TableName = keyof typeof UPDATABLE_COLUMNS;
+
+const selectJsonRows = (
+  tableName: TableName,
+  rows: object[],
+): RawBuilder<unknown> =>
+  sql`select * from json_populate_recordset(null::${sql.table(tableName)}, ${JSON.stringify(rows)})`;
+
+const saveRows = async (
   db: Database,
-  tableName: 'artists' | 'albums',
+  tableName: TableName,
   rows: { id: string }[],
 ): Promise<void> => {
+  const table = sql.table(tableName);
+  const savedRows = rows.filter(row => row.id !== UNSAVED_ID);
   const unsavedRows = rows.filter(row => row.id === UNSAVED_ID);
-  const result = await sql<{ id: string }>`
-    select nextval(${`${tableName}_id_seq`}) as id from generate_series(1, ${unsavedRows.length})
-  `.execute(db);
-  unsavedRows.forEach((row, index) => Object.assign(row, result.rows[index]));
+  if (savedRows.length > 0) {
+    const assignments = UPDATABLE_COLUMNS[tableName].map(
+      column => `${column} = excluded.${column}`,
+    );
+    await sql`
+      insert into ${table} ${selectJsonRows(tableName, savedRows)}
+      on conflict (id) do update set ${sql.raw(assignments.join())}
+    `.execute(db);
+  }
+  if (unsavedRows.length > 0) {
+    const result = await sql<{ id: string }>`
+      select nextval(${`${tableName}_id_seq`}) as id from generate_series(1, ${unsavedRows.length})
+    `.execute(db);
+    unsavedRows.forEach((row, index) => Object.assign(row, result.rows[index]));
+    await sql`insert into ${table} ${selectJsonRows(tableName, unsavedRows)}`.execute(
+      db,
+    );
+  }
 };
 
 /** Inserts or updates `artists` and their search entries. */
@@ -56,15 +102,7 @@ export const saveArtists = async (
   if (artists.length === 0) {
     return;
   }
-  await assignIds(db, 'artists', artists);
-  await sql`
-    insert into artists
-    select * from json_populate_recordset(null::artists, ${JSON.stringify(artists)})
-    on conflict (id) do update set
-      name = excluded.name,
-      name_key = excluded.name_key,
-      is_member_added = excluded.is_member_added
-  `.execute(db);
+  await saveRows(db, 'artists', artists);
   await indexEntries(
     db,
     'artist_search',
@@ -86,24 +124,7 @@ export const saveAlbums = async (
   if (albums.length === 0) {
     return;
   }
-  await assignIds(db, 'albums', albums);
-  await sql`
-    insert into albums
-    select * from json_populate_recordset(null::albums, ${JSON.stringify(albums)})
-    on conflict (id) do update set
-      artist_id = excluded.artist_id,
-      artist_name = excluded.artist_name,
-      title = excluded.title,
-      release_date = excluded.release_date,
-      genre = excluded.genre,
-      track_count = excluded.track_count,
-      popularity = excluded.popularity,
-      is_member_added = excluded.is_member_added,
-      source = excluded.source,
-      artist_key = excluded.artist_key,
-      title_key = excluded.title_key,
-      search_text = excluded.search_text
-  `.execute(db);
+  await saveRows(db, 'albums', albums);
   await indexEntries(
     db,
     'album_search',

@@ -7,6 +7,7 @@ import type { Database, DatabaseTransaction } from '../../db/database';
 import { mapAlbumRow } from '../rows/albumRow';
 import {
   buildAlbumNameColumns,
+  lockArtists,
   lockCatalogue,
   saveAlbums,
   saveArtists,
@@ -31,6 +32,7 @@ const assignArtists = async (
   albums: StoredAlbum[],
 ): Promise<void> => {
   const albumsByArtistKey = groupBy(albums, album => album.artist_key);
+  await lockArtists(transaction);
   const { rows } = await sql<StoredArtist>`
     select distinct on (name_key) * from artists
     where name_key = any(${[...albumsByArtistKey.keys()]})

@@ -22,7 +22,7 @@ export const unzipAlbumKeys = (keys: AlbumKeys[]): AlbumKeyArrays => ({
   titleKeys: keys.map(key => key.title_key),
 });
 
-/** Selects the `id` of every album that has one of `keys`. */
+/** Selects the `id` of every album that has one of `keys`. An appended `order by` can use `popularity`. */
 export const selectNamesakeIds = (
   keys: Bindables<AlbumKeyArrays>,
 ): RawBuilder<unknown> =>
@@ -34,7 +34,7 @@ export const selectNamesakeIds = (
       (select ${keys.titleKeys}::text[])
     ) as keys (artist_key, title_key),
     lateral (
-      select id from albums
+      select id, popularity from albums
       where artist_key = keys.artist_key and title_key = keys.title_key offset 0
     ) as namesake
   `;

@@ -1,14 +1,21 @@
 import { createNameKey } from '@fullspin/contract/searchText';
 import { sql } from 'kysely';
 
-import type { Database } from '../../db/database';
+import type { Database, DatabaseTransaction } from '../../db/database';
 import {
+  lockArtists,
   saveArtists,
   type StoredArtist,
   UNSAVED_ID,
   type WithAliases,
 } from '../catalogue/catalogueWrites';
 import { queueSearchEntries } from '../search/searchQueue';
+import {
+  findLinkedArtists,
+  getAliasChecksum,
+  type LinkedArtist,
+  saveArtistLinks,
+} from './artistLinks';
 import type { ArtistRecord } from './catalogueRecord';
 import { type IdentityIndex, loadIdentityIndex } from './identityIndex';
 
@@ -25,6 +32,7 @@ const resolveArtist = (
   index: IdentityIndex<Artist>,
   changedArtists: Set<Artist>,
   { externalId, name }: ArtistRecord,
+  nameKey: string,
 ): Artist => {
   const linkedArtist = index.findByExternalId(externalId);
   if (linkedArtist && !isJointCredit(linkedArtist.name, name)) {
@@ -32,7 +40,7 @@ const resolveArtist = (
   }
   const columns = {
     name,
-    name_key: createNameKey(name),
+    name_key: nameKey,
     is_member_added: false,
   };
   const [namesake] = index.listNamesakes(columns.name_key, externalId);
@@ -67,23 +75,29 @@ const saveAliases = async (
   return new Set(rows.map(row => row.artist_id));
 };
 
-/** Finds or creates the artist of each record. Returns their ids, in order. */
-export const saveArtistRecords = async (
+/** Matches each record by external id or name, and stores what it adds. Returns the artist ids, in order. */
+const mergeArtistRecords = async (
   db: Database,
   records: ArtistRecord[],
 ): Promise<string[]> => {
-  const nameKeys = [...new Set(records.map(record => record.name))].map(
-    createNameKey,
-  );
+  const nameKeys = records.map(record => createNameKey(record.name));
   const index = await loadIdentityIndex<Artist>(db, {
     entity: 'artist',
-    externalIds: records.map(record => record.externalId),
-    namesakeIdsQuery: sql`select id from artists where name_key = any(${nameKeys})`,
+    lookups: records.map(({ externalId }, recordIndex) => ({
+      artist_key: nameKeys[recordIndex]!,
+      ...externalId,
+    })),
+    isNamesake: sql`namesake.name_key = lookup.artist_key`,
     getNameKey: artist => artist.name_key,
   });
   const changedArtists = new Set<Artist>();
-  const artists = records.map(record => {
-    const artist = resolveArtist(index, changedArtists, record);
+  const artists = records.map((record, recordIndex) => {
+    const artist = resolveArtist(
+      index,
+      changedArtists,
+      record,
+      nameKeys[recordIndex]!,
+    );
     const names = new Set([...(artist.aliases ?? []), ...record.aliases]);
     names.delete(artist.name);
     artist.aliases = [...names];
@@ -91,7 +105,8 @@ export const saveArtistRecords = async (
   });
 
   await saveArtists(db, [...changedArtists], queueSearchEntries);
-  await index.saveLinks();
+  const artistIds = artists.map(artist => artist.id);
+  await saveArtistLinks(db, records, artistIds);
   const distinctArtists = [...new Set(artists)];
   const idsWithNewAlias = await saveAliases(db, distinctArtists);
   await saveArtists(
@@ -101,5 +116,32 @@ export const saveArtistRecords = async (
     ),
     queueSearchEntries,
   );
-  return artists.map(artist => artist.id);
+  return artistIds;
+};
+
+const isUpToDate = (artist: LinkedArtist, record: ArtistRecord): boolean =>
+  !isJointCredit(artist.name, record.name) &&
+  (record.aliases.length === 0 ||
+    artist.alias_checksum === getAliasChecksum(record));
+
+/** Finds or creates the artist of each record. Returns the artist id by record. */
+export const saveArtistRecords = async (
+  transaction: DatabaseTransaction,
+  records: ArtistRecord[],
+): Promise<Map<ArtistRecord, string>> => {
+  await lockArtists(transaction);
+  // A source repeats an artist on each of their albums, so most records need no merging.
+  const idsByRecord = new Map<ArtistRecord, string>();
+  for (const artist of await findLinkedArtists(transaction, records)) {
+    const record = records[artist.record_index]!;
+    if (isUpToDate(artist, record)) {
+      idsByRecord.set(record, artist.id);
+    }
+  }
+  const otherRecords = records.filter(record => !idsByRecord.has(record));
+  const otherIds = await mergeArtistRecords(transaction, otherRecords);
+  otherRecords.forEach((record, index) =>
+    idsByRecord.set(record, otherIds[index]!),
+  );
+  return idsByRecord;
 };

@@ -27,8 +27,8 @@ const OPTIONAL_COLUMNS = [
   'track_count',
   'popularity',
   'cover',
-] as const;
-const KNOWN_COLUMNS: string[] = [...REQUIRED_COLUMNS, ...OPTIONAL_COLUMNS];
+];
+const KNOWN_COLUMNS = [...REQUIRED_COLUMNS, ...OPTIONAL_COLUMNS];
 
 const ROW_ERROR_REASONS = {
   unclosed_quote: 'a quoted cell is not closed',
@@ -76,6 +76,9 @@ const parseCount = (columnName: string, text: string): number => {
   return count;
 };
 
+const readCell = (cell: string = ''): string =>
+  MISSING_VALUE.test(cell) ? '' : cell;
+
 const parseRow = (
   { lineNumber, cells, error }: CsvRow,
   { source, dateOrder }: CsvOptions,
@@ -83,32 +86,34 @@ const parseRow = (
   if (error) {
     throw new SkippedRowError(ROW_ERROR_REASONS[error]);
   }
-  const readCell = (columnName: (typeof OPTIONAL_COLUMNS)[number]): string =>
-    (cells[columnName] ?? '').replace(MISSING_VALUE, '');
-  assertAlbumType(readCell('type'));
+  assertAlbumType(readCell(cells.type));
   const artistName = parseName('artist', cells.artist);
-  const externalId = parseExternalId('id', readCell('id'), source);
+  const externalId = parseExternalId('id', readCell(cells.id), source);
   return {
     lineNumber,
     source: externalId?.source ?? source,
     externalId,
     artist: {
-      externalId: parseExternalId('artist_id', readCell('artist_id'), source),
+      externalId: parseExternalId(
+        'artist_id',
+        readCell(cells.artist_id),
+        source,
+      ),
       name: artistName,
       aliases: [],
     },
     artistCredit: artistName,
     title: parseName('title', cells.title),
     titleAliases: [],
-    releaseDate: parseReleaseDate(readCell('release_date'), dateOrder),
+    releaseDate: parseReleaseDate(readCell(cells.release_date), dateOrder),
     genre: selectGenre(
-      readCell('genres')
+      readCell(cells.genres)
         .split(';')
         .map(name => ({ name, count: 1 })),
     ),
-    trackCount: parseCount('track_count', readCell('track_count')) || null,
-    popularity: parseCount('popularity', readCell('popularity')),
-    cover: readCell('cover') || null,
+    trackCount: parseCount('track_count', readCell(cells.track_count)) || null,
+    popularity: parseCount('popularity', readCell(cells.popularity)),
+    cover: readCell(cells.cover) || null,
     isEdition: false,
   };
 };

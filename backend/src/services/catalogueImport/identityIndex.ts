@@ -11,32 +11,49 @@ export interface IdentityIndex<Row> {
   listNamesakes(nameKey: string, externalId: ExternalId | null): Row[];
   addRow(row: Row): void;
   linkExternalId(externalId: ExternalId, row: Row): void;
-  /** Call it after the linked rows are saved and have ids. */
-  saveLinks(): Promise<void>;
+}
+
+/** A record's external id, if any, and its name keys. */
+interface Lookup extends Partial<ExternalId> {
+  artist_key: string;
+  title_key?: string;
 }
 
 interface IdentityQuery<Row> {
   entity: 'album' | 'artist';
-  externalIds: (ExternalId | null)[];
-  namesakeIdsQuery: RawBuilder<unknown>;
+  lookups: Lookup[];
+  /** Compares the row `namesake` with `lookup`, whose external id belongs to the row `linked_id`. */
+  isNamesake: RawBuilder<boolean>;
   getNameKey(row: Row): string;
 }
 
 export const loadIdentityIndex = async <Row extends { id: string }>(
   db: Database,
-  { entity, externalIds, namesakeIdsQuery, getNameKey }: IdentityQuery<Row>,
+  { entity, lookups, isNamesake, getNameKey }: IdentityQuery<Row>,
 ): Promise<IdentityIndex<Row>> => {
+  const table = sql.table(`${entity}s`);
   const linkTable = sql.table(`${entity}_external_ids`);
-  const idColumnName = `${entity}_id`;
-  const idColumn = sql.ref(idColumnName);
+  const idColumn = sql.ref(`${entity}_id`);
+  // Namesakes are left out if the lookup's source has given every one of them an id.
   const { rows } = await sql<Row & { links: ExternalId[] | null }>`
     select *, (select json_agg(link) from ${linkTable} as link where ${idColumn} = entity.id) as links
-    from ${sql.table(`${entity}s`)} as entity
+    from ${table} as entity
     where id = any(array(
-      ${namesakeIdsQuery}
-      union all
-      select (select ${idColumn} from ${linkTable} where source = ids.source and external_id = ids.external_id)
-      from json_populate_recordset(null::${linkTable}, ${JSON.stringify(externalIds.filter(Boolean))}) as ids
+      select unnest(array_remove(linked_id || (
+        select array_agg(id) from ${table} as namesake where ${isNamesake}
+        having bool_or(
+          (select true from ${linkTable} where ${idColumn} = namesake.id and source = lookup.source) is null
+        )
+      ), null))
+      from (
+        select *, (
+          select ${idColumn} from ${linkTable} where source = ids.source and external_id = ids.external_id
+        ) as linked_id
+        from json_to_recordset(${JSON.stringify(lookups)}) as ids (
+          source text, external_id text, artist_key text, title_key text
+        )
+        offset 0
+      ) as lookup
     ))
     order by (select weight from ${sql.table(`${entity}_search`)} where id = entity.id) desc, id
   `.execute(db);
@@ -44,20 +61,20 @@ export const loadIdentityIndex = async <Row extends { id: string }>(
   const rowsByNameKey = new Map<string, Row[]>();
   const rowsByExternalId = new Map<string, Row>();
   const sourcesByRow = new Map<Row, string[]>();
-  const newLinks = new Map<string, [ExternalId, Row]>();
   const addRow = (row: Row): void =>
     addToGroup(rowsByNameKey, getNameKey(row), row);
-  const indexLink = (externalId: ExternalId, row: Row): void => {
+  const linkExternalId = (externalId: ExternalId, row: Row): void => {
     rowsByExternalId.set(getExternalIdKey(externalId), row);
     addToGroup(sourcesByRow, row, externalId.source);
   };
   for (const row of rows) {
     addRow(row);
-    row.links?.forEach(link => indexLink(link, row));
+    row.links?.forEach(link => linkExternalId(link, row));
   }
 
   return {
     addRow,
+    linkExternalId,
     findByExternalId: externalId =>
       externalId
         ? rowsByExternalId.get(getExternalIdKey(externalId))
@@ -67,20 +84,5 @@ export const loadIdentityIndex = async <Row extends { id: string }>(
         row =>
           !(externalId && sourcesByRow.get(row)?.includes(externalId.source)),
       ),
-    linkExternalId: (externalId, row) => {
-      indexLink(externalId, row);
-      newLinks.set(getExternalIdKey(externalId), [externalId, row]);
-    },
-    saveLinks: async () => {
-      const links = Array.from(newLinks.values(), ([externalId, row]) => ({
-        ...externalId,
-        [idColumnName]: row.id,
-      }));
-      await sql`
-        insert into ${linkTable}
-        select * from json_populate_recordset(null::${linkTable}, ${JSON.stringify(links)})
-        on conflict (external_id, source) do update set ${idColumn} = excluded.${idColumn}
-      `.execute(db);
-    },
   };
 };

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { groupBy } from '../../core/collections';
 import type { DatabaseTransaction } from '../../db/database';
 import {
@@ -8,15 +10,10 @@ import {
   UNSAVED_ID,
   type WithAliases,
 } from '../catalogue/catalogueWrites';
-import {
-  getNamesakeKey,
-  selectNamesakeIds,
-  unzipAlbumKeys,
-} from '../catalogue/namesakes';
+import { getNamesakeKey } from '../catalogue/namesakes';
 import { queueSearchEntries } from '../search/searchQueue';
 import { findMatchingAlbum } from './albumMatching';
 import { mergeAlbum } from './albumMerging';
-import { saveArtistRecords } from './artistMatching';
 import {
   type CatalogueRecord,
   catchSkippedRow,
@@ -31,8 +28,8 @@ export interface ImportedRow {
   record: CatalogueRecord;
   album: WithAliases<StoredAlbum>;
   outcome: 'added' | 'updated' | 'unchanged';
-  /** True if the album is new, adopted from a member, or now credited to another name. */
-  shouldSetArtist: boolean;
+  /** True if the record's external id was not known. */
+  isNewLink: boolean;
 }
 
 export interface BatchEntry {
@@ -67,25 +64,24 @@ const saveRows = async (
   transaction: DatabaseTransaction,
   rows: ImportedRow[],
 ): Promise<void> => {
-  const artistIds = await saveArtistRecords(
-    transaction,
-    rows.map(row => row.record.artist),
-  );
   const changedAlbums = new Set<StoredAlbum>();
-  for (const [index, row] of rows.entries()) {
-    const { album, record } = row;
-    if (row.shouldSetArtist) {
-      album.artist_id = artistIds[index]!;
-    }
-    if (row.outcome !== 'unchanged') {
+  for (const { album, record, outcome } of rows) {
+    if (outcome !== 'unchanged') {
       album.aliases = [...(album.aliases ?? []), ...listAlbumAliases(record)];
       changedAlbums.add(album);
     }
   }
   await saveAlbums(transaction, [...changedAlbums], queueSearchEntries);
+  const links = rows
+    .filter(row => row.isNewLink)
+    .map(({ album, record }) => ({ album_id: album.id, ...record.externalId }));
+  await sql`
+    insert into album_external_ids
+    select * from json_populate_recordset(null::album_external_ids, ${JSON.stringify(links)})
+  `.execute(transaction);
 };
 
-/** Adds or merges `entries`. Returns one result per entry, in order. */
+/** Adds or merges `entries`, whose drafts have an `artist_id`. Returns one result per entry, in order. */
 export const importBatch = async (
   transaction: DatabaseTransaction,
   entries: BatchEntry[],
@@ -96,8 +92,14 @@ export const importBatch = async (
   await lockCatalogue(transaction);
   const index = await loadIdentityIndex<StoredAlbum>(transaction, {
     entity: 'album',
-    externalIds: entries.map(entry => entry.record.externalId),
-    namesakeIdsQuery: selectNamesakeIds(unzipAlbumKeys(drafts)),
+    lookups: entries.map(({ draft, record }) => ({
+      artist_key: draft.artist_key,
+      title_key: draft.title_key,
+      ...record.externalId,
+    })),
+    isNamesake: sql`
+      linked_id is null and namesake.artist_key = lookup.artist_key and namesake.title_key = lookup.title_key
+    `,
     getNameKey: getNamesakeKey,
   });
   const writtenAlbums = new Set<StoredAlbum>();
@@ -126,16 +128,19 @@ export const importBatch = async (
     }
     if (album === draft) {
       index.addRow(album);
-      return { record, album, shouldSetArtist: true, outcome: 'added' };
+      return { record, album, isNewLink, outcome: 'added' };
     }
-    const shouldSetArtist =
+    if (
       album.is_member_added ||
-      (overwrite && album.artist_key !== draft.artist_key);
+      (overwrite && album.artist_key !== draft.artist_key)
+    ) {
+      album.artist_id = draft.artist_id;
+    }
     const isChanged = mergeAlbum(album, draft, { overwrite, isEdition });
     return {
       record,
       album,
-      shouldSetArtist,
+      isNewLink,
       outcome: isChanged || isNewLink ? 'updated' : 'unchanged',
     };
   };
@@ -147,6 +152,5 @@ export const importBatch = async (
     transaction,
     results.filter((row): row is ImportedRow => !isSkippedRow(row)),
   );
-  await index.saveLinks();
   return results;
 };

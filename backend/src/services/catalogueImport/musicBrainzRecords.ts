@@ -102,7 +102,7 @@ const mapReleaseGroup = (
   group: ReleaseGroup,
 ): CatalogueRecord => {
   assertAlbumType(
-    [group['primary-type'], group['secondary-types']].flat().join(),
+    [group['primary-type'], ...(group['secondary-types'] ?? [])].join(),
   );
   const credits = group['artist-credit'] ?? [];
   const [firstCredit] = credits;

@@ -7,12 +7,11 @@ import { selectNamesakeIds } from '../catalogue/namesakes';
 import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
 import { isAlbumListed } from '../visibility';
 import { selectArtistIdsByName } from './artistSearch';
+import { EXACT_MATCH_LIMIT } from './candidates';
 import { searchRanked, type SearchTarget } from './rankedSearch';
 import { createRowLoaders } from './rowLoaders';
 import { type AlbumCandidate, scoreAlbum } from './scoring';
 import { ALBUM_WEIGHT } from './searchRanks';
-
-const EXACT_MATCH_LIMIT = sql.lit(20);
 
 interface AlbumSearchRow extends AlbumRow, AlbumCandidate {
   viewer_stars: number | null;
@@ -21,9 +20,9 @@ interface AlbumSearchRow extends AlbumRow, AlbumCandidate {
 const ALBUM_LOADERS = createRowLoaders<AlbumSearchRow>({
   tableName: 'album_search',
   selectExactIds: values => sql`
-    ${selectNamesakeIds(values)}
+    (${selectNamesakeIds(values)} order by popularity desc, id limit ${EXACT_MATCH_LIMIT})
     union all
-    (select id from albums where title_key = (select ${values.key}) order by popularity desc, id limit ${EXACT_MATCH_LIMIT})
+    (select id from albums where title_key = ${values.key} order by popularity desc, id limit ${EXACT_MATCH_LIMIT})
     union all
     (
       select album.id from (${selectArtistIdsByName(values.key)}) as artist, lateral (

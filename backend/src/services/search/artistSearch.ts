@@ -7,6 +7,7 @@ import type { Database } from '../../db/database';
 import type { Bindable } from '../../db/precompiledQuery';
 import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
 import { isAlbumListed } from '../visibility';
+import { EXACT_MATCH_LIMIT } from './candidates';
 import { searchRanked, type SearchTarget } from './rankedSearch';
 import { createRowLoaders } from './rowLoaders';
 import { type Candidate, scoreNames } from './scoring';
@@ -18,16 +19,19 @@ interface ArtistSearchRow extends AlbumRow, Candidate {
 
 /** Selects the `id` of every artist whose name or alias has `nameKey`. */
 export const selectArtistIdsByName = (
-  nameKey: Bindable<string>,
+  nameKey: Bindable<string | null>,
 ): RawBuilder<unknown> => sql`
-  select id from artists where name_key = (select ${nameKey})
+  select id from artists where name_key = ${nameKey}
   union all
-  select artist_id from artist_aliases where name_key = (select ${nameKey})
+  select artist_id from artist_aliases where name_key = ${nameKey}
 `;
 
 const ARTIST_LOADERS = createRowLoaders<ArtistSearchRow>({
   tableName: 'artist_search',
-  selectExactIds: ({ key }) => selectArtistIdsByName(key),
+  selectExactIds: ({ key }) => sql`
+    select id from (${selectArtistIdsByName(key)}) as namesakes
+    order by (select weight from artist_search where id = namesakes.id) desc, id limit ${EXACT_MATCH_LIMIT}
+  `,
   // An artist is listed only if one of their albums is.
   selectRows: (candidates, viewerId) => sql`
     select * from (${candidates}) as candidates, lateral (

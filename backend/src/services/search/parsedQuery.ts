@@ -5,9 +5,16 @@ import {
 } from '@fullspin/contract/searchText';
 
 import type { AlbumKeys } from '../catalogue/namesakes';
-import { buildWordQuery, joinWithAnd } from './tokens';
+import { buildWordQuery } from './tokens';
+import {
+  createTokenSearch,
+  isCommonWord,
+  type TokenSearch,
+} from './tokenSearch';
 
 const WORD_MAX_COUNT = 8;
+const INITIAL = /^[a-z]$/;
+const INITIAL_MAX_COUNT = 3;
 
 export interface ParsedQuery {
   /** The name key of the whole query. */
@@ -43,10 +50,19 @@ export const parseQuery = (text: string): ParsedQuery => {
   };
 };
 
-/** Builds the tsquery literal that requires every word as typed, the last as a prefix. */
-export const buildLiteralQuery = ({ words, lastWord }: ParsedQuery): string =>
-  joinWithAnd(
-    words.map(word =>
-      buildWordQuery(word, word === lastWord ? 'prefix' : 'whole'),
-    ),
+const isMostlyInitials = (words: string[]): boolean =>
+  words.every(isCommonWord) &&
+  words.filter(word => INITIAL.test(word)).length > INITIAL_MAX_COUNT;
+
+/** Builds the search that requires every word as typed, the last as a prefix. */
+export const buildLiteralSearch = ({
+  words,
+  lastWord,
+}: ParsedQuery): TokenSearch =>
+  createTokenSearch(
+    words.map(word => ({
+      word,
+      tokenQuery: buildWordQuery(word, word === lastWord ? 'prefix' : 'whole'),
+    })),
+    !isMostlyInitials(words),
   );

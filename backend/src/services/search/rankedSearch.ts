@@ -9,21 +9,23 @@ import {
 } from '../../core/cursors';
 import type { Database } from '../../db/database';
 import { unzipAlbumKeys } from '../catalogue/namesakes';
-import { createTokenSearch, RANKED_MATCH_COUNT } from './candidates';
-import { buildLiteralQuery, type ParsedQuery, parseQuery } from './parsedQuery';
-import { buildCorrectedQuery, buildPartialQuery } from './relaxedQueries';
+import { RANKED_MATCH_COUNT } from './candidates';
+import {
+  buildLiteralSearch,
+  type ParsedQuery,
+  parseQuery,
+} from './parsedQuery';
+import { buildCorrectedSearch, buildPartialSearch } from './relaxedQueries';
 import type { RowLoaders } from './rowLoaders';
 import type { Candidate } from './scoring';
-import { CATALOGUE_TIERS } from './searchIndex';
+import { CATALOGUE_TIERS, POPULAR_MAX_TIER } from './searchIndex';
+import type { TokenSearch } from './tokenSearch';
 
 const RELAXED_MATCH_PENALTY = 4;
-/** The score of an unranked match, by tier. Every ranked match scores higher. */
-const UNRANKED_SCORES = CATALOGUE_TIERS.map(tier => -100 - tier);
+/** An unranked match scores this minus its tier. Every ranked match scores higher. */
+const UNRANKED_SCORE = -100;
 const CONCLUSIVE_WORD_COUNT = 3;
 const CONCLUSIVE_MATCH_COUNT = 5;
-
-// With a null viewer PostgreSQL would prefer a custom plan, and replan every search by a guest.
-const GUEST_ID = '00000000-0000-0000-0000-000000000000';
 
 const cursorSchema = z.tuple([z.number(), cursorBigintSchema]);
 
@@ -54,52 +56,52 @@ const isConclusive = (
 ): boolean =>
   matches.length >= CONCLUSIVE_MATCH_COUNT ||
   matches.some(
-    ({ row }) => row.tier === 0 || words.length >= CONCLUSIVE_WORD_COUNT,
+    ({ row }) =>
+      row.tier <= POPULAR_MAX_TIER || words.length >= CONCLUSIVE_WORD_COUNT,
   );
 
-/** Tries the query as typed, then corrected, then partially. Returns the sorted matches and the last tsquery. */
+/** Tries the query as typed, then corrected, then partially. Returns the sorted matches and the last search. */
 const rankMatches = async <Row extends Candidate>(
   db: Database,
   viewerId: string | null,
   target: SearchTarget<Row, unknown>,
   query: ParsedQuery,
-): Promise<{ matches: Match<Row>[]; tokenQuery: string }> => {
+): Promise<{ matches: Match<Row>[]; search: TokenSearch }> => {
   const findMatches = async (
-    tokenQuery: string,
-    penalty: number,
+    search: TokenSearch,
+    isRelaxed: boolean,
   ): Promise<Match<Row>[]> => {
     const rows = await target.loadTopRows(db, {
-      viewerId: viewerId ?? GUEST_ID,
-      key: query.key,
-      ...unzipAlbumKeys(query.albumKeys),
-      ...createTokenSearch(tokenQuery, query.words.length),
+      viewerId,
+      // The literal search has found the exact matches.
+      key: isRelaxed ? null : query.key,
+      ...unzipAlbumKeys(isRelaxed ? [] : query.albumKeys),
+      ...search,
     });
     return rows.map(row => ({
       id: row.id,
-      score: target.scoreRow(query, row) - penalty,
+      score:
+        target.scoreRow(query, row) - (isRelaxed ? RELAXED_MATCH_PENALTY : 0),
       row,
     }));
   };
 
-  let tokenQuery = buildLiteralQuery(query);
-  let matches = await findMatches(tokenQuery, 0);
+  let search = buildLiteralSearch(query);
+  let matches = await findMatches(search, false);
   if (!isConclusive(query, matches)) {
-    tokenQuery = await buildCorrectedQuery(db, query);
+    search = await buildCorrectedSearch(db, query);
     const literalIds = matches.map(match => match.id);
-    const correctedMatches = await findMatches(
-      tokenQuery,
-      RELAXED_MATCH_PENALTY,
-    );
+    const correctedMatches = await findMatches(search, true);
     matches.push(
       ...correctedMatches.filter(({ id }) => !literalIds.includes(id)),
     );
   }
-  const partialQuery = matches.length === 0 && buildPartialQuery(query);
-  if (partialQuery) {
-    tokenQuery = partialQuery;
-    matches = await findMatches(tokenQuery, RELAXED_MATCH_PENALTY);
+  const partialSearch = matches.length === 0 && buildPartialSearch(query);
+  if (partialSearch) {
+    search = partialSearch;
+    matches = await findMatches(search, true);
   }
-  return { matches: matches.sort(comparePositions), tokenQuery };
+  return { matches: matches.sort(comparePositions), search };
 };
 
 export const searchRanked = async <Row extends Candidate, Item>(
@@ -113,27 +115,24 @@ export const searchRanked = async <Row extends Candidate, Item>(
   if (query.words.length === 0) {
     return { items: [], nextCursor: null };
   }
-  const { matches, tokenQuery } = await rankMatches(
-    db,
-    viewerId,
-    target,
-    query,
-  );
+  const { matches, search } = await rankMatches(db, viewerId, target, query);
   const pageMatches = matches.filter(
     match => comparePositions({ score, id }, match) < 0,
   );
   if (pageMatches.length <= limit && matches.length >= RANKED_MATCH_COUNT) {
     const rows = await target.loadRemainingRows(db, {
-      viewerId: viewerId ?? GUEST_ID,
+      viewerId,
       rankedIds: matches.map(match => match.id),
-      afterTier: UNRANKED_SCORES.indexOf(score),
+      afterTier:
+        CATALOGUE_TIERS.find(tier => score === UNRANKED_SCORE - tier) ??
+        CATALOGUE_TIERS[0] - 1,
       afterId: id,
       rowCount: limit + 1,
-      ...createTokenSearch(tokenQuery, query.words.length),
+      ...search,
     });
     pageMatches.push(
       ...rows
-        .map(row => ({ id: row.id, score: UNRANKED_SCORES[row.tier]!, row }))
+        .map(row => ({ id: row.id, score: UNRANKED_SCORE - row.tier, row }))
         .sort(comparePositions),
     );
   }

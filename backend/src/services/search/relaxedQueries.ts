@@ -6,11 +6,20 @@ import type { ParsedQuery } from './parsedQuery';
 import { DICTIONARY_WORD } from './searchIndex';
 import { isWithinOneEdit, listEdits, listSplits } from './spelling';
 import { buildWordQuery, joinWithAnd, joinWithOr } from './tokens';
+import {
+  createTokenSearch,
+  isCommonWord,
+  type TokenSearch,
+} from './tokenSearch';
 
 const YEAR = /^(19|20)\d\d$/;
 const CORRECTABLE_MIN_LENGTH = 3;
 const CORRECTED_MAX_WORD_COUNT = 3;
 const PARTIAL_MATCH_MIN_WORD_COUNT = 3;
+const BROAD_QUERY_MIN_WORD_COUNT = 6;
+
+const isBroadQuery = (words: string[]): boolean =>
+  words.length >= BROAD_QUERY_MIN_WORD_COUNT && words.every(isCommonWord);
 
 const findKnownWords = async (
   db: Database,
@@ -35,13 +44,13 @@ const listJoinedForms = (word: string, words: string[]): string[] =>
     .filter(joinedForm => joinedForm.length >= CORRECTABLE_MIN_LENGTH);
 
 /**
- * Builds a tsquery literal in which every word may be unfinished or one typo away, and a year is
+ * Builds a search in which every word may be unfinished or one typo away, and a year is
  * ignored. If the dictionary lacks some of the words, only those are corrected.
  */
-export const buildCorrectedQuery = async (
+export const buildCorrectedSearch = async (
   db: Database,
   query: ParsedQuery,
-): Promise<string> => {
+): Promise<TokenSearch> => {
   const knownWords = await findKnownWords(db, query.words);
   const isMistypedStopWord = (word: string): boolean =>
     !knownWords.has(word) &&
@@ -69,9 +78,10 @@ export const buildCorrectedQuery = async (
     db,
     alternatives.flatMap(({ corrections }) => corrections.flat()),
   );
-  return joinWithAnd(
-    alternatives.map(({ word, corrections }) =>
-      joinWithOr([
+  return createTokenSearch(
+    alternatives.map(({ word, corrections }) => ({
+      word,
+      tokenQuery: joinWithOr([
         buildWordQuery(word, 'prefix'),
         ...corrections
           .filter(parts => parts.every(part => knownCorrections.has(part)))
@@ -79,19 +89,28 @@ export const buildCorrectedQuery = async (
             joinWithAnd(parts.map(part => buildWordQuery(part, 'whole'))),
           ),
       ]),
-    ),
+    })),
+    !isBroadQuery(words),
   );
 };
 
-/** Builds a tsquery literal that requires all words but one, or null if the query has too few words. */
-export const buildPartialQuery = ({ words }: ParsedQuery): string | null => {
+/** Builds a search that requires all words but one, or null if the query has too few words. */
+export const buildPartialSearch = ({
+  words,
+}: ParsedQuery): TokenSearch | null => {
   // Single letters match much of the catalogue, so every alternative needs a longer word.
   const longerWordCount = words.filter(word => word.length > 1).length;
   if (words.length < PARTIAL_MATCH_MIN_WORD_COUNT || longerWordCount < 2) {
     return null;
   }
   const wordQueries = words.map(word => buildWordQuery(word, 'whole'));
-  return joinWithOr(
+  const tokenQuery = joinWithOr(
     words.map((_word, index) => joinWithAnd(wordQueries.toSpliced(index, 1))),
   );
+  return {
+    tokenQuery,
+    leadQuery: joinWithOr(wordQueries.slice(0, 2)),
+    otherQuery: tokenQuery,
+    readsLastTier: !isBroadQuery(words),
+  };
 };

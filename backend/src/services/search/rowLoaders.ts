@@ -12,14 +12,14 @@ import {
   type RemainingSearch,
   selectRemainingCandidates,
   selectTopCandidates,
-  type TokenSearch,
 } from './candidates';
 import type { SearchTableName } from './searchIndex';
+import type { TokenSearch } from './tokenSearch';
 
 interface TopValues extends TokenSearch, AlbumKeyArrays {
   viewerId: string | null;
-  /** The name key of the whole query. */
-  key: string;
+  /** The name key of the whole query. Null matches no name. */
+  key: string | null;
 }
 
 interface RemainingValues extends RemainingSearch {

@@ -4,11 +4,14 @@ import { acquireLock } from '../../db/advisoryLock';
 import type { Database } from '../../db/database';
 import { buildTokenVector } from './tokens';
 
-export type SearchTableName = 'album_search' | 'artist_search';
+export const SEARCH_TABLE_NAMES = ['album_search', 'artist_search'] as const;
+export type SearchTableName = (typeof SEARCH_TABLE_NAMES)[number];
 
-/** The last rank in tier 0 and in tier 1. Tier 2 holds the rest of the catalogue. */
-export const TIER_MAX_RANKS = [20_000, 200_000] as const;
-export const CATALOGUE_TIERS = [0, 1, 2] as const;
+export const CATALOGUE_TIERS = [-1, 0, 1, 2] as const;
+/** The last rank in each of `CATALOGUE_TIERS` but the last, which holds the rest. */
+export const TIER_MAX_RANKS = [2000, 20_000, 200_000] as const;
+export const POPULAR_MAX_TIER = 0;
+export const LAST_TIER = 2;
 export const MEMBER_ADDED_TIER = 3;
 
 export const DICTIONARY_WORD = /^[\p{L}\p{N}]{2,30}$/u;
@@ -21,14 +24,22 @@ export interface SearchEntry {
 }
 
 /** The id stands in for the rank until the next rank refresh, which breaks ties by id. */
-const getInitialTier = ({ id, isMemberAdded }: SearchEntry): number =>
-  isMemberAdded
-    ? MEMBER_ADDED_TIER
-    : TIER_MAX_RANKS.filter(maxRank => Number(id) > maxRank).length;
+export const getInitialTier = (id: number): number =>
+  CATALOGUE_TIERS[0] + TIER_MAX_RANKS.filter(maxRank => id > maxRank).length;
 
 /** Serializes the writers of the search tables, which would otherwise deadlock on shared rows. */
 export const lockSearchIndex = (db: Database): Promise<void> =>
   acquireLock(db, 'search_index');
+
+/** Moves new entries into the GIN indexes proper. Until then, every search scans them sequentially. */
+export const mergePendingLists = async (db: Database): Promise<void> => {
+  const indexNames = SEARCH_TABLE_NAMES.flatMap(tableName =>
+    CATALOGUE_TIERS.map(tier => `"${tableName}_tier_${tier}"`),
+  );
+  await sql`select gin_clean_pending_list(unnest(${indexNames}::regclass[]))`.execute(
+    db,
+  );
+};
 
 /** `entries` must have distinct ids. */
 export type SearchIndexer = (
@@ -46,7 +57,9 @@ export const saveSearchEntries: SearchIndexer = async (
   const rows = entries.map(entry => ({
     id: entry.id,
     weight: entry.popularity,
-    tier: getInitialTier(entry),
+    tier: entry.isMemberAdded
+      ? MEMBER_ADDED_TIER
+      : getInitialTier(Number(entry.id)),
     tokens: buildTokenVector(entry.searchText),
   }));
   const words = [

@@ -8,6 +8,8 @@ import {
   type SearchTableName,
 } from './searchIndex';
 
+const QUEUE_ROWS_PER_TRANSACTION = 4;
+
 /** Queues `entries` in the transaction `db`, so that an import can index them on a second connection. */
 export const queueSearchEntries: SearchIndexer = async (
   db,
@@ -19,15 +21,34 @@ export const queueSearchEntries: SearchIndexer = async (
   `.execute(db);
 };
 
-export const indexQueuedEntries = (db: Database): Promise<void> =>
+/** Indexes the oldest rows of the queue, and returns their count. */
+const indexOldestEntries = (db: Database): Promise<number> =>
   db.transaction().execute(async transaction => {
+    // A longer pending list is merged less often, and each merge rewrites much of its index.
+    // A commit that a crash loses leaves its rows in the queue.
+    await sql`
+      set local gin_pending_list_limit = '16MB';
+      set local work_mem = '32MB';
+      set local synchronous_commit = off
+    `.execute(transaction);
     const { rows } = await sql<{
       table_name: SearchTableName;
       entries: SearchEntry[];
     }>`
-      delete from search_queue returning table_name, entries
+      delete from search_queue where id = any(array(
+        select id from search_queue order by id limit ${QUEUE_ROWS_PER_TRANSACTION} for update
+      ))
+      returning table_name, entries
     `.execute(transaction);
     for (const row of rows) {
       await saveSearchEntries(transaction, row.table_name, row.entries);
     }
+    return rows.length;
   });
+
+export const indexQueuedEntries = async (db: Database): Promise<void> => {
+  let rowCount: number;
+  do {
+    rowCount = await indexOldestEntries(db);
+  } while (rowCount === QUEUE_ROWS_PER_TRANSACTION);
+};

@@ -4,8 +4,10 @@ import type { Database } from '../../db/database';
 import { forEachRowBatch } from '../../db/rowBatches';
 import {
   CATALOGUE_TIERS,
+  LAST_TIER,
   lockSearchIndex,
-  MEMBER_ADDED_TIER,
+  mergePendingLists,
+  SEARCH_TABLE_NAMES,
   type SearchTableName,
   TIER_MAX_RANKS,
 } from './searchIndex';
@@ -19,56 +21,101 @@ export const ALBUM_WEIGHT = sql<number>`
   albums.popularity + ${sql.lit(POPULARITY_PER_RATING)} * coalesce(album_totals.rating_count, 0)
 `;
 
-const refreshTable = async (
+/** `changesQuery` selects `id` and the new value of `columnName`. */
+const updateEntries = (
   db: Database,
   tableName: SearchTableName,
-  weightsQuery: RawBuilder<unknown>,
+  columnName: 'weight' | 'tier',
+  changesQuery: RawBuilder<unknown>,
 ): Promise<void> => {
   const table = sql.table(tableName);
-  const changesQuery = sql`
-    select id, weight, tier from (
-      select id, weights.weight, entry.weight as old_weight, entry.tier as old_tier,
-        width_bucket(
-          row_number() over (order by weights.weight desc, id) - 1,
-          array[${sql.join(TIER_MAX_RANKS.map(sql.lit))}]::bigint[]
-        ) as tier
-      from ${table} as entry join (${weightsQuery}) as weights using (id)
-      where entry.tier <> ${sql.lit(MEMBER_ADDED_TIER)}
-    ) as ranks
-    where (weight, tier) <> (old_weight, old_tier)
-    order by id
-  `;
-  await forEachRowBatch(db, changesQuery, UPDATE_BATCH_SIZE, changes =>
-    db.transaction().execute(async transaction => {
-      await lockSearchIndex(transaction);
-      await sql`
-        update ${table} as entry set weight = changes.weight, tier = changes.tier
-        from json_populate_recordset(null::${table}, ${JSON.stringify(changes)}) as changes
-        where entry.id = changes.id
-      `.execute(transaction);
-    }),
-  );
-  // Every search scans an index's pending list sequentially.
-  const indexNames = CATALOGUE_TIERS.map(tier => `${tableName}_tier_${tier}`);
-  await sql`select gin_clean_pending_list(unnest(${indexNames}::regclass[]))`.execute(
+  const column = sql.ref(columnName);
+  return forEachRowBatch(
     db,
+    sql`${changesQuery} order by id`,
+    UPDATE_BATCH_SIZE,
+    changes =>
+      db.transaction().execute(async transaction => {
+        await lockSearchIndex(transaction);
+        await sql`
+          update ${table} as entry set ${column} = changes.${column}
+          from json_populate_recordset(null::${table}, ${JSON.stringify(changes)}) as changes
+          where entry.id = changes.id
+        `.execute(transaction);
+      }),
   );
 };
 
-/** Recomputes the weight and tier of every catalogue album and artist from popularity and ratings. */
-export const refreshSearchRanks = async (db: Database): Promise<void> => {
-  const ratedAlbums = sql`albums left join album_totals on album_totals.album_id = albums.id`;
-  await refreshTable(
-    db,
-    'album_search',
-    sql`select id, ${ALBUM_WEIGHT} as weight from ${ratedAlbums}`,
-  );
-  await refreshTable(
+/** Ranks the earlier tiers, and those rows of the last tier that outweigh any of their rows. */
+const selectTierChanges = (tableName: SearchTableName): RawBuilder<unknown> => {
+  const table = sql.table(tableName);
+  const lastTier = sql.lit(LAST_TIER);
+  return sql`
+    select id, tier from (
+      select id, tier as old_tier, ${sql.lit(CATALOGUE_TIERS[0])} + width_bucket(
+        row_number() over (order by weight desc, id) - 1,
+        array[${sql.join(TIER_MAX_RANKS.map(sql.lit))}]::bigint[]
+      ) as tier
+      from ${table}
+      where tier < ${lastTier} or (
+        tier = ${lastTier}
+        and weight > (select coalesce(min(weight), 0) from ${table} where tier < ${lastTier})
+      )
+    ) as ranks
+    where tier <> old_tier
+  `;
+};
+
+const refreshTiers = async (db: Database): Promise<void> => {
+  for (const tableName of SEARCH_TABLE_NAMES) {
+    await updateEntries(db, tableName, 'tier', selectTierChanges(tableName));
+  }
+  await mergePendingLists(db);
+};
+
+const sumWeights = (weight: RawBuilder<number>): RawBuilder<number> =>
+  sql`least(sum(${weight}), ${sql.lit(MAX_WEIGHT)})::int`;
+
+/** Applies the popularity that an import stored. It reads no ratings, so it only raises weights. */
+export const rankImportedEntries = async (db: Database): Promise<void> => {
+  await updateEntries(
     db,
     'artist_search',
+    'weight',
     sql`
-      select artist_id as id, least(sum(${ALBUM_WEIGHT}), ${sql.lit(MAX_WEIGHT)})::int as weight
-      from ${ratedAlbums} group by artist_id
+      select id, totals.weight from artist_search join (
+        select artist_id as id, ${sumWeights(sql`popularity`)} as weight
+        from albums where popularity > 0 group by artist_id
+      ) as totals using (id)
+      where totals.weight > artist_search.weight
     `,
   );
+  await refreshTiers(db);
+};
+
+/** Recomputes the weight and tier of every album and artist from popularity and ratings. */
+export const refreshSearchRanks = async (db: Database): Promise<void> => {
+  const ratedAlbums = sql`albums left join album_totals on album_totals.album_id = albums.id`;
+  await updateEntries(
+    db,
+    'album_search',
+    'weight',
+    sql`
+      select id, ${ALBUM_WEIGHT} as weight from ${ratedAlbums} join album_search using (id)
+      where weight <> ${ALBUM_WEIGHT}
+    `,
+  );
+  await updateEntries(
+    db,
+    'artist_search',
+    'weight',
+    sql`
+      select id, totals.weight from artist_search join (
+        select artist_id as id, ${sumWeights(ALBUM_WEIGHT)} as weight
+        from ${ratedAlbums} group by artist_id
+      ) as totals using (id)
+      where totals.weight <> artist_search.weight
+    `,
+  );
+  await refreshTiers(db);
 };

@@ -1,0 +1,94 @@
+import { expect, test } from 'vitest';
+
+import { finishImport } from '../../src/services/catalogueImport/importRows';
+import { refreshSearchRanks } from '../../src/services/search/searchRanks';
+import { createAlbum } from '../support/albumFactory';
+import { createMember } from '../support/factories';
+import { createTestApi } from '../support/testApi';
+import { importCsv } from './importSupport';
+import { searchIds, searchItems } from './searchClient';
+
+const api = await createTestApi();
+const member = await createMember(api);
+
+await importCsv(api, [
+  'artist,title,popularity',
+  ...Array.from({ length: 2000 }, (_value, index) => `Combo,Take ${index},1`),
+  ...Array.from({ length: 60 }, (_value, index) => `Trio ${index},Debut,0`),
+  'Trio Famous,Breakthrough,500',
+]);
+await finishImport(api.db);
+
+const getEntry = (tableName, id) =>
+  api.db
+    .selectFrom(tableName)
+    .select(['tier', 'weight'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+const createLastTierAlbum = async fields => {
+  const album = await createAlbum(api, fields);
+  await api.db
+    .updateTable('album_search')
+    .set({ tier: 2 })
+    .where('id', '=', album.id)
+    .execute();
+  return album;
+};
+
+test('an import moves a popular album from the end of its file into the first tier', async () => {
+  const [albumId] = await searchIds(api.guest, 'breakthrough');
+
+  expect(await getEntry('album_search', albumId)).toEqual({
+    tier: -1,
+    weight: 500,
+  });
+});
+
+test("an import ranks artists by their albums' popularity", async () => {
+  const [artist] = await searchItems(api.guest, 'tri', 'artist');
+
+  expect(artist.name).toBe('Trio Famous');
+});
+
+test('an import stores the album count of a large discography', async () => {
+  expect(
+    await api.db.selectFrom('large_discographies').selectAll().execute(),
+  ).toMatchObject([{ album_count: 2000 }]);
+});
+
+test('a rating moves an album out of the last tier', async () => {
+  const album = await createLastTierAlbum();
+  await member.put(`/ratings/${album.id}`, { stars: 5 });
+
+  await refreshSearchRanks(api.db);
+
+  expect(await getEntry('album_search', album.id)).toEqual({
+    tier: -1,
+    weight: 25,
+  });
+});
+
+test('an import keeps the weight that ratings gave an artist', async () => {
+  const album = await createAlbum(api, { popularity: 3 });
+  await member.put(`/ratings/${album.id}`, { stars: 5 });
+  await refreshSearchRanks(api.db);
+
+  await finishImport(api.db);
+
+  expect((await getEntry('artist_search', album.artistId)).weight).toBe(28);
+});
+
+test.each([
+  ['initials alone', 'Q W', 'X Y Z', 'q w x y z'],
+  ['initials and a long word', 'J K Hummel', 'L M N O', 'hummel j k l m'],
+  ['a typo', 'Various Artists', 'Harbour Lights', 'various artists harbuor'],
+  ['an extra word', 'Moss Icon', 'Lyburnum', 'moss icon lyburnum remastered'],
+])(
+  'an album of the last tier is found by a query with %s',
+  async (_name, artistName, title, query) => {
+    const album = await createLastTierAlbum({ artistName, title });
+
+    expect(await searchIds(api.guest, query)).toEqual([album.id]);
+  },
+);
