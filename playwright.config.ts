@@ -7,9 +7,8 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   globalSetup: './test/support/globalSetup.ts',
   fullyParallel: true,
-  workers: 2,
-  // Touch gestures depend on frame timing. A test that passes on a retry is reported as flaky.
-  retries: 2,
+  // A test often waits for an animation or the database, so three workers fill two cores.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -4,7 +4,7 @@ import {
   postRanking,
 } from '../../backend/test/support/listFactory';
 import { expect, test } from '../support/fixtures';
-import { dragByTouch } from '../support/touch';
+import { dragSortableItem } from '../support/touch';
 
 const TITLES = ['Debut', 'Post', 'Homogenic'];
 
@@ -48,10 +48,9 @@ test('albums from search are reordered by dragging and published', async ({
     await getButton(page, `Add ${title}`).tap();
   }
   await page.getByRole('tab', { name: 'Ranking (3)' }).tap();
-  await dragByTouch(
+  await dragSortableItem(
     getButton(page, '3. Homogenic'),
     getButton(page, '1. Debut'),
-    { holdMs: 500 },
   );
   await expect(getButton(page, '1. Homogenic')).toBeVisible();
   await getButton(page, 'Publish').tap();

@@ -4,7 +4,7 @@ import {
   postTierList,
 } from '../../backend/test/support/listFactory';
 import { expect, test } from '../support/fixtures';
-import { dragByTouch } from '../support/touch';
+import { dragSortableItem } from '../support/touch';
 
 const TITLES = ['Debut', 'Post', 'Homogenic', 'Vespertine'];
 
@@ -14,7 +14,7 @@ const getZone = (page, name) => page.getByRole('group', { name, exact: true });
 
 const dragAlbum = async (page, title, zoneName) => {
   const zone = getZone(page, zoneName);
-  await dragByTouch(getButton(page, title), zone, { holdMs: 500 });
+  await dragSortableItem(getButton(page, title), zone);
   await expect(getButton(zone, title)).toBeVisible();
 };
 
@@ -79,9 +79,7 @@ test('a drag moves an album within its tier, to another tier and back to the poo
 }) => {
   const { member, list } = await openDraftEditor(api, app);
 
-  await dragByTouch(getButton(page, 'Post'), getButton(page, 'Debut'), {
-    holdMs: 500,
-  });
+  await dragSortableItem(getButton(page, 'Post'), getButton(page, 'Debut'));
   await dragAlbum(page, 'Homogenic', 'Tier B');
   await dragAlbum(page, 'Homogenic', 'Unranked');
   await getButton(page, 'Save').tap();

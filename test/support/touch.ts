@@ -1,5 +1,8 @@
+import { expect } from '@playwright/test';
+
 const MOVE_STEP_COUNT = 15;
 const FRAME_MS = 20;
+const HOLD_MS = 500;
 
 export const getCentre = async locator => {
   const { x, y, width, height } = await locator.boundingBox();
@@ -19,39 +22,70 @@ const waitInPage = (page, durationMs) =>
     durationMs,
   );
 
-/**
- * Drags a finger from the locator `source` to `target`: a locator, or an offset `{ x, y }`.
- * The finger rests for `holdMs` before it moves and before it lifts, as drag and drop requires.
- */
-export const dragByTouch = async (source, target, { holdMs = 0 } = {}) => {
-  const page = source.page();
+const createFinger = async page => {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  let start;
+
+  return {
+    press: point => {
+      start = point;
+      return dispatchTouch('touchStart', [point]);
+    },
+    moveTo: async end => {
+      for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
+        const progress = step / MOVE_STEP_COUNT;
+        await dispatchTouch('touchMove', [
+          {
+            x: start.x + (end.x - start.x) * progress,
+            y: start.y + (end.y - start.y) * progress,
+          },
+        ]);
+        await page.waitForTimeout(FRAME_MS);
+      }
+    },
+    release: () => dispatchTouch('touchEnd', []),
+    cancel: () => dispatchTouch('touchCancel', []),
+  };
+};
+
+/** Drags a finger from the locator `source` to `target`: a locator, or an offset `{ x, y }`. */
+export const dragByTouch = async (source, target) => {
+  const finger = await createFinger(source.page());
   await source.scrollIntoViewIfNeeded();
-  // A sortable grid ignores a touch that starts before it has measured its items.
-  await waitInPage(page, holdMs / 2);
   const start = await getCentre(source);
   const end =
     'boundingBox' in target
       ? await getCentre(target)
       : { x: start.x + (target.x ?? 0), y: start.y + (target.y ?? 0) };
-  const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
 
-  await dispatchTouch('touchStart', [start]);
-  await waitInPage(page, holdMs);
-  for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
-    const progress = step / MOVE_STEP_COUNT;
-    await dispatchTouch('touchMove', [
-      {
-        x: start.x + (end.x - start.x) * progress,
-        y: start.y + (end.y - start.y) * progress,
-      },
-    ]);
-    await page.waitForTimeout(FRAME_MS);
-  }
-  if (holdMs > 0) {
-    await waitInPage(page, holdMs);
-  }
-  await dispatchTouch('touchEnd', []);
-  await session.detach();
+  await finger.press(start);
+  await finger.moveTo(end);
+  await finger.release();
+};
+
+/** Holds the locator `item` of a sortable grid until its drag activates, then drops it on the locator `target`. */
+export const dragSortableItem = async (item, target) => {
+  const page = item.page();
+  const finger = await createFinger(page);
+  // A tier board renders a copy of the active item after its zones.
+  const getItemWidth = async () => (await item.last().boundingBox()).width;
+
+  // The grid ignores a touch that starts while it measures its items or animates a drop.
+  await expect(async () => {
+    await item.scrollIntoViewIfNeeded();
+    const restingWidth = await getItemWidth();
+    await finger.press(await getCentre(item));
+    await waitInPage(page, HOLD_MS);
+    const isActive = (await getItemWidth()) > restingWidth;
+    if (!isActive) {
+      await finger.cancel();
+    }
+    expect(isActive, 'the held item is scaled up').toBe(true);
+  }).toPass();
+
+  await finger.moveTo(await getCentre(target));
+  await waitInPage(page, HOLD_MS);
+  await finger.release();
 };
