@@ -39,49 +39,56 @@ const buildReleaseBundle = (platform, bundlePath, apiUrl) =>
     { EXPO_PUBLIC_API_URL: apiUrl },
   );
 
-describe.each(['android', 'ios'])('the %s release bundle', platform => {
-  const bundlePath = path.join(outputDirectory, `${platform}.js`);
+describe.concurrent.each(['android', 'ios'])(
+  'the %s release bundle',
+  platform => {
+    const bundlePath = path.join(outputDirectory, `${platform}.js`);
 
-  beforeAll(
-    () => buildReleaseBundle(platform, bundlePath, API_URL),
-    BUILD_TIMEOUT_MS,
-  );
-
-  test('holds no project file from outside the shipped sources', async () => {
-    const { sources } = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
-    const projectSources = sources.filter(
-      source => source.startsWith('/') && !source.includes('/node_modules/'),
+    beforeAll(
+      () => buildReleaseBundle(platform, bundlePath, API_URL),
+      BUILD_TIMEOUT_MS,
     );
 
-    expect(projectSources).toContain('/mobile/App.tsx');
-    expect(
-      projectSources.filter(source => !SHIPPED_SOURCE_PATTERN.test(source)),
-    ).toEqual([]);
-  });
+    test('holds no project file from outside the shipped sources', async () => {
+      const { sources } = JSON.parse(
+        await readFile(`${bundlePath}.map`, 'utf8'),
+      );
+      const projectSources = sources.filter(
+        source => source.startsWith('/') && !source.includes('/node_modules/'),
+      );
 
-  test('holds the API address', async () => {
-    expect((await readFile(bundlePath)).includes(API_URL)).toBe(true);
-  });
+      expect(projectSources).toContain('/mobile/App.tsx');
+      expect(
+        projectSources.filter(source => !SHIPPED_SOURCE_PATTERN.test(source)),
+      ).toEqual([]);
+    });
 
-  test.runIf(HAS_HERMES_COMPILER)(
-    'compiles to under 8 MB of Hermes bytecode',
-    async () => {
-      const bytecodePath = `${bundlePath}.hbc`;
+    test('holds the API address', async () => {
+      expect((await readFile(bundlePath)).includes(API_URL)).toBe(true);
+    });
 
-      await runProcess(HERMES_COMPILER_PATH, [
-        '-emit-binary',
-        '-O',
-        '-w',
-        '-output-source-map',
-        `-out=${bytecodePath}`,
-        bundlePath,
-      ]);
+    test.runIf(HAS_HERMES_COMPILER)(
+      'compiles to under 8 MB of Hermes bytecode',
+      async () => {
+        const bytecodePath = `${bundlePath}.hbc`;
 
-      expect((await stat(bytecodePath)).size).toBeLessThan(BYTECODE_MAX_BYTES);
-    },
-    BUILD_TIMEOUT_MS,
-  );
-});
+        await runProcess(HERMES_COMPILER_PATH, [
+          '-emit-binary',
+          '-O',
+          '-w',
+          '-output-source-map',
+          `-out=${bytecodePath}`,
+          bundlePath,
+        ]);
+
+        expect((await stat(bytecodePath)).size).toBeLessThan(
+          BYTECODE_MAX_BYTES,
+        );
+      },
+      BUILD_TIMEOUT_MS,
+    );
+  },
+);
 
 test.each(['', 'http://api.fullspin.example'])(
   'a release bundle with the API address "%s" fails',
