@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { transform } from 'esbuild';
 import { globSync } from 'tinyglobby';
 
 import { resolveRepositoryPath } from '../../dev/paths';
@@ -11,14 +12,15 @@ const SOURCE_PATTERNS = [
   '{contract/src,mobile/src,dev/browser,dev/metro}/**',
   'mobile/*.{js,json,tsx}',
   'package-lock.json',
+  'test/support/webBundle.ts',
   '!**/*.tsbuildinfo',
 ];
 
-// The benchmark minifies. Tests do not, so that their stack traces keep function names.
-const IS_MINIFIED = process.env.MINIFY_BUNDLE === '1';
+// Every test parses the bundle again. MINIFY_BUNDLE=0 keeps function names for stack traces.
+const IS_MINIFIED = process.env.MINIFY_BUNDLE !== '0';
 
 export const BUNDLE_DIRECTORY = resolveRepositoryPath(
-  IS_MINIFIED ? '.cache/web-minified' : '.cache/web',
+  IS_MINIFIED ? '.cache/web' : '.cache/web-unminified',
 );
 
 const hashSources = () => {
@@ -39,13 +41,16 @@ const buildBundle = async () => {
     maxWorkers: 2,
     transformer: { publicPath: '/assets/mobile' },
   });
-  return runBuild(config, {
+  const { code, assets } = await runBuild(config, {
     entry: resolveRepositoryPath(`${BROWSER_ENTRY}.ts`),
     platform: 'web',
     dev: false,
-    minify: IS_MINIFIED,
+    minify: false,
     assets: true,
   });
+  // esbuild minifies the whole bundle many times faster than Metro's Terser does.
+  const output = await transform(code, { minify: IS_MINIFIED });
+  return { code: output.code, assets };
 };
 
 /** Writes the production-mode bundle to BUNDLE_DIRECTORY, unless its sources are unchanged. */
