@@ -12,7 +12,7 @@ test('a saved or dismissed album leaves Discover', async ({
   }
   const member = await createMember(api, { favouriteGenres: ['jazz'] });
   await app.open('/search', member);
-  const reasons = page.getByText('Because you like Jazz');
+  const reasons = page.getByText('Because you like jazz', { exact: true });
   await expect(reasons).toHaveCount(3);
 
   await page.getByRole('button', { name: /Kind of Blue.*Listen Later/ }).tap();

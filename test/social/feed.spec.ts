@@ -42,7 +42,7 @@ test('acceptance 1: a new account gets an empty feed with suggestions, and follo
   await signInWithCode(page, api, 'listener@example.com');
   await completeOnboarding(page, 'vinyl_fan');
   await expect(page.getByText('Your feed is empty')).toBeVisible();
-  await expect(page.getByText('Also likes Jazz')).toBeVisible();
+  await expect(page.getByText('Also likes jazz')).toBeVisible();
 
   await page.getByRole('button', { name: 'Follow crate_digger' }).tap();
 

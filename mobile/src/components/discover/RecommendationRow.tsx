@@ -36,7 +36,9 @@ const RecommendationRow = ({
       <AppText variant="label">
         {reason.friendRatingCount > 0
           ? t('discover.friendReason', { count: reason.friendRatingCount })
-          : t('discover.genreReason', { genre: t(`genres.${reason.genre}`) })}
+          : t('discover.genreReason', {
+              genre: t(`genrePhrases.${reason.genre}`),
+            })}
       </AppText>
     </AlbumRow>
   );

@@ -7,6 +7,8 @@ export const useSuggestionReason = (): ((user: SuggestedUser) => string) => {
     sharedGenres.length === 0
       ? displayName
       : t('feed.sharedGenres', {
-          genres: sharedGenres.map(genre => t(`genres.${genre}`)).join(', '),
+          genres: sharedGenres
+            .map(genre => t(`genrePhrases.${genre}`))
+            .join(', '),
         });
 };

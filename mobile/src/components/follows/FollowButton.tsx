@@ -53,7 +53,7 @@ const FollowButton = ({ user, style }: Props): ReactElement => {
     askConfirmation({
       title: t('profile.unfollowTitle', { handle }),
       message: t('profile.unfollowMessage'),
-      confirmLabel: t('profile.unfollow'),
+      confirmLabel: t('profile.confirmUnfollow'),
       isDestructive: true,
     });
 

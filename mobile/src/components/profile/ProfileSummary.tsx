@@ -54,7 +54,7 @@ const ProfileSummary = ({ user }: Props): ReactElement => {
         />
         <Figure
           value={formatNumber(user.followingCount)}
-          label={t('profile.following')}
+          label={t('profile.following', { count: user.followingCount })}
           onPress={createListOpener('following')}
         />
       </View>

@@ -10,6 +10,7 @@ import errors from './errors';
 import feed from './feed';
 import fieldErrors from './fieldErrors';
 import filters from './filters';
+import genrePhrases from './genrePhrases';
 import genres from './genres';
 import historyImport from './historyImport';
 import listenLater from './listenLater';
@@ -37,6 +38,7 @@ export default {
   feed,
   fieldErrors,
   filters,
+  genrePhrases,
   genres,
   historyImport,
   listenLater,

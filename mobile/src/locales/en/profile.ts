@@ -3,7 +3,8 @@ export default {
   albums_other: 'albums',
   followers_one: 'follower',
   followers_other: 'followers',
-  following: 'following',
+  following_one: 'following',
+  following_other: 'following',
   guestTitle: 'Make it your diary',
   guestMessage:
     'Sign in to keep a profile of the albums you have heard. It is free and has no ads.',
@@ -40,6 +41,7 @@ export default {
   requested: 'Requested',
   requestedUser: 'Requested. Withdraw your request to {{handle}}',
   unfollowTitle: 'Unfollow {{handle}}?',
+  confirmUnfollow: 'Unfollow',
   unfollowMessage:
     "Their account is private, so you'd have to ask to follow them again.",
   followersTab: 'Followers',

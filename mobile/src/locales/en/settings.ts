@@ -35,7 +35,7 @@ export default {
   currentPassword: 'Current password',
   newPassword: 'New password',
   newPasswordHint: 'At least {{limit}} characters',
-  codeHint: "The code confirms that it's you.",
+  codeHint: "Ask for a code below, to confirm that it's you.",
   codeSent: 'Code sent to {{email}}',
   savePassword: 'Save password',
   passwordSaved: 'Password saved',

@@ -2,7 +2,7 @@ import type en from '../en/auth';
 
 export default {
   tagline: 'Un diario de álbumes, de principio a fin.',
-  promise: 'Todo gratis. Sin anuncios ni rastreadores.',
+  promise: 'Todo gratis, sin anuncios ni rastreo.',
   sessionExpired:
     'Tu sesión ha terminado. Vuelve a iniciarla y encontrarás todo lo que guardaste en este teléfono.',
   email: 'Correo electrónico',
@@ -13,7 +13,7 @@ export default {
   useCode: 'Usar un código',
   browseAsGuest: 'Echar un vistazo sin cuenta',
   codeSent:
-    'Hemos enviado un código de 6 dígitos a {{email}}. Vale durante {{minutes}} minutos.',
+    'Hemos enviado un código de 6 dígitos a {{email}}. Caduca en {{minutes}} minutos.',
   code: 'Código',
   resendCode: 'Enviar otro código',
   codeResent: 'Código nuevo enviado',

@@ -9,7 +9,7 @@ export default {
   ownPreview: 'Tú: {{body}}',
   emptyTitle: 'Aún no hay mensajes',
   emptyMessage:
-    'Abre el perfil de alguien a quien sigas, o que te siga, y toca Mensaje.',
+    'Abre el perfil de alguien a quien sigas, o que te siga, y toca «Mensaje».',
   seeFollowing: 'Gente a la que sigues',
   emptyThread: 'Saluda o recomienda un álbum.',
   viewProfile: 'Ver perfil',

@@ -8,7 +8,7 @@ export default {
   percentage: '{{value}} %',
   agreement_one: 'Afinidad en {{count, number}} álbum',
   agreement_other: 'Afinidad en {{count, number}} álbumes',
-  notEnough: 'No hay suficiente en común',
+  notEnough: 'Aún hay poco en común',
   notEnoughMessage:
     'Verás vuestra afinidad cuando tengáis {{limit}} álbumes valorados en común.',
   pair: '{{handle}} y tú',

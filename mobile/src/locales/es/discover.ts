@@ -2,7 +2,7 @@ import type en from '../en/discover';
 
 export default {
   title: 'Descubrir',
-  genreReason: 'Porque te gusta: {{genre}}',
+  genreReason: 'Porque escuchas {{genre}}',
   friendReason_one: 'Le gusta a un amigo',
   friendReason_other: 'Les gusta a {{count, number}} amigos',
   dismissAlbum: 'Descartar {{title}}',

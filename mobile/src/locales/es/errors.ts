@@ -22,7 +22,7 @@ export default {
   invalid_code:
     'El código no es correcto o ha caducado. Revísalo o pide uno nuevo.',
   invalid_credentials:
-    'El correo y la contraseña no coinciden. También puedes iniciar sesión con un código.',
+    'El correo o la contraseña no son correctos. También puedes iniciar sesión con un código.',
   invalid_refresh_token: 'Tu sesión ha terminado. Vuelve a iniciarla.',
   forbidden: 'No puedes hacer eso.',
   profile_required: 'Termina primero de crear tu perfil.',
@@ -32,8 +32,7 @@ export default {
   account_suspended: 'Tu cuenta está suspendida y no puedes hacer cambios.',
   account_deleting: 'Esta cuenta se está eliminando.',
   not_found: 'Puede que se haya eliminado o que sea privado.',
-  conflict:
-    'Esto se ha cambiado desde otro lugar. Actualiza e inténtalo de nuevo.',
+  conflict: 'Ha habido cambios mientras tanto. Actualiza e inténtalo de nuevo.',
   handle_taken: 'Ese nombre de usuario ya está en uso.',
   payload_too_large: 'Es demasiado grande para enviarlo.',
   unsupported_media_type: 'Ese tipo de archivo no se admite.',

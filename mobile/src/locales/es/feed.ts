@@ -16,7 +16,7 @@ export default {
   emptyMessage:
     'Sigue a otras personas para ver lo que escuchan, reseñan y clasifican.',
   suggestions: 'Sugerencias para ti',
-  sharedGenres: 'Escucha {{genres}}',
+  sharedGenres: 'También escucha {{genres}}',
   findPeople: 'Buscar gente',
   guestTitle: 'Mira lo que escuchan tus amigos',
   guestMessage:

@@ -5,5 +5,5 @@ export default {
   allGenres: 'Todos los géneros',
   decade: 'Década',
   allDecades: 'Todas las décadas',
-  decadeName: 'Años {{decade}}',
+  decadeName: 'Década de {{decade}}',
 } satisfies typeof en;

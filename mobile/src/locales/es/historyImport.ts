@@ -42,21 +42,21 @@ export default {
     'Se conservan las valoraciones que ya diste aquí y no se publica nada en los feeds. Otras personas podrán leer las reseñas importadas, como las que escribes aquí.',
   questions: {
     title: 'Revisa antes de importar',
-    scale: '¿Sobre cuánto son tus puntuaciones?',
+    scale: '¿Qué escala usan tus puntuaciones?',
     outOf: 'Sobre {{scale}}',
     dateOrder: '¿Qué día es {{date}}?',
     countsRatingDatesAsListens: 'Contar las fechas de valoración como escuchas',
     countsRatingDatesAsListensHint:
-      'Añade cada álbum a tu Diario en el día en que lo valoraste.',
-    savesBareRowsForLater: 'Guardar el resto en Para escuchar',
+      'Añade cada álbum a tu diario con la fecha en que lo valoraste.',
+    savesBareRowsForLater: 'Guardar el resto en «Para escuchar»',
     savesBareRowsForLaterHint:
-      'Para los álbumes sin puntuación, fecha ni reseña, que si no se omiten.',
+      'Para los álbumes sin puntuación, fecha ni reseña. Si no, se omiten.',
   },
   scoresTitle: 'Tus puntuaciones, en estrellas',
   scoreRange: '{{minScore}} a {{maxScore}}',
   samplesTitle: 'Las primeras filas',
   listenedOn: 'Escuchado el {{date}}',
-  goesToListenLater: 'Se guarda en Para escuchar',
+  goesToListenLater: 'Se guarda en «Para escuchar»',
   refusedTitle_one: 'Se omitirá {{count, number}} fila',
   refusedTitle_other: 'Se omitirán {{count, number}} filas',
   moreRefusedRows: 'Tendrás la lista completa después de importar.',
@@ -86,7 +86,7 @@ export default {
   },
   tabHints: {
     unmatched:
-      'No tenían una coincidencia segura en el catálogo, así que los hemos añadido con el nombre de tu archivo. Tus entradas están a salvo y puedes asociar cada uno.',
+      'No tenían una coincidencia segura en el catálogo, así que los hemos añadido tal como figuran en tu archivo. Tus entradas están a salvo y puedes asociar cada uno.',
     refused:
       'Corrige estas filas en tu archivo y vuelve a importarlo. Nada se añade dos veces.',
     notices:

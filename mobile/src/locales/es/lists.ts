@@ -2,7 +2,7 @@ import type en from '../en/lists';
 
 export default {
   draft: 'Borrador',
-  hidden: 'Un moderador la ha ocultado. Solo tú puedes verla.',
+  hidden: 'Un moderador ha ocultado esta lista. Solo tú puedes verla.',
   albumCount_one: '{{count, number}} álbum',
   albumCount_other: '{{count, number}} álbumes',
   tabs: {
@@ -19,7 +19,7 @@ export default {
   editRanking: 'Editar ranking',
   name: 'Nombre',
   defaultTitle: '{{artistName}}, por niveles',
-  rankingPlaceholder: 'Mis diez mejores de los noventa',
+  rankingPlaceholder: 'Mis diez favoritos de los noventa',
   tier: 'Nivel {{label}}',
   tierName: 'Nombre del nivel {{position}}',
   addTier: 'Añadir nivel',
@@ -28,8 +28,9 @@ export default {
     'Una lista tiene de {{min}} a {{max}} niveles. Al quitar uno, sus álbumes quedan sin clasificar.',
   pool: 'Sin clasificar',
   poolEmpty: 'Todos los álbumes tienen nivel.',
-  dragHint: 'Mantén y arrastra un álbum, o tócalo para elegir nivel.',
-  reorderHint: 'Mantén y arrastra para ordenar, o toca para ver opciones.',
+  dragHint: 'Toca un álbum, o mantenlo pulsado y arrástralo.',
+  reorderHint:
+    'Mantén pulsado y arrastra para ordenar, o toca para ver opciones.',
   moveToTop: 'Mover al principio',
   moveUp: 'Subir',
   moveDown: 'Bajar',
@@ -42,7 +43,7 @@ export default {
   listFull: 'La lista está llena. Admite {{limit}} álbumes.',
   albumRequired: 'Una lista publicada necesita al menos un álbum.',
   checkName: 'Revisa el nombre de la lista.',
-  checkTiers: 'Revisa los nombres en Niveles.',
+  checkTiers: 'Revisa los nombres en «Niveles».',
   publish: 'Publicar',
   unpublish: 'Dejar de publicar',
   report: 'Denunciar',

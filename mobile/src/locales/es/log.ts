@@ -36,20 +36,20 @@ export default {
   discardMessage: 'No podrás recuperar lo que has puesto aquí.',
   logged: 'Has registrado {{title}}',
   changesSaved: 'Cambios guardados',
-  waitingToSync: 'Pendiente de sincronizar',
-  ratingRemoved: 'Valoración quitada',
+  waitingToSync: 'Sin sincronizar',
+  ratingRemoved: 'Valoración eliminada',
   editLog: 'Editar el registro',
   addReview: 'Añadir una reseña',
   editReview: 'Editar la reseña',
   deleteReview: 'Eliminar la reseña',
   deleteReviewTitle: '¿Eliminar esta reseña?',
   deleteReviewMessage:
-    'Se borran el texto y sus me gusta. Tu Diario y tu valoración no cambian.',
+    'Se borran el texto y sus «me gusta». Tu diario y tu valoración no cambian.',
   reviewDeleted: 'Reseña eliminada',
   deleteLog: 'Eliminar el registro',
   deleteLogTitle: '¿Eliminar este registro?',
-  deleteWithoutReview: 'Esta escucha se borra de tu Diario.',
-  deleteWithReview: 'Esta escucha y su reseña se borran de tu Diario.',
+  deleteWithoutReview: 'Esta escucha se borra de tu diario.',
+  deleteWithReview: 'Esta escucha y su reseña se borran de tu diario.',
   deleteLastLog:
     'Es tu único registro de este álbum, así que también se quita tu valoración.',
   deletePossiblyLastLog:
@@ -67,7 +67,7 @@ export default {
   reviewedElsewhere:
     'Ya reseñaste esta escucha en otro dispositivo. Si guardas esta reseña, sustituirá a la otra.',
   rejectionNotice:
-    'No se ha guardado un cambio en {{title}}. Lo tienes en tu Diario.',
+    'No se ha guardado un cambio en {{title}}. Lo tienes en tu diario.',
   rejected: {
     createLog: 'No se ha guardado tu registro de {{title}}',
     updateLog: 'No se han guardado tus cambios en {{title}}',
@@ -76,7 +76,7 @@ export default {
     updateReview: 'No se ha guardado tu reseña de {{title}}',
     deleteReview: 'No se ha eliminado tu reseña de {{title}}',
     setListenLaterNote: 'No se ha guardado tu nota sobre {{title}}',
-    saveListenLater: '{{title}} no se ha guardado en Para escuchar',
-    removeListenLater: '{{title}} no se ha quitado de Para escuchar',
+    saveListenLater: '{{title}} no se ha guardado en «Para escuchar»',
+    removeListenLater: '{{title}} no se ha quitado de «Para escuchar»',
   },
 } satisfies typeof en;

@@ -17,7 +17,7 @@ export default {
   reportSent: 'Denuncia enviada. Gracias.',
 
   title: 'Moderación',
-  tabs: { reports: 'Denuncias', hidden: 'Oculto', suspended: 'Suspendidos' },
+  tabs: { reports: 'Denuncias', hidden: 'Ocultos', suspended: 'Suspendidos' },
   targetTypes: {
     review: 'Reseña',
     message: 'Mensaje',
@@ -43,7 +43,7 @@ export default {
   suspendTitle: '¿Suspender a {{handle}}?',
   suspendMessage:
     'Podrá seguir leyendo, pero no publicar, valorar ni enviar mensajes hasta que un moderador reactive su cuenta.',
-  restore: 'Dejar de ocultar',
+  restore: 'Volver a mostrar',
   restored: 'Ya no está oculto',
   reinstate: 'Reactivar',
   reinstateUser: 'Reactivar a {{handle}}',

@@ -6,7 +6,7 @@ export default {
   messageToggle: 'Mensajes',
   followerToggle: 'Nuevos seguidores',
   followRequestToggle: 'Solicitudes de seguimiento',
-  likeToggle: 'Me gusta en tus reseñas',
+  likeToggle: '«Me gusta» en tus reseñas',
   message: '{{handle}} te ha enviado un mensaje',
   follower: '{{handle}} ha empezado a seguirte',
   followRequest: '{{handle}} quiere seguirte',

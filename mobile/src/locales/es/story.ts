@@ -14,7 +14,7 @@ export default {
   share: 'Compartir',
   saved: 'Guardada en tus fotos',
   accessDenied:
-    'Fullspin no tiene permiso para añadir fotos. Puedes usar Compartir o dar el permiso en los ajustes del teléfono.',
+    'Fullspin no tiene permiso para añadir fotos. Puedes usar «Compartir» o dar el permiso en los ajustes del teléfono.',
   saveFailed: 'No se ha podido guardar la imagen. Inténtalo de nuevo.',
   shareFailed: 'No se ha podido compartir la imagen. Inténtalo de nuevo.',
 } satisfies typeof en;

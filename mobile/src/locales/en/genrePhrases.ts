@@ -1,0 +1,22 @@
+/** Each genre as it is written inside a sentence. */
+export default {
+  rock: 'rock',
+  pop: 'pop',
+  'hip-hop': 'hip-hop',
+  soul: 'R&B and soul',
+  electronic: 'electronic music',
+  jazz: 'jazz',
+  metal: 'metal',
+  punk: 'punk',
+  indie: 'indie',
+  folk: 'folk',
+  country: 'country',
+  blues: 'blues',
+  classical: 'classical music',
+  reggae: 'reggae',
+  latin: 'Latin music',
+  world: 'world music',
+  ambient: 'ambient',
+  experimental: 'experimental music',
+  soundtrack: 'soundtracks',
+};
