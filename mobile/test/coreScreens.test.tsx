@@ -5,9 +5,10 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import { Linking, NativeModules, Platform } from 'react-native';
+import { Linking, NativeModules } from 'react-native';
 
 import App from '../App';
+import { TAB_ROLE } from '../src/constants/roles';
 import { createPhoneDevice } from '../src/device/phoneDevice';
 import { cancelTimersAfterEach } from './support/timers';
 
@@ -51,7 +52,7 @@ test('the Search tab opens from the Feed', async () => {
   openLink('fullspin://feed');
 
   await userEvent.press(
-    await screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', {
+    await screen.findByRole(TAB_ROLE.role, {
       name: 'Search',
     }),
   );
@@ -59,6 +60,20 @@ test('the Search tab opens from the Feed', async () => {
   expect(
     await screen.findByLabelText('Albums, artists, people'),
   ).toBeOnTheScreen();
+});
+
+test('Find people searches the Users tab', async () => {
+  openLink(`fullspin://albums/${album.id}/compare`);
+
+  await userEvent.press(await screen.findByText('Find people'));
+  await userEvent.paste(
+    await screen.findByLabelText('Albums, artists, people'),
+    'v',
+  );
+
+  expect(
+    await screen.findByRole(TAB_ROLE.role, { name: 'Users' }),
+  ).toBeSelected();
 });
 
 test('the Log sheet opens from Listen Later and takes a review', async () => {

@@ -1,7 +1,7 @@
 import { LIMITS } from '@fullspin/contract/limits';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import IconButton from './IconButton';
 const ICON_SIZE = 18;
 
 interface Props {
+  ref?: Ref<TextInput>;
   /** The placeholder and the accessibility label. */
   label: string;
   value: string;
@@ -20,6 +21,7 @@ interface Props {
 }
 
 const SearchField = ({
+  ref,
   label,
   value,
   onChangeText,
@@ -31,6 +33,7 @@ const SearchField = ({
     <View style={styles.field}>
       <Search color={COLORS.secondary} size={ICON_SIZE} />
       <TextInput
+        ref={ref}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -3,9 +3,9 @@ import {
   searchQuerySchema,
   type SearchType,
 } from '@fullspin/contract/catalogue';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import DiscoverList from '../components/discover/DiscoverList';
 import Screen from '../components/Screen';
@@ -17,15 +17,31 @@ import SearchField from '../components/SearchField';
 import TabStrip from '../components/TabStrip';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { searchUsed } from '../redux/recentSearches';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { TabParamList } from '../types/navigation';
 
 const TAB_COMPONENTS = { album: AlbumsTab, artist: ArtistsTab, user: UsersTab };
 
-const SearchScreen = (): ReactElement => {
+const SearchScreen = ({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Search'>): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [text, setText] = useState('');
   const [searchType, setSearchType] = useState<SearchType>('album');
   const Results = TAB_COMPONENTS[searchType];
+
+  const inputRef = useRef<TextInput>(null);
+  const requestedType = route.params?.searchType;
+  useEffect(() => {
+    if (requestedType) {
+      setText('');
+      setSearchType(requestedType);
+      inputRef.current?.focus();
+      navigation.setParams({ searchType: undefined });
+    }
+  }, [navigation, requestedType]);
 
   // A search is remembered once it is submitted or its results are touched, not on each keystroke.
   const rememberSearch = (): void => {
@@ -43,6 +59,7 @@ const SearchScreen = (): ReactElement => {
   return (
     <Screen hasHeader={false}>
       <SearchField
+        ref={inputRef}
         label={t('search.label')}
         value={text}
         onChangeText={setText}

@@ -4,10 +4,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { StorySubject } from './story';
+import type { SearchType } from '@fullspin/contract/catalogue';
 
 export type TabParamList = {
   Feed: undefined;
-  Search: undefined;
+  Search: { searchType: SearchType } | undefined;
   Diary: { showsRatings: true } | undefined;
   ListenLater: undefined;
   Profile: undefined;

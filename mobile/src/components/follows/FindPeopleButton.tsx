@@ -12,7 +12,11 @@ const FindPeopleButton = (): ReactElement => {
       label={t('feed.findPeople')}
       variant="secondary"
       onPress={() =>
-        navigation.navigate('Tabs', { screen: 'Search' }, { pop: true })
+        navigation.navigate(
+          'Tabs',
+          { screen: 'Search', params: { searchType: 'user' } },
+          { pop: true },
+        )
       }
     />
   );

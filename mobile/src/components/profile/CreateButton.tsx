@@ -20,7 +20,11 @@ const CreateButton = ({ tab, style }: Props): ReactElement => {
   const actions: Record<ProfileTab, () => void> = {
     logs: () => navigation.navigate('LogPicker'),
     tierlist: () =>
-      navigation.navigate('Tabs', { screen: 'Search' }, { pop: true }),
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Search', params: { searchType: 'artist' } },
+        { pop: true },
+      ),
     ranking: () => navigation.navigate('RankingEditor', {}),
   };
 

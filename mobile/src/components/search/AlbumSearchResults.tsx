@@ -45,6 +45,7 @@ const AlbumSearchResults = ({ search, renderRow }: Props): ReactElement => {
       query={query}
       resource={search}
       renderRow={renderRow}
+      shortQueryHint={t('search.tooShortHint')}
       errorTitle={t('search.catalogueUnreachable')}
 
       footer={

@@ -13,6 +13,7 @@ interface Props<Result> {
   query: string | undefined;
   resource: PagedResource<Page<Result>>;
   renderRow: (result: Result) => ReactElement;
+  shortQueryHint?: string;
   errorTitle?: string;
   footer?: ReactNode;
 }
@@ -21,6 +22,7 @@ const SearchResults = <Result extends { id: string }>({
   query,
   resource,
   renderRow,
+  shortQueryHint,
   ...listProps
 }: Props<Result>): ReactElement => {
   const { t } = useTranslation();
@@ -29,7 +31,7 @@ const SearchResults = <Result extends { id: string }>({
       <EmptyState
         icon={Search}
         title={t('search.tooShort', { limit: LIMITS.searchMinLength })}
-        message={t('search.tooShortHint')}
+        message={shortQueryHint}
       />
     );
   }
