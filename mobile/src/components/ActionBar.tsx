@@ -1,22 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme';
+import { COLORS, SPACING } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import ErrorText from './ErrorText';
 
 interface Props {
   errorMessage: string | undefined;
-  style?: StyleProp<ViewStyle>;
   /** Buttons. */
   children: ReactNode;
 }
 
 /** A row of buttons at the bottom of a screen, under the last action's error. */
-const ActionBar = ({ errorMessage, style, children }: Props): ReactElement => {
+const ActionBar = ({ errorMessage, children }: Props): ReactElement => {
   const paddingBottom = useBottomInset();
   return (
-    <View style={[styles.bar, style, { paddingBottom }]}>
+    <View style={[styles.bar, { paddingBottom }]}>
       <ErrorText message={errorMessage} />
       <View style={styles.buttons}>{children}</View>
     </View>
@@ -30,6 +29,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.row,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.control,
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

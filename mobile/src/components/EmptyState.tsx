@@ -38,13 +38,23 @@ const EmptyState = ({
 export default EmptyState;
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xxl },
+  container: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.xxl,
+  },
   iconRing: {
+    alignSelf: 'center',
     marginBottom: SPACING.sm,
     padding: SPACING.xl,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: COLORS.outline,
   },
-  actions: { minWidth: 200, gap: SPACING.sm, marginTop: SPACING.md },
+  actions: {
+    alignSelf: 'center',
+    minWidth: 240,
+    gap: SPACING.sm,
+    marginTop: SPACING.md,
+  },
 });

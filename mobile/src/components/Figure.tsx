@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CHROME_MAX_FONT_SCALE, SIZES } from '../constants/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
+import { useIsCompact } from '../hooks/useIsCompact';
 
 interface Props {
   value: string;
@@ -13,10 +14,11 @@ interface Props {
 
 /** A large number over its label. Figures in a row share its width equally. */
 const Figure = ({ value, label, onPress }: Props): ReactElement => {
+  const isCompact = useIsCompact();
   const content = (
     <>
       <AppText
-        variant="figure"
+        variant={isCompact ? 'title' : 'figure'}
         numberOfLines={1}
         maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
       >

@@ -18,8 +18,9 @@ export interface HeaderProps {
   titleVariant?: TextVariant;
   /** Defaults to a Back button. Pass null for none. */
   left?: ReactNode;
-  /** Up to two icon buttons. */
+  /** Icon buttons, as many as `rightButtonCount`. */
   right?: ReactNode;
+  rightButtonCount?: 1 | 2;
 }
 
 const Header = ({
@@ -27,15 +28,14 @@ const Header = ({
   titleVariant = 'title',
   left,
   right,
+  rightButtonCount = 1,
 }: HeaderProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Equal sides centre the title.
-  const sideStyle = [styles.side, Boolean(right) && styles.twoButtonSide];
 
   return (
     <View style={styles.header}>
-      <View style={sideStyle}>
+      <View style={styles.side}>
         {left === undefined ? (
           <IconButton
             icon={ArrowLeft}
@@ -46,19 +46,22 @@ const Header = ({
           left
         )}
       </View>
+      <View
+        style={[styles.spacer, rightButtonCount === 2 && styles.wideSpacer]}
+      />
       {Boolean(title) && (
         <AppText
           role="heading"
           variant={titleVariant}
           numberOfLines={1}
           maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
-          isCentered
           style={styles.title}
         >
           {title}
         </AppText>
       )}
-      <View style={[sideStyle, styles.right]}>{right}</View>
+      <View style={styles.spacer} />
+      <View style={styles.side}>{right}</View>
     </View>
   );
 };
@@ -71,7 +74,6 @@ const styles = StyleSheet.create({
     height: SIZES.header,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingHorizontal: SPACING.xs + SPACING.xxs,
   },
   side: {
@@ -79,7 +81,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  twoButtonSide: { minWidth: SIZES.touchTarget * 2 },
-  right: { justifyContent: 'flex-end' },
-  title: { flex: 1 },
+  spacer: { flexGrow: 1 },
+  // Offsets the second button to centre the title, and collapses before a long title is truncated.
+  wideSpacer: { width: SIZES.touchTarget, flexShrink: 10_000 },
+  title: { flexShrink: 1 },
 });

@@ -10,6 +10,8 @@ import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import { useIsCompact } from '../hooks/useIsCompact';
 import type { StackScreenProps } from '../types/navigation';
+import { useAppSelector } from '../hooks/useAppStore';
+import { selectUserId } from '../redux/session';
 
 const MAX_COLUMN_COUNT = 4;
 const COMPACT_MAX_COLUMN_COUNT = 3;
@@ -20,6 +22,7 @@ const TierListScreen = ({
   const { t } = useTranslation();
   const resource = useList('tierlist', route.params.tierListId);
   const list = resource.data;
+  const isAuthor = useAppSelector(selectUserId) === list?.author.id;
   const maxColumnCount = useIsCompact()
     ? COMPACT_MAX_COLUMN_COUNT
     : MAX_COLUMN_COUNT;
@@ -29,6 +32,7 @@ const TierListScreen = ({
     <Screen
       title={t('lists.tierList')}
       right={list && <ListActions list={list} />}
+      rightButtonCount={isAuthor ? 2 : 1}
     >
       <PagedList
         resource={resource}

@@ -14,11 +14,13 @@ const UserScreen = ({ route }: StackScreenProps<'User'>): ReactElement => {
   const viewerId = useAppSelector(selectUserId);
   const resource = useResource(usersApi.endpoints.getUser, route.params.userId);
   const user = resource.data;
+  const isOtherUser = user !== undefined && user.id !== viewerId;
 
   return (
     <Screen
       title={user?.handle}
-      right={user && user.id !== viewerId && <SafetyButtons user={user} />}
+      right={isOtherUser && <SafetyButtons user={user} />}
+      rightButtonCount={isOtherUser ? 2 : 1}
     >
       {user ? (
         <ProfileContent user={user} refetchUser={resource.refetch} />

@@ -34,9 +34,13 @@ const WelcomeScreen = (): ReactElement => {
 
   const isFirstScreen = !navigation.canGoBack();
   return (
-    <Screen left={isFirstScreen ? null : undefined}>
+    <Screen hasHeader={!isFirstScreen}>
       <ScrollContent style={styles.content}>
-        <WelcomeHero />
+        <WelcomeHero
+          subtitle={t(
+            isFirstScreen ? 'auth.tagline' : 'errors.unauthenticated',
+          )}
+        />
         {isSessionExpired && !isCodeSent && (
           <AppText isCentered>{t('auth.sessionExpired')}</AppText>
         )}

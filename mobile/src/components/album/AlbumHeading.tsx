@@ -12,8 +12,8 @@ import Cover from '../Cover';
 import Touchable from '../Touchable';
 
 const COVER_WIDTH_RATIO = 0.4;
-/** A longer title is set smaller and under the cover, where it has the full width. */
-const SHORT_TITLE_MAX_LENGTH = 48;
+/** A longer title and artist name, taken together, are set under the cover, where they have the full width. */
+const SHORT_HEADING_MAX_LENGTH = 60;
 
 interface Props {
   album: Album;
@@ -24,17 +24,18 @@ const AlbumHeading = ({ album, trackCount }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { width } = useSafeAreaFrame();
-  const isTitleShort = album.title.length <= SHORT_TITLE_MAX_LENGTH;
+  const isShort =
+    album.title.length + album.artistName.length <= SHORT_HEADING_MAX_LENGTH;
 
   return (
-    <View style={[styles.heading, isTitleShort && styles.row]}>
+    <View style={[styles.heading, isShort && styles.row]}>
       <Cover
         album={album}
         size={Math.round(width * COVER_WIDTH_RATIO)}
         radius={RADII.lg}
       />
-      <View style={isTitleShort && styles.text}>
-        <AppText role="heading" variant={isTitleShort ? 'figure' : 'title'}>
+      <View style={isShort && styles.text}>
+        <AppText role="heading" variant={isShort ? 'figure' : 'title'}>
           {album.title}
         </AppText>
         <Touchable

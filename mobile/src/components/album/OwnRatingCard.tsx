@@ -13,6 +13,7 @@ import AppText from '../AppText';
 import WaitingLabel from '../log/WaitingLabel';
 import StarInput from '../StarInput';
 import Touchable from '../Touchable';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 interface Props {
   album: Album;
@@ -22,6 +23,7 @@ const OwnRatingCard = ({ album }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDate } = useFormatters();
+  const isCompact = useIsCompact();
   const rateAlbum = useRateAlbum();
   const { rating, logs } = useAlbumHistory(album.id);
   const currentStars = rating?.stars ?? null;
@@ -29,7 +31,7 @@ const OwnRatingCard = ({ album }: Props): ReactElement => {
 
   return (
     <View style={styles.card}>
-      <View style={styles.rating}>
+      <View style={isCompact ? styles.compactRating : styles.rating}>
         <AppText aria-hidden isBold>
           {t('album.yourRating')}
         </AppText>
@@ -73,6 +75,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
+  },
+  compactRating: {
+    alignItems: 'center',
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
   },
   listens: {
     minHeight: SIZES.touchTarget,

@@ -5,15 +5,22 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { COLORS, SPACING } from '../../constants/theme';
 import AppText from '../AppText';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 const RECORD_SIZE = 112;
+const COMPACT_RECORD_SIZE = 72;
 const GROOVE_RADII = [42, 35, 28];
 
-const WelcomeHero = (): ReactElement => {
+interface Props {
+  subtitle: string;
+}
+
+const WelcomeHero = ({ subtitle }: Props): ReactElement => {
   const { t } = useTranslation();
+  const recordSize = useIsCompact() ? COMPACT_RECORD_SIZE : RECORD_SIZE;
   return (
     <View style={styles.hero}>
-      <Svg width={RECORD_SIZE} height={RECORD_SIZE} viewBox="-50 -50 100 100">
+      <Svg width={recordSize} height={recordSize} viewBox="-50 -50 100 100">
         <Circle r={49} fill={COLORS.well} stroke={COLORS.outline} />
         {GROOVE_RADII.map(radius => (
           <Circle key={radius} r={radius} fill="none" stroke={COLORS.control} />
@@ -32,7 +39,7 @@ const WelcomeHero = (): ReactElement => {
         {t('common.appName')}
       </AppText>
       <AppText color="secondary" isCentered>
-        {t('auth.tagline')}
+        {subtitle}
       </AppText>
     </View>
   );

@@ -73,7 +73,7 @@ export default Composer;
 const styles = StyleSheet.create({
   composer: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     gap: SPACING.xs,
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,

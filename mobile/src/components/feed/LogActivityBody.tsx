@@ -16,6 +16,7 @@ import LikeButton from '../review/LikeButton';
 import ReviewText from '../review/ReviewText';
 import Stars from '../Stars';
 import Touchable from '../Touchable';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 const COVER_WIDTH_RATIO = 0.38;
 const STAR_SIZE = 19;
@@ -30,8 +31,10 @@ const LogActivityBody = ({ activity }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { width } = useSafeAreaFrame();
+  const isCompact = useIsCompact();
   const { album, stars, review } = activity.log;
-  const isReviewShort = (review?.body.length ?? 0) <= SHORT_REVIEW_MAX_LENGTH;
+  const isReviewBesideCover =
+    !isCompact && (review?.body.length ?? 0) <= SHORT_REVIEW_MAX_LENGTH;
 
   const openAlbum = (): void =>
     navigation.navigate('Album', { albumId: album.id });
@@ -66,11 +69,11 @@ const LogActivityBody = ({ activity }: Props): ReactElement => {
             </AppText>
           </Touchable>
           {stars !== null && <Stars value={stars} size={STAR_SIZE} />}
-          {review && isReviewShort && <ReviewText review={review} />}
+          {review && isReviewBesideCover && <ReviewText review={review} />}
         </View>
       </View>
-      {review && !isReviewShort && (
-        <View style={styles.longReview}>
+      {review && !isReviewBesideCover && (
+        <View style={styles.fullWidthReview}>
           <ReviewText review={review} />
         </View>
       )}
@@ -109,7 +112,7 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: SPACING.xs },
   album: { minHeight: SIZES.touchTarget, gap: SPACING.xxs },
-  longReview: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.row },
+  fullWidthReview: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.row },
   actions: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
   like: { paddingLeft: SPACING.md },
   bookmark: { marginLeft: 'auto' },

@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import {
   useConfirmImportMutation,
@@ -85,7 +85,7 @@ const ImportPreview = ({ historyImport }: Props): ReactElement => {
         )}
         <PreviewDetails historyImport={historyImport} />
       </ScrollView>
-      <ActionBar errorMessage={errorMessage} style={styles.actionBar}>
+      <ActionBar errorMessage={errorMessage}>
         <Button
           label={t('common.cancel')}
           variant="secondary"
@@ -110,6 +110,5 @@ export default ImportPreview;
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, padding: SPACING.lg },
-  actionBar: { borderTopWidth: 1, borderTopColor: COLORS.control },
   button: { flex: 1 },
 });

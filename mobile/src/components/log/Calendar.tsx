@@ -20,7 +20,7 @@ interface Props {
   onChange: (date: string) => void;
 }
 
-/** A future day can be picked: the form then explains why it cannot be saved. */
+/** A future day is dimmed but can be picked: the form then explains why it cannot be saved. */
 const Calendar = ({ value, today, onChange }: Props): ReactElement => {
   const { formatDate, formatWeekday } = useFormatters();
   const [month, setMonth] = useState(value.slice(0, 7));
@@ -39,7 +39,11 @@ const Calendar = ({ value, today, onChange }: Props): ReactElement => {
           date === value && styles.selected,
         ]}
       >
-        <AppText variant="row" maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
+        <AppText
+          variant="row"
+          color={date > today && date !== value ? 'secondary' : 'text'}
+          maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+        >
           {Number(date.slice(8))}
         </AppText>
       </Touchable>

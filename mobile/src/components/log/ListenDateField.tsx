@@ -12,17 +12,26 @@ import ChipRow from '../ChipRow';
 import ErrorText from '../ErrorText';
 import Calendar from './Calendar';
 import { useToday } from './useToday';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 interface Props {
   value: string;
   error: string | undefined;
   onChange: (changes: Draft) => void;
+  /** Called with the offset of the open calendar's bottom edge in the field's parent. */
+  onCalendarLayout: (bottomOffset: number) => void;
 }
 
-const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
+const ListenDateField = ({
+  value,
+  error,
+  onChange,
+  onCalendarLayout,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const isCompact = useIsCompact();
   const today = useToday();
   const yesterday = addDays(today, -1);
   const pickedDate =
@@ -38,7 +47,11 @@ const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
   };
 
   return (
-    <View>
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        isCalendarOpen && onCalendarLayout(layout.y + layout.height)
+      }
+    >
       <View role="group" aria-label={t('log.listenDate')} style={styles.chips}>
         <ChipRow>
           <Chip
@@ -54,7 +67,7 @@ const ListenDateField = ({ value, error, onChange }: Props): ReactElement => {
             onPress={() => selectDate(yesterday)}
           />
           <Chip
-            icon={CalendarIcon}
+            icon={isCompact ? undefined : CalendarIcon}
             label={pickedDate ?? t('log.pickDate')}
             accessibilityLabel={
               pickedDate && `${t('log.pickDate')}: ${pickedDate}`

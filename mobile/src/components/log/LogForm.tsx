@@ -34,6 +34,14 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
     }
   };
 
+  // On a short screen, the calendar's last weeks open below the visible area.
+  const viewportHeight = useRef(0);
+  const revealCalendar = useCallback((bottomOffset: number) => {
+    scrollRef.current?.scrollTo({
+      y: Math.max(bottomOffset - viewportHeight.current, 0),
+    });
+  }, []);
+
   const handleDiscard = useCallback(() => {
     discardDraft();
     onDiscarded();
@@ -45,7 +53,10 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        onLayout={revealReviewField}
+        onLayout={event => {
+          viewportHeight.current = event.nativeEvent.layout.height;
+          revealReviewField();
+        }}
         contentContainerStyle={styles.content}
       >
         {hasLog && (
@@ -60,6 +71,7 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
               value={values.listenedOn}
               error={errors.listenedOn}
               onChange={changeValues}
+              onCalendarLayout={revealCalendar}
             />
           </>
         )}

@@ -52,8 +52,9 @@ export default AlertDialog;
 const styles = StyleSheet.create({
   card: {
     flexGrow: 0,
+    maxHeight: '90%',
     marginVertical: 'auto',
-    marginHorizontal: SPACING.xxl,
+    marginHorizontal: SPACING.xl,
     borderRadius: RADII.sheet,
     borderWidth: 1,
     borderColor: COLORS.control,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import type { DialogProps } from './AlertDialog';
 const MenuDialog = ({ request, onClose }: DialogProps): ReactElement => {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
+  const scrollRef = useRef<ScrollView>(null);
 
   return (
     <View style={[styles.sheet, { paddingBottom }]}>
@@ -23,7 +24,13 @@ const MenuDialog = ({ request, onClose }: DialogProps): ReactElement => {
           {request.message}
         </AppText>
       )}
-      <ScrollView alwaysBounceVertical={false}>
+      {/* A long menu can end between two rows, so only the scroll indicator shows that it continues. */}
+      <ScrollView
+        ref={scrollRef}
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
+      >
         {request.options.map(({ value, ...option }, index) => (
           <OptionRow key={index} {...option} onPress={() => onClose(value)} />
         ))}
