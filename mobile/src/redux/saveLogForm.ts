@@ -1,3 +1,4 @@
+import { type Action, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
 
 import type { LogFormValues, LogSubject } from '../utils/logForm';
@@ -42,6 +43,12 @@ const buildOperations = (
   }
 };
 
+/** The state changes and is stored at once, but the screens under the sheet render after it starts to close. */
+const toLowPriority = <Input extends Action>(action: Input): Input => ({
+  ...action,
+  meta: { [SHOULD_AUTOBATCH]: true },
+});
+
 /**
  * Queues the form's write, then clears its draft and the rejected write that it replaces.
  * Returns the new write's id, or undefined if `values` changes nothing.
@@ -58,8 +65,10 @@ export const saveLogForm =
     const draft = getState().drafts[draftKey];
     const [writeId] = buildOperations(history, subject, values, draft)
       .filter(operation => operation !== null)
-      .map(operation => dispatch(writeQueued(operation)).payload.id);
-    dispatch(draftCleared(draftKey));
+      .map(
+        operation => dispatch(toLowPriority(writeQueued(operation))).payload.id,
+      );
+    dispatch(toLowPriority(draftCleared(draftKey)));
     if (rejectedWriteId) {
       dispatch(writeDiscarded(rejectedWriteId));
     }

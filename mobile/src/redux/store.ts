@@ -63,6 +63,9 @@ export const createStore = async (
       })
         .prepend(listenerMiddleware)
         .concat(baseApi.middleware, offlineCacheMiddleware),
+    // By default, low-priority actions notify subscribers in the next frame, which delays a tap's response.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
 
   startPersistence(startListening);

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LogSheetRequest } from '../../hooks/useLogSheet';
@@ -30,15 +30,31 @@ const LogSheet = ({ request, onClosed }: Props): ReactElement => {
     [album, closeSheet],
   );
 
-  const handleSaved = (writeId: string | undefined): void => {
-    setSavedWriteId(writeId);
-    closeSheet();
-    if (writeId) {
-      showToast(
-        type === 'newLog' ? t('log.logged', { title }) : t('log.changesSaved'),
-      );
-    }
-  };
+  const handleSaved = useCallback(
+    (writeId: string | undefined) => {
+      setSavedWriteId(writeId);
+      closeSheet();
+      if (writeId) {
+        showToast(
+          type === 'newLog'
+            ? t('log.logged', { title })
+            : t('log.changesSaved'),
+        );
+      }
+    },
+    [closeSheet, showToast, t, title, type],
+  );
+  // The same element keeps the sheet from rendering again as it starts to close.
+  const form = useMemo(
+    () => (
+      <LogForm
+        request={request}
+        onSaved={handleSaved}
+        onDiscarded={closeSheet}
+      />
+    ),
+    [closeSheet, handleSaved, request],
+  );
 
   return (
     <ModalSheet
@@ -51,11 +67,7 @@ const LogSheet = ({ request, onClosed }: Props): ReactElement => {
       onRequestClose={closeSheet}
       onClosed={() => onClosed(savedWriteId)}
     >
-      <LogForm
-        request={request}
-        onSaved={handleSaved}
-        onDiscarded={closeSheet}
-      />
+      {form}
     </ModalSheet>
   );
 };

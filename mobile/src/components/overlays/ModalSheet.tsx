@@ -15,12 +15,14 @@ import {
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import DialogProvider from './DialogProvider';
 
-const ANIMATION = { duration: 200 };
+// The default easing starts so slowly that the sheet seems to lag behind the tap.
+const ANIMATION = { duration: 200, easing: Easing.out(Easing.cubic) };
 
 const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
   <View aria-hidden style={StyleSheet.absoluteFill}>
