@@ -203,3 +203,22 @@ test.describe('a diary of 10,000 logs', () => {
     expect(pageUrls).toEqual([]);
   });
 });
+
+test('a preloaded Diary shows a log that was saved before its first visit', async ({
+  api,
+  app,
+  page,
+}) => {
+  const member = await createMember(api);
+  await postLog(member, await createAlbum(api, { title: 'Blue' }));
+  await app.open('/', member);
+  await expect(page.getByLabel('Options for Blue')).toBeAttached();
+
+  await page.getByRole('button', { name: 'Log an album' }).tap();
+  await page.getByRole('searchbox').fill('Blue');
+  await page.getByRole('button', { name: /^Blue/ }).tap();
+  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await page.getByRole('tab', { name: 'Diary' }).tap();
+
+  await expect(getMenuButtons(page)).toHaveCount(2);
+});

@@ -9,12 +9,14 @@ import LogPickerButton from '../components/log/LogPickerButton';
 import Screen from '../components/Screen';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useOwnProfilePrefetch } from '../hooks/useOwnProfilePrefetch';
+import { useTabPreload } from '../hooks/useTabPreload';
 import { selectIsMember } from '../redux/session';
 
 const FeedScreen = (): ReactElement => {
   const { t } = useTranslation();
   const isMember = useAppSelector(selectIsMember);
   useOwnProfilePrefetch();
+  useTabPreload();
 
   return (
     <Screen
