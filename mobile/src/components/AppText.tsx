@@ -25,8 +25,8 @@ const AppText = ({
 }: Props): ReactElement => (
   <Text
     style={[
-      TYPOGRAPHY[variant],
-      { color: COLORS[color] },
+      variantStyles[variant],
+      colorStyles[color],
       isBold && styles.bold,
       isCentered && styles.centered,
       style,
@@ -36,6 +36,14 @@ const AppText = ({
 );
 
 export default AppText;
+
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(COLORS).map(([name, color]) => [name, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   bold: { fontWeight: '600' },

@@ -2,7 +2,7 @@ import type { Album } from '@fullspin/contract/albums';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 
-import { RECORD_COLORS } from '../constants/theme';
+import { RADII, RECORD_COLORS } from '../constants/theme';
 import {
   getArtworkPalette,
   getInitials,
@@ -20,32 +20,20 @@ interface Props {
 /** Drawn with views: on Android, an SVG allocates and redraws a bitmap each time its row is recycled. */
 const CoverPlaceholder = ({ album, size }: Props): ReactElement => {
   const { background, foreground } = getArtworkPalette(album.id);
-  const { center, vinylRadius, grooveRadii, labelRadius, holeRadius } =
-    RECORD_GEOMETRY;
   const isLarge = size >= FULL_TITLE_MIN_SIZE;
   const fontSize = size * (isLarge ? 0.125 : 0.28);
-  const getCircleStyle = (
-    radius: number,
-    backgroundColor?: string,
-  ): ViewStyle => ({
-    position: 'absolute',
-    left: (center - radius) * size,
-    top: (center - radius) * size,
-    width: 2 * radius * size,
-    height: 2 * radius * size,
-    borderRadius: radius * size,
-    backgroundColor,
-  });
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: background }]}>
-      <View style={getCircleStyle(vinylRadius, RECORD_COLORS.vinyl)} />
-      {isLarge &&
-        grooveRadii.map(radius => (
-          <View key={radius} style={[getCircleStyle(radius), styles.groove]} />
-        ))}
-      <View style={getCircleStyle(labelRadius, foreground)} />
-      <View style={getCircleStyle(holeRadius, background)} />
+      <View style={styles.vinyl} />
+      {isLarge && (
+        <>
+          <View style={[styles.groove, styles.outerGroove]} />
+          <View style={[styles.groove, styles.innerGroove]} />
+        </>
+      )}
+      <View style={[styles.label, { backgroundColor: foreground }]} />
+      <View style={[styles.hole, { backgroundColor: background }]} />
       <Text
         allowFontScaling={false}
         numberOfLines={3}
@@ -67,7 +55,24 @@ const CoverPlaceholder = ({ album, size }: Props): ReactElement => {
 
 export default CoverPlaceholder;
 
+const getCircleStyle = (radius: number): ViewStyle => ({
+  position: 'absolute',
+  left: `${(RECORD_GEOMETRY.center - radius) * 100}%`,
+  top: `${(RECORD_GEOMETRY.center - radius) * 100}%`,
+  width: `${2 * radius * 100}%`,
+  height: `${2 * radius * 100}%`,
+  borderRadius: RADII.pill,
+});
+
 const styles = StyleSheet.create({
+  vinyl: {
+    ...getCircleStyle(RECORD_GEOMETRY.vinylRadius),
+    backgroundColor: RECORD_COLORS.vinyl,
+  },
+  label: getCircleStyle(RECORD_GEOMETRY.labelRadius),
+  hole: getCircleStyle(RECORD_GEOMETRY.holeRadius),
+  outerGroove: getCircleStyle(RECORD_GEOMETRY.grooveRadii[0]),
+  innerGroove: getCircleStyle(RECORD_GEOMETRY.grooveRadii[1]),
   groove: { borderWidth: 1, borderColor: RECORD_COLORS.groove },
   title: { fontWeight: '800' },
 });

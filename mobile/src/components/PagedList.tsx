@@ -20,6 +20,10 @@ import ResourceFallback from './ResourceFallback';
 
 // By default FlashList anchors the first visible row, which would hide a row added above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** How far beyond the viewport rows are mounted, in points. */
+const DRAW_DISTANCE = 250;
+// By default FlashList fills the first screenful two rows at a time, with a layout pass for each pair.
+const FIRST_LAYOUT_PROPS = { initialDrawBatchSize: 8 };
 
 interface Props<Item> extends Omit<
   FlashListProps<Item>,
@@ -91,6 +95,8 @@ const PagedList = <Item,>({
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_LAYOUT_PROPS}
       onEndReached={requestNextPage}
       onEndReachedThreshold={1.5}
       refreshControl={

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,18 +17,18 @@ const Screen = ({
   children,
   ...headerProps
 }: Props): ReactElement => {
-  const isFocused = useIsFocused();
   // The native SafeAreaView applies its padding a frame late, so a new screen would jump.
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View
+      testID="screen"
       style={[
         styles.screen,
         { paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
       {hasHeader && <Header {...headerProps} />}
-      {isFocused && <StatusBanner />}
+      <StatusBanner />
       {children}
     </View>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -43,7 +44,8 @@ const selectBannerType = (state: RootState): BannerType | null => {
 const StatusBanner = (): ReactElement | null => {
   const { t } = useTranslation();
   const bannerType = useAppSelector(selectBannerType);
-  if (!bannerType) {
+  const isFocused = useIsFocused();
+  if (!bannerType || !isFocused) {
     return null;
   }
 

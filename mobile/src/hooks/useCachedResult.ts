@@ -6,7 +6,6 @@ export interface CachedResult<Data> {
   data: Data | undefined;
   /** The last request's failure. `data` can be set at the same time. */
   error: ApiError | undefined;
-  isFetching: boolean;
   queryKey: string;
 }
 
@@ -14,7 +13,6 @@ interface QueryResult<Data> {
   currentData?: Data;
   error?: unknown;
   isError: boolean;
-  isFetching: boolean;
 }
 
 /** Combines an RTK Query result with the offline cache. */
@@ -31,7 +29,6 @@ export const useCachedResult = <Data>(
   return {
     data: error && isAccessError(error) ? undefined : data,
     error,
-    isFetching: result.isFetching,
     queryKey,
   };
 };

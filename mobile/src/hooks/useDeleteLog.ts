@@ -1,8 +1,7 @@
 import type { Log } from '@fullspin/contract/logs';
-import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../locales/i18n';
 import { type AlbumHistory, selectAlbumHistory } from '../redux/albumHistory';
 import {
   buildDeleteLog,
@@ -19,7 +18,6 @@ interface DeletionChoice {
 }
 
 const buildConfirmation = (
-  t: TFunction,
   history: AlbumHistory,
   log: Log,
 ): DialogRequest<DeletionChoice> => {
@@ -59,7 +57,6 @@ const buildConfirmation = (
 
 /** Returns a function that deletes a log after a confirmation that states the effect on the rating. */
 export const useDeleteLog = (): ((log: Log) => Promise<void>) => {
-  const { t } = useTranslation();
   const { dispatch, getState } = useAppStore();
   const { showDialog } = useDialog();
   const showToast = useToast();
@@ -68,7 +65,7 @@ export const useDeleteLog = (): ((log: Log) => Promise<void>) => {
     async log => {
       const getHistory = (): AlbumHistory =>
         selectAlbumHistory(getState(), log.album.id);
-      const choice = await showDialog(buildConfirmation(t, getHistory(), log));
+      const choice = await showDialog(buildConfirmation(getHistory(), log));
       if (!choice) {
         return;
       }
@@ -80,6 +77,6 @@ export const useDeleteLog = (): ((log: Log) => Promise<void>) => {
       }
       showToast(t('log.logDeleted'));
     },
-    [dispatch, getState, showDialog, showToast, t],
+    [dispatch, getState, showDialog, showToast],
   );
 };

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../locales/i18n';
 import type { Operation } from '../redux/outbox/operations';
 import { writeQueued } from '../redux/outbox/outboxSlice';
 import type { LogSubject } from '../utils/logForm';
@@ -25,7 +25,6 @@ const buildOperation = (subject: ReviewSubject): Operation =>
 export const useDeleteReview = (): ((
   subject: ReviewSubject,
 ) => Promise<void>) => {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { askConfirmation } = useDialog();
   const showToast = useToast();
@@ -43,6 +42,6 @@ export const useDeleteReview = (): ((
         showToast(t('log.reviewDeleted'));
       }
     },
-    [askConfirmation, dispatch, showToast, t],
+    [askConfirmation, dispatch, showToast],
   );
 };

@@ -1,7 +1,7 @@
 import type { Album } from '@fullspin/contract/albums';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../locales/i18n';
 import { selectListenLaterItem } from '../redux/listenLater';
 import { useAppStore } from './useAppStore';
 import { useDialog } from './useDialog';
@@ -9,7 +9,6 @@ import { useRemoveFromListenLater } from './useRemoveFromListenLater';
 
 /** Returns the function to call after a log or a rating. If the album is in Listen Later, it offers removal. */
 export const useListenLaterPrompt = (): ((album: Album) => Promise<void>) => {
-  const { t } = useTranslation();
   const store = useAppStore();
   const { askConfirmation } = useDialog();
   const removeItem = useRemoveFromListenLater();
@@ -30,6 +29,6 @@ export const useListenLaterPrompt = (): ((album: Album) => Promise<void>) => {
         removeItem(item);
       }
     },
-    [askConfirmation, removeItem, store, t],
+    [askConfirmation, removeItem, store],
   );
 };

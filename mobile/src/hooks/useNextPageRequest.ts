@@ -2,10 +2,8 @@ import { useCallback, useEffect, useState } from 'react';
 
 import type { Resource } from './useResource';
 
-export interface Pagination extends Pick<
-  Resource<unknown>,
-  'error' | 'isFetching'
-> {
+export interface Pagination extends Pick<Resource<unknown>, 'error'> {
+  isFetching?: boolean;
   hasNextPage?: boolean;
   fetchNextPage?: () => void;
 }

@@ -32,6 +32,7 @@ export interface PagedResource<PageData extends Page<unknown>> extends Resource<
 > {
   /** For fields that a page has besides its items. */
   firstPage: PageData | undefined;
+  isFetching: boolean;
   hasNextPage: boolean;
   fetchNextPage(): void;
 }
@@ -64,6 +65,7 @@ export const usePagedResource = <Arg, PageData extends Page<unknown>>(
     ...result,
     data: useMemo(() => pages?.flatMap(page => page.items), [pages]),
     firstPage: pages?.[0],
+    isFetching: queryState.isFetching,
     hasNextPage: Boolean(pages?.[pages.length - 1]?.nextCursor),
     fetchNextPage,
     refetch: useCallback(

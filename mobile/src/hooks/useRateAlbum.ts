@@ -1,7 +1,7 @@
 import type { Album } from '@fullspin/contract/albums';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../locales/i18n';
 import { buildSetRating } from '../redux/outbox/operationBuilders';
 import { writeQueued } from '../redux/outbox/outboxSlice';
 import { useAppDispatch } from './useAppStore';
@@ -17,7 +17,6 @@ type RateAlbum = (
 
 /** Returns a function that sets a direct rating, or removes the rating if `stars` is null. */
 export const useRateAlbum = (): RateAlbum => {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const requireMember = useRequireMember();
   const offerRemoval = useListenLaterPrompt();
@@ -37,6 +36,6 @@ export const useRateAlbum = (): RateAlbum => {
             dispatch(writeQueued(buildSetRating(album, null, previousStars))),
         });
       }),
-    [dispatch, offerRemoval, requireMember, showToast, t],
+    [dispatch, offerRemoval, requireMember, showToast],
   );
 };

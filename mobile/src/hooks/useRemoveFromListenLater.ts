@@ -1,7 +1,7 @@
 import type { ListenLaterItem } from '@fullspin/contract/listenLater';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../locales/i18n';
 import { writeQueued } from '../redux/outbox/outboxSlice';
 import { selectUserId } from '../redux/session';
 import { useAppStore } from './useAppStore';
@@ -11,7 +11,6 @@ import { useToast } from './useToast';
 export const useRemoveFromListenLater = (): ((
   item: ListenLaterItem,
 ) => void) => {
-  const { t } = useTranslation();
   const { dispatch, getState } = useAppStore();
   const showToast = useToast();
 
@@ -30,6 +29,6 @@ export const useRemoveFromListenLater = (): ((
         onPress: restoreItem,
       });
     },
-    [dispatch, getState, showToast, t],
+    [dispatch, getState, showToast],
   );
 };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../locales/i18n';
 import { selectProfile } from '../redux/session';
 import { useAppStore } from './useAppStore';
 import { useToast } from './useToast';
@@ -18,7 +18,6 @@ let actionAfterSignIn: (() => void) | undefined;
  * runs after sign-in, and a suspended member is told why it does not run.
  */
 export const useRequireMember = (): RequireMember => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useAppStore();
   const showToast = useToast();
@@ -42,7 +41,7 @@ export const useRequireMember = (): RequireMember => {
         navigation.navigate('Welcome');
       }
     },
-    [navigation, showToast, store, t],
+    [navigation, showToast, store],
   );
 };
 

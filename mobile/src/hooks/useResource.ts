@@ -33,6 +33,12 @@ export const useResource = <Arg, Data>(
     refetchOnMountOrArgChange: refetchOnMount,
     refetchOnFocus,
     refetchOnReconnect: true,
+    // Without the request's status, a refetch that changes nothing renders nothing.
+    selectFromResult: ({ currentData, error, isError }) => ({
+      currentData,
+      error,
+      isError,
+    }),
   });
   const isSkipped = arg === skipToken;
   return {

@@ -34,3 +34,9 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },
 });
+
+/**
+ * Translates in the current language, for text that an event handler produces. Rendered text needs
+ * `useTranslation`, which follows a change of language but is costly to mount in every list row.
+ */
+export const { t } = i18n;

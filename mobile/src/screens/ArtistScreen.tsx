@@ -1,5 +1,5 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ArtistAlbumRow from '../components/artist/ArtistAlbumRow';
@@ -9,12 +9,11 @@ import EmptyState from '../components/EmptyState';
 import PagedList from '../components/PagedList';
 import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
-import { useLocalWrites } from '../hooks/useLocalWrites';
 import { usePagedResource } from '../hooks/usePagedResource';
 import { useRequireMember } from '../hooks/useRequireMember';
 import { useResource } from '../hooks/useResource';
 import { artistsApi } from '../redux/api/artists';
-import { projectArtistStars } from '../redux/outbox/ratingProjections';
+import { createArtistStarsSelector } from '../redux/artistStars';
 import type { StackScreenProps } from '../types/navigation';
 
 const ArtistScreen = ({
@@ -25,7 +24,12 @@ const ArtistScreen = ({
   const { artistId } = route.params;
   const requireMember = useRequireMember();
   const details = useResource(artistsApi.endpoints.getArtist, artistId);
-  const localWrites = useLocalWrites(details);
+  const serverStars = details.data?.viewerStars;
+  // The header and each row subscribe themselves, so that a rating does not render the list.
+  const selectStars = useMemo(
+    () => createArtistStarsSelector(artistId, serverStars),
+    [artistId, serverStars],
+  );
   const albums = usePagedResource(
     artistsApi.endpoints.getArtistAlbums,
     artistId,
@@ -49,11 +53,6 @@ const ArtistScreen = ({
   }
 
   const artistName = details.data.name;
-  const viewerStars = projectArtistStars(
-    artistId,
-    details.data.viewerStars,
-    localWrites,
-  );
   return (
     <Screen>
       <PagedList
@@ -64,13 +63,13 @@ const ArtistScreen = ({
         renderItem={({ item: album }) => (
           <ArtistAlbumRow
             album={album}
-            stars={viewerStars[album.id] ?? null}
+            selectStars={selectStars}
             isExpanded={album.id === expandedAlbumId}
             onToggle={toggleRow}
           />
         )}
         ListHeaderComponent={
-          <ArtistHeader artist={{ ...details.data, viewerStars }} />
+          <ArtistHeader artist={details.data} selectStars={selectStars} />
         }
         emptyState={
           <EmptyState

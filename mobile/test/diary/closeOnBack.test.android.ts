@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { renderHook } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 
 import { useCloseOnBack } from '../../src/hooks/useCloseOnBack';
 
-jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+jest.mock('@react-navigation/native', () => ({ useNavigation: jest.fn() }));
 
 test.each([
   { isOpen: true, isFocused: true, expectedCallCount: 1 },
@@ -15,7 +15,7 @@ test.each([
   ({ isOpen, isFocused, expectedCallCount }) => {
     const onClose = jest.fn();
     jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
-    useIsFocused.mockReturnValue(isFocused);
+    useNavigation.mockReturnValue({ isFocused: () => isFocused });
     renderHook(() => useCloseOnBack(isOpen, onClose));
 
     DeviceEventEmitter.emit('hardwareBackPress');

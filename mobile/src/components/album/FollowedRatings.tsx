@@ -1,22 +1,23 @@
+import type { FollowedRating } from '@fullspin/contract/compare';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useNextPageRequest } from '../../hooks/useNextPageRequest';
 import { usePagedResource } from '../../hooks/usePagedResource';
 import { compareApi } from '../../redux/api/compare';
 import { selectIsMember } from '../../redux/session';
-import { joinDetails } from '../../utils/albums';
-import Avatar from '../Avatar';
 import SectionTitle from '../SectionTitle';
-import Stars from '../Stars';
-import Touchable from '../Touchable';
+import FollowedRatingButton from './FollowedRatingButton';
 
-const STAR_SIZE = 11;
+const SCREENFUL_COUNT = 6;
+
+const renderRating: ListRenderItem<FollowedRating> = ({ item }) => (
+  <FollowedRatingButton {...item} />
+);
 
 interface Props {
   albumId: string;
@@ -25,7 +26,6 @@ interface Props {
 /** The stars that the user's followees gave an album. It renders nothing if there are none. */
 const FollowedRatings = ({ albumId }: Props): ReactElement | null => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const isMember = useAppSelector(selectIsMember);
   const ratings = usePagedResource(
     compareApi.endpoints.getFollowedRatings,
@@ -46,19 +46,8 @@ const FollowedRatings = ({ albumId }: Props): ReactElement | null => {
         keyExtractor={({ user }) => user.id}
         onEndReached={requestNextPage}
         contentContainerStyle={styles.content}
-        renderItem={({ item: { user, stars } }) => (
-          <Touchable
-            aria-label={joinDetails([
-              user.handle,
-              t('common.stars', { count: stars }),
-            ])}
-            onPress={() => navigation.navigate('User', { userId: user.id })}
-            style={styles.rating}
-          >
-            <Avatar user={user} />
-            <Stars value={stars} size={STAR_SIZE} />
-          </Touchable>
-        )}
+        initialNumToRender={SCREENFUL_COUNT}
+        renderItem={renderRating}
       />
     </View>
   );
@@ -68,5 +57,4 @@ export default memo(FollowedRatings);
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
-  rating: { alignItems: 'center', gap: SPACING.xs },
 });

@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRateAlbum } from '../../hooks/useRateAlbum';
+import type { ArtistStarsSelector } from '../../redux/artistStars';
 import { joinDetails } from '../../utils/albums';
 import AppText from '../AppText';
 import Cover from '../Cover';
@@ -18,7 +20,7 @@ import Touchable from '../Touchable';
 
 interface Props {
   album: Album;
-  stars: number | null;
+  selectStars: ArtistStarsSelector;
   /** An expanded row shows the star input. */
   isExpanded: boolean;
   onToggle: (albumId: string) => void;
@@ -26,7 +28,7 @@ interface Props {
 
 const ArtistAlbumRow = ({
   album,
-  stars,
+  selectStars,
   isExpanded,
   onToggle,
 }: Props): ReactElement => {
@@ -34,6 +36,7 @@ const ArtistAlbumRow = ({
   const navigation = useAppNavigation();
   const rateAlbum = useRateAlbum();
   const isCompact = useIsCompact();
+  const stars = useAppSelector(state => selectStars(state)[album.id] ?? null);
   const bookmark = <BookmarkButton album={album} variant="icon" />;
   const { title } = album;
   const details = joinDetails([

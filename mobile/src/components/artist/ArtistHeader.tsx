@@ -1,12 +1,13 @@
 import type { ArtistDetails } from '@fullspin/contract/artists';
 import Rows3 from 'lucide-react-native/icons/rows-3';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHROME_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import type { ArtistStarsSelector } from '../../redux/artistStars';
 import AppText from '../AppText';
 import Button from '../Button';
 import SectionTitle from '../SectionTitle';
@@ -14,9 +15,10 @@ import DiscographyProgress from './DiscographyProgress';
 
 interface Props {
   artist: ArtistDetails;
+  selectStars: ArtistStarsSelector;
 }
 
-const ArtistHeader = ({ artist }: Props): ReactElement => {
+const ArtistHeader = ({ artist, selectStars }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const requireMember = useRequireMember();
@@ -40,7 +42,7 @@ const ArtistHeader = ({ artist }: Props): ReactElement => {
       <View style={styles.summary}>
         <DiscographyProgress
           albumCount={artist.albumCount}
-          starValues={Object.values(artist.viewerStars)}
+          selectStars={selectStars}
         />
         <Button
           label={t('artist.createTierList')}
@@ -65,7 +67,7 @@ const ArtistHeader = ({ artist }: Props): ReactElement => {
   );
 };
 
-export default ArtistHeader;
+export default memo(ArtistHeader);
 
 const styles = StyleSheet.create({
   name: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },

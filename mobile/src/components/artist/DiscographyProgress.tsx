@@ -4,23 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
+import type { ArtistStarsSelector } from '../../redux/artistStars';
 import { sumBy } from '../../utils/sumBy';
 import AppText from '../AppText';
 import ProgressBar from '../ProgressBar';
 
 interface Props {
   albumCount: number;
-  /** One entry per rated album. */
-  starValues: number[];
+  selectStars: ArtistStarsSelector;
 }
 
 const DiscographyProgress = ({
   albumCount,
-  starValues,
+  selectStars,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { formatAverage } = useFormatters();
+  const starValues = Object.values(useAppSelector(selectStars));
   const ratedCount = starValues.length;
   const progressText = t('artist.progress', { ratedCount, albumCount });
   const average = formatAverage(

@@ -10,6 +10,7 @@ import {
   usePagedResource,
 } from '../../hooks/usePagedResource';
 import { diaryApi, NO_LISTEN_FILTER } from '../../redux/api/diary';
+import { isLogOperation } from '../../redux/outbox/operations';
 import { type LocalLog, projectLogs } from '../../redux/outbox/projections';
 import { getListenYear } from '../../utils/diaryRows';
 import { matchesDiarySearch } from '../../utils/diarySearch';
@@ -42,7 +43,7 @@ export const useDiaryLogs = (year: number | null, query: string): DiaryLogs => {
 
   const source = needsFallback ? unfiltered : resource;
   const { data, hasNextPage } = source;
-  const localWrites = useLocalWrites(source);
+  const localWrites = useLocalWrites(source, isLogOperation);
   const searchTerms = useMemo(() => getDiarySearchTerms(query), [query]);
   const logs = useMemo(() => {
     const includesLog = (log: Log): boolean =>

@@ -1,7 +1,8 @@
+import type { Page } from '@fullspin/contract/pages';
 import { useEffect } from 'react';
 
 import { useAppSelector } from '../../hooks/useAppStore';
-import type { Resource } from '../../hooks/useResource';
+import type { PagedResource } from '../../hooks/usePagedResource';
 import { selectResponseSyncedCount } from '../../redux/outbox/localWrites';
 
 /** Below the number of synced writes that the outbox retains. */
@@ -13,7 +14,7 @@ export const useRefetchAfterManyWrites = ({
   isFetching,
   error,
   refetch,
-}: Resource<unknown>): void => {
+}: PagedResource<Page<unknown>>): void => {
   const hasManyWrites = useAppSelector(
     state =>
       state.outbox.syncedCount - selectResponseSyncedCount(state, queryKey) >=

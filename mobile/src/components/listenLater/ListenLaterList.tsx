@@ -1,3 +1,5 @@
+import type { ListenLaterItem } from '@fullspin/contract/listenLater';
+import type { ListRenderItem } from '@shopify/flash-list';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -19,6 +21,10 @@ import ListControls from './ListControls';
 import ListenLaterRow from './ListenLaterRow';
 import PickCard from './PickCard';
 import RejectedChanges from './RejectedChanges';
+
+const renderRow: ListRenderItem<ListenLaterItem> = ({ item }) => (
+  <ListenLaterRow item={item} />
+);
 
 interface Props {
   filters: ItemFilters;
@@ -80,7 +86,7 @@ const ListenLaterList = ({ filters, onChangeFilters }: Props): ReactElement => {
       resource={resource}
       items={matchingItems}
       keyExtractor={item => item.album.id}
-      renderItem={({ item }) => <ListenLaterRow item={item} />}
+      renderItem={renderRow}
       ListHeaderComponent={
         <>
           <RejectedChanges />

@@ -1,6 +1,5 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useToast } from '../../hooks/useToast';
@@ -11,7 +10,7 @@ import { selectRejectedWrites } from '../../redux/outbox/outboxSlice';
 export const useRejectionToast = (): void => {
   const { t } = useTranslation();
   const showToast = useToast();
-  const writes = useAppSelector(selectRejectedWrites, shallowEqual);
+  const writes = useAppSelector(selectRejectedWrites);
   const announcedWrites = useRef(writes);
 
   useEffect(() => {

@@ -4,7 +4,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -16,6 +15,7 @@ import { type DialogOption, useDialog } from '../../hooks/useDialog';
 import { useLogSheet } from '../../hooks/useLogSheet';
 import { useOpenReport } from '../../hooks/useOpenReport';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { t } from '../../locales/i18n';
 import { selectAlbumHistory } from '../../redux/albumHistory';
 import { selectUserId } from '../../redux/session';
 
@@ -26,7 +26,6 @@ export const useReviewMenu = (
   album: Album,
   review: AlbumReview,
 ): (() => Promise<void>) => {
-  const { t } = useTranslation();
   const { getState } = useAppStore();
   const navigation = useAppNavigation();
   const requireMember = useRequireMember();

@@ -7,10 +7,15 @@ import type { Resource } from '../../hooks/useResource';
 import type { StorySubject } from '../../types/story';
 import type { StoryAssets } from '../../utils/story/types';
 
+interface AssetResource extends Omit<
+  Resource<StoryAssets & StoryCovers>,
+  'queryKey'
+> {
+  isFetching: boolean;
+}
+
 /** Loads the fonts and covers of a story. Skia objects are not serializable, so they stay out of the store. */
-export const useStoryAssets = (
-  subject: StorySubject,
-): Omit<Resource<StoryAssets & StoryCovers>, 'queryKey'> => {
+export const useStoryAssets = (subject: StorySubject): AssetResource => {
   const { apiUrl, loadStoryFonts } = useDevice();
   const [data, setData] = useState<StoryAssets & StoryCovers>();
   const [error, setError] = useState<ApiError>();

@@ -53,6 +53,9 @@ export type AlbumOperation =
 export type Operation =
   AlbumOperation | { type: 'sendMessage'; message: SendMessageInput };
 
+export const isLogOperation = (operation: Operation): boolean =>
+  'log' in operation;
+
 export const getOperationAlbum = (operation: AlbumOperation): Album => {
   if ('log' in operation) {
     return operation.log.album;

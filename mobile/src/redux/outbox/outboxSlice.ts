@@ -2,9 +2,11 @@ import {
   createSelector,
   createSlice,
   current,
+  lruMemoize,
   nanoid,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { ApiError } from '../../api/apiError';
 import { sumBy } from '../../utils/sumBy';
@@ -120,12 +122,18 @@ export const {
 } = outboxSlice.actions;
 export const { selectQueuedWrites } = outboxSlice.selectors;
 
-/** Excludes messages, which their chat shows. */
-export const selectRejectedWrites = createSelector(selectQueuedWrites, writes =>
-  writes.filter(
-    (write): write is AlbumWrite =>
-      write.status === 'rejected' && write.operation.type !== 'sendMessage',
-  ),
+/** Excludes messages, which their chat shows. The result keeps its identity across other writes. */
+export const selectRejectedWrites = createSelector(
+  selectQueuedWrites,
+  writes =>
+    writes.filter(
+      (write): write is AlbumWrite =>
+        write.status === 'rejected' && write.operation.type !== 'sendMessage',
+    ),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  },
 );
 
 /** Returns, oldest first, the writes that may be missing from a response requested at `syncedCount`. */
