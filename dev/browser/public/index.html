@@ -38,6 +38,13 @@
       textarea {
         field-sizing: content;
       }
+      /* As on a phone, each screen is laid out alone, and a covered one is not drawn. */
+      [data-testid='screen'] {
+        contain: strict;
+      }
+      [aria-hidden='true'] [data-testid='screen'] {
+        content-visibility: hidden;
+      }
       #bundling {
         margin: auto;
         padding: 32px;
