@@ -5,12 +5,16 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { type ArtistRecord, getExternalIdKey } from './catalogueRecord';
 
-export interface LinkedArtist {
-  /** The index of the record that has the artist's external id. */
+interface LinkedArtistRow {
   record_index: number;
   id: string;
   name: string;
   alias_checksum: string | null;
+}
+
+export interface LinkedArtist extends LinkedArtistRow {
+  /** The record that has the artist's external id. */
+  record: ArtistRecord;
 }
 
 export const getAliasChecksum = ({ aliases }: ArtistRecord): string | null =>
@@ -23,7 +27,7 @@ export const findLinkedArtists = async (
 ): Promise<LinkedArtist[]> => {
   const externalIds = records.map(record => record.externalId ?? {});
   // `offset 0` keeps the subquery from being flattened, so that each id is one index look-up.
-  const { rows } = await sql<LinkedArtist>`
+  const { rows } = await sql<LinkedArtistRow>`
     select ordinality::int - 1 as record_index, artist.*
     from json_populate_recordset(null::artist_external_ids, ${JSON.stringify(externalIds)})
       with ordinality as ids,
@@ -33,7 +37,7 @@ export const findLinkedArtists = async (
       where source = ids.source and external_id = ids.external_id offset 0
     ) as artist
   `.execute(db);
-  return rows;
+  return rows.map(row => ({ record: records[row.record_index]!, ...row }));
 };
 
 /** Links the external id of each record to the artist id at the same index. Of equal ids the last wins. */

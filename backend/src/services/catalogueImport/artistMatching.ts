@@ -119,10 +119,9 @@ const mergeArtistRecords = async (
   return artistIds;
 };
 
-const isUpToDate = (artist: LinkedArtist, record: ArtistRecord): boolean =>
-  !isJointCredit(artist.name, record.name) &&
-  (record.aliases.length === 0 ||
-    artist.alias_checksum === getAliasChecksum(record));
+const isOutdated = ({ name, alias_checksum, record }: LinkedArtist): boolean =>
+  isJointCredit(name, record.name) ||
+  (record.aliases.length > 0 && alias_checksum !== getAliasChecksum(record));
 
 /** Finds or creates the artist of each record. Returns the artist id by record. */
 export const saveArtistRecords = async (
@@ -131,13 +130,16 @@ export const saveArtistRecords = async (
 ): Promise<Map<ArtistRecord, string>> => {
   await lockArtists(transaction);
   // A source repeats an artist on each of their albums, so most records need no merging.
-  const idsByRecord = new Map<ArtistRecord, string>();
-  for (const artist of await findLinkedArtists(transaction, records)) {
-    const record = records[artist.record_index]!;
-    if (isUpToDate(artist, record)) {
-      idsByRecord.set(record, artist.id);
-    }
-  }
+  // If one does, it can move the artist's external id, so the artist's other records follow it.
+  const linkedArtists = await findLinkedArtists(transaction, records);
+  const outdatedIds = new Set(
+    linkedArtists.filter(isOutdated).map(artist => artist.id),
+  );
+  const idsByRecord = new Map(
+    linkedArtists
+      .filter(artist => !outdatedIds.has(artist.id))
+      .map(artist => [artist.record, artist.id]),
+  );
   const otherRecords = records.filter(record => !idsByRecord.has(record));
   const otherIds = await mergeArtistRecords(transaction, otherRecords);
   otherRecords.forEach((record, index) =>
