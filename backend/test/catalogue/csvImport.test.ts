@@ -135,6 +135,40 @@ test('a source corrects its own album without changing the album id', async () =
   ]);
 });
 
+test('an id that is saved with a decimal point is the same id', async () => {
+  await importCsv(api, ['id,artist,title', '12,Faust,So Far']);
+
+  expect(
+    await importCsv(api, ['id,artist,title', '12.0,Faust,So Far']),
+  ).toEqual(['unchanged']);
+});
+
+test('the command fails with its counts if a file stops being UTF-8', async () => {
+  const rows = Array.from(
+    { length: 1500 },
+    (_value, index) => `Quartet,${'Suite '.repeat(40)}${index}`,
+  );
+  const content = Buffer.from(
+    ['artist,title', ...rows, 'Björk,Debut'].join('\n'),
+    'latin1',
+  );
+
+  const result = await runScript(api, 'catalogue:import', ['list.csv'], {
+    files: { 'list.csv': content },
+  });
+
+  const albums = await api.db
+    .selectFrom('albums')
+    .select('id')
+    .where('artist_name', '=', 'Quartet')
+    .execute();
+  expect(result).toMatchObject({
+    exitCode: 1,
+    stdout: expect.stringContaining(`list.csv: ${albums.length} added`),
+    stderr: expect.stringContaining('not UTF-8'),
+  });
+});
+
 test('a reused id does not turn an album into another one', async () => {
   await importCsv(api, [
     'id,artist,title,release_date',

@@ -29,7 +29,8 @@ const ROWS_OF_1_0_0 = `
   insert into albums (artist_id, artist_name, artist_key, title, title_key, search_text)
   select 1, 'Can', 'can', 'Tape ' || n, 'tape' || n, 'can tape ' || n from generate_series(1, 1000) as n;
   insert into album_search (id, weight, tier, tokens) select id, 0, 0, search_text::tsvector from albums;
-  insert into artist_external_ids values ('albums.csv', '7', 1);
+  insert into artist_external_ids values ('albums.csv', '7.0', 1);
+  insert into album_external_ids values ('albums.csv', '5', 5), ('albums.csv', '5.0', 6);
   insert into search_queue (table_name, entries)
   values ('artist_search', '[{"id": "1", "searchText": "can", "popularity": 0, "isMemberAdded": false}]');
 
@@ -81,7 +82,7 @@ test.each([
 });
 
 test('an import resumes the catalogue of release 1.0.0', async () => {
-  await importCsv(api, ['artist_id,artist,title', '7,Inner Space,Agilok']);
+  await importCsv(api, ['artist_id,artist,title', '7.0,Inner Space,Agilok']);
 
   expect(await searchItems(reader, 'agilok')).toMatchObject([
     { artistId: '1' },

@@ -9,6 +9,7 @@ import reports from './008-reports';
 import imports from './009-imports';
 import readIndexes from './011-read-indexes';
 import searchTiers from './012-search-tiers';
+import integerIds from './013-integer-ids';
 
 /** SQL scripts by migration name, applied in name order. A released script is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -23,4 +24,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '009-imports': imports,
   '011-read-indexes': readIndexes,
   '012-search-tiers': searchTiers,
+  '013-integer-ids': integerIds,
 };

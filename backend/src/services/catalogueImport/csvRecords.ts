@@ -37,6 +37,8 @@ const ROW_ERROR_REASONS = {
 };
 const MISSING_VALUE = /^(#?n\/?a|null|none|nan|unknown|-|\\N)$/i;
 const PREFIXED_ID = /^([a-z]{3,})[-:]\d+$/i;
+// A data frame saves the id 12 as 12.0 if its column has an empty cell.
+const INTEGER_WITH_POINT = /^(\d+)\.0$/;
 const WHOLE_NUMBER = /^(\d{1,3}(?:[,.'’\s]\d{3})+|\d+)(?:[.,]00?)?$/;
 
 export interface CsvOptions {
@@ -55,7 +57,7 @@ const parseExternalId = (
   if (!text) {
     return null;
   }
-  const id = parseName(columnName, text);
+  const id = parseName(columnName, text).replace(INTEGER_WITH_POINT, '$1');
   const source = z.regexes.guid.test(id)
     ? MUSICBRAINZ_SOURCE
     : PREFIXED_ID.exec(id)?.[1];

@@ -48,7 +48,7 @@ const buildSegmentVector = ({ characters, isUnspaced }: Segment): string => {
 /** Builds the tsvector literal of `searchText`, which comes from `buildSearchText`. */
 export const buildTokenVector = (searchText: string): string => {
   const parts: string[] = [];
-  for (const word of searchText.split(' ')) {
+  for (const word of new Set(searchText.split(' '))) {
     // An ASCII word needs neither segmenting nor quoting.
     if (ASCII_WORD.test(word)) {
       for (const length of listPrefixLengths(word.length)) {
