@@ -135,6 +135,18 @@ test("the bookmark in an import's match picker saves the album", async ({
   await expectSavedOnServer();
 });
 
+test('the bookmark of a likely match for a new album saves it', async ({
+  app,
+  page,
+}) => {
+  await app.open('/add-album', member);
+  await page.getByRole('textbox', { name: 'Title' }).fill('karma');
+
+  await getButton(page, ADD_LABEL).tap();
+
+  await expectSavedOnServer();
+});
+
 test('an offline bookmark on a cover shows in the list and syncs later', async ({
   app,
   page,
@@ -167,8 +179,6 @@ test("a guest's bookmark on a cover is saved after sign-in", async ({
   app,
   page,
 }) => {
-  await app.open('/');
-  await getButton(page, 'Look around as a guest').tap();
   await app.open(`/users/${friend.id}`);
 
   await getButton(page, ADD_LABEL).tap();

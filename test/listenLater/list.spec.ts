@@ -141,6 +141,17 @@ test.describe('with three saved albums', () => {
     ]);
   });
 
+  test("a pick's bookmark removes it", async ({ page }) => {
+    await chooseOption(page, 'Decade', '1960s');
+    await getButton(page, 'Pick for me').tap();
+
+    await getButton(page, 'Remove Karma from Listen Later').tap();
+
+    await expect
+      .poll(() => fetchTitles(member))
+      .toEqual(['Promises', 'Homogenic']);
+  });
+
   test('a pick can be logged', async ({ page }) => {
     await chooseOption(page, 'Decade', '1960s');
     await getButton(page, 'Pick for me').tap();

@@ -23,6 +23,23 @@ test('the privacy manifest declares no tracking', () => {
   ).toEqual([]);
 });
 
+test('the privacy manifest declares the data that the server stores', () => {
+  const typeNames = privacy.NSPrivacyCollectedDataTypes.map(type =>
+    type.NSPrivacyCollectedDataType.replace('NSPrivacyCollectedDataType', ''),
+  );
+
+  expect(typeNames.sort()).toEqual([
+    'Contacts',
+    'EmailAddress',
+    'EmailsOrTextMessages',
+    'Name',
+    'OtherUserContent',
+    'PhotosorVideos',
+    'ProductInteraction',
+    'UserID',
+  ]);
+});
+
 test("data is collected only for the app's functions and its recommendations", () => {
   const purposes = privacy.NSPrivacyCollectedDataTypes.flatMap(
     type => type.NSPrivacyCollectedDataTypePurposes,

@@ -15,7 +15,7 @@ export default {
     paragraphs: [
       'Your e-mail address, profile, settings and current sign-ins. A password is kept only in scrambled form. So is your network address, briefly, to limit sign-in attempts. If you allow push notifications, we keep the token that delivers them.',
       'What you add: logs, ratings, reviews, likes, lists, Listen Later, follows, blocks, messages, reports, imported history, and albums you add or dismiss.',
-      "Your phone keeps your drafts, recent searches and a copy of what you've opened, so the app works offline. Signing out clears them, apart from cached pictures.",
+      "Your phone keeps your drafts, recent searches and a copy of your Listen Later, your latest logs and ratings and what you've opened, so the app works offline. Signing out clears them, apart from cached pictures.",
     ],
   },
   visibility: {

@@ -19,7 +19,7 @@ export default {
     paragraphs: [
       'Tu correo, tu perfil, tus ajustes y tus sesiones abiertas. La contraseña solo se guarda codificada. Tu dirección de red también, por poco tiempo, para limitar los intentos de inicio de sesión. Si permites las notificaciones push, guardamos el identificador que sirve para enviarlas.',
       'Lo que añades: escuchas, valoraciones, reseñas, «me gusta», listas, «Para escuchar», seguimientos, bloqueos, mensajes, denuncias, el historial importado y los álbumes que añades o descartas.',
-      'Tu teléfono guarda tus borradores, tus búsquedas recientes y una copia de lo que has abierto, para que la app funcione sin conexión. Se borran al cerrar sesión, salvo las imágenes en caché.',
+      'Tu teléfono guarda tus borradores, tus búsquedas recientes y una copia de «Para escuchar», de tus últimas escuchas y valoraciones y de lo que has abierto, para que la app funcione sin conexión. Se borran al cerrar sesión, salvo las imágenes en caché.',
     ],
   },
   visibility: {
