@@ -1,6 +1,5 @@
 import { refreshAlbumCounts } from '../services/artists/artistDetails';
-import { mergePendingLists } from '../services/search/searchIndex';
-import { indexQueuedEntries } from '../services/search/searchQueue';
+import { completeIndexing } from '../services/search/searchQueue';
 import { refreshSearchRanks } from '../services/search/searchRanks';
 import type { JobDefinition } from './types';
 
@@ -8,10 +7,7 @@ export const CATALOGUE_JOBS: JobDefinition[] = [
   {
     name: 'index_queued_search_entries',
     schedule: '*/5 * * * *',
-    run: async ({ db }) => {
-      await indexQueuedEntries(db);
-      await mergePendingLists(db);
-    },
+    run: ({ db }) => completeIndexing(db),
   },
   {
     name: 'refresh_search_ranks',

@@ -83,6 +83,12 @@ test.each([
   ['initials alone', 'Q W', 'X Y Z', 'q w x y z'],
   ['initials and a long word', 'J K Hummel', 'L M N O', 'hummel j k l m'],
   ['a typo', 'Various Artists', 'Harbour Lights', 'various artists harbuor'],
+  [
+    'common words and a typo',
+    'Combo Trio',
+    'Debut Take Zephyr',
+    'combo trio debut take zehpyr',
+  ],
   ['an extra word', 'Moss Icon', 'Lyburnum', 'moss icon lyburnum remastered'],
 ])(
   'an album of the last tier is found by a query with %s',

@@ -8,7 +8,7 @@ import type { AlbumKeys } from '../catalogue/namesakes';
 import { buildWordQuery } from './tokens';
 import {
   createTokenSearch,
-  isCommonWord,
+  isLikelyCommon,
   type TokenSearch,
 } from './tokenSearch';
 
@@ -51,7 +51,7 @@ export const parseQuery = (text: string): ParsedQuery => {
 };
 
 const isMostlyInitials = (words: string[]): boolean =>
-  words.every(isCommonWord) &&
+  words.every(isLikelyCommon) &&
   words.filter(word => INITIAL.test(word)).length > INITIAL_MAX_COUNT;
 
 /** Builds the search that requires every word as typed, the last as a prefix. */

@@ -10,6 +10,7 @@ import {
 import type { Database } from '../../db/database';
 import { unzipAlbumKeys } from '../catalogue/namesakes';
 import { RANKED_MATCH_COUNT } from './candidates';
+import { loadWordUsages } from './dictionary';
 import {
   buildLiteralSearch,
   type ParsedQuery,
@@ -89,17 +90,19 @@ const rankMatches = async <Row extends Candidate>(
   let search = buildLiteralSearch(query);
   let matches = await findMatches(search, false);
   if (!isConclusive(query, matches)) {
-    search = await buildCorrectedSearch(db, query);
+    const usages = await loadWordUsages(db, query.words);
+    search = await buildCorrectedSearch(db, query, usages);
     const literalIds = matches.map(match => match.id);
     const correctedMatches = await findMatches(search, true);
     matches.push(
       ...correctedMatches.filter(({ id }) => !literalIds.includes(id)),
     );
-  }
-  const partialSearch = matches.length === 0 && buildPartialSearch(query);
-  if (partialSearch) {
-    search = partialSearch;
-    matches = await findMatches(search, true);
+    const partialSearch =
+      matches.length === 0 && buildPartialSearch(query, usages);
+    if (partialSearch) {
+      search = partialSearch;
+      matches = await findMatches(search, true);
+    }
   }
   return { matches: matches.sort(comparePositions), search };
 };

@@ -1,35 +1,23 @@
 import { STOP_WORDS } from '@fullspin/contract/searchText';
-import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import { findKnownWords, type WordUsage } from './dictionary';
 import type { ParsedQuery } from './parsedQuery';
 import { DICTIONARY_WORD } from './searchIndex';
 import { isWithinOneEdit, listEdits, listSplits } from './spelling';
 import { buildWordQuery, joinWithAnd, joinWithOr } from './tokens';
-import {
-  createTokenSearch,
-  isCommonWord,
-  type TokenSearch,
-} from './tokenSearch';
+import { createTokenSearch, type TokenSearch } from './tokenSearch';
 
 const YEAR = /^(19|20)\d\d$/;
 const CORRECTABLE_MIN_LENGTH = 3;
 const CORRECTED_MAX_WORD_COUNT = 3;
 const PARTIAL_MATCH_MIN_WORD_COUNT = 3;
-const BROAD_QUERY_MIN_WORD_COUNT = 6;
+const BROAD_QUERY_MIN_WORD_COUNT = 4;
 
-const isBroadQuery = (words: string[]): boolean =>
-  words.length >= BROAD_QUERY_MIN_WORD_COUNT && words.every(isCommonWord);
-
-const findKnownWords = async (
-  db: Database,
-  words: string[],
-): Promise<Set<string>> => {
-  const { rows } = await sql<{ word: string }>`
-    select word from search_words where word = any((select ${words}::text[])::text[])
-  `.execute(db);
-  return new Set(rows.map(row => row.word));
-};
+/** True if a match can have many common words and no other, when `optionalCount` words may be missing. */
+const isBroadQuery = (usages: WordUsage[], optionalCount: number): boolean =>
+  usages.filter(usage => usage.is_common).length >=
+  Math.max(BROAD_QUERY_MIN_WORD_COUNT, usages.length - optionalCount);
 
 /** Each correction is a list of words that together replace `word`. */
 const listCorrections = (word: string): string[][] => [
@@ -50,8 +38,11 @@ const listJoinedForms = (word: string, words: string[]): string[] =>
 export const buildCorrectedSearch = async (
   db: Database,
   query: ParsedQuery,
+  usages: WordUsage[],
 ): Promise<TokenSearch> => {
-  const knownWords = await findKnownWords(db, query.words);
+  const knownWords = new Set(
+    usages.filter(usage => usage.is_known).map(usage => usage.word),
+  );
   const isMistypedStopWord = (word: string): boolean =>
     !knownWords.has(word) &&
     STOP_WORDS.some(stopWord => isWithinOneEdit(word, stopWord));
@@ -90,14 +81,18 @@ export const buildCorrectedSearch = async (
           ),
       ]),
     })),
-    !isBroadQuery(words),
+    !isBroadQuery(
+      usages.filter(usage => words.includes(usage.word)),
+      0,
+    ),
   );
 };
 
 /** Builds a search that requires all words but one, or null if the query has too few words. */
-export const buildPartialSearch = ({
-  words,
-}: ParsedQuery): TokenSearch | null => {
+export const buildPartialSearch = (
+  { words }: ParsedQuery,
+  usages: WordUsage[],
+): TokenSearch | null => {
   // Single letters match much of the catalogue, so every alternative needs a longer word.
   const longerWordCount = words.filter(word => word.length > 1).length;
   if (words.length < PARTIAL_MATCH_MIN_WORD_COUNT || longerWordCount < 2) {
@@ -111,6 +106,6 @@ export const buildPartialSearch = ({
     tokenQuery,
     leadQuery: joinWithOr(wordQueries.slice(0, 2)),
     otherQuery: tokenQuery,
-    readsLastTier: !isBroadQuery(words),
+    readsLastTier: !isBroadQuery(usages, 1),
   };
 };

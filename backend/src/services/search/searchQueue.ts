@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import {
+  mergePendingLists,
   saveSearchEntries,
   type SearchEntry,
   type SearchIndexer,
@@ -10,7 +11,7 @@ import {
 
 const QUEUE_ROWS_PER_TRANSACTION = 4;
 
-/** Queues `entries` in the transaction `db`, so that an import can index them on a second connection. */
+/** Queues `entries` in the transaction `db`, so that an import can index them on another connection. */
 export const queueSearchEntries: SearchIndexer = async (
   db,
   tableName,
@@ -51,4 +52,10 @@ export const indexQueuedEntries = async (db: Database): Promise<void> => {
   do {
     rowCount = await indexOldestEntries(db);
   } while (rowCount === QUEUE_ROWS_PER_TRANSACTION);
+};
+
+/** Does the indexing that an interrupted import left undone. */
+export const completeIndexing = async (db: Database): Promise<void> => {
+  await indexQueuedEntries(db);
+  await mergePendingLists(db);
 };

@@ -24,7 +24,7 @@ export interface TokenSearch {
   readsLastTier: boolean;
 }
 
-export const isCommonWord = (word: string): boolean =>
+export const isLikelyCommon = (word: string): boolean =>
   SHORT_WORD.test(word) || COMPILATION_WORDS.includes(word);
 
 const estimateRarity = (word: string): number =>

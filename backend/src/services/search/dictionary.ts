@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../../db/database';
+import { CATALOGUE_TIERS } from './searchIndex';
+import { buildWordQuery } from './tokens';
+
+/** A word is common if this many albums of the first tier match it. */
+const COMMON_MATCH_COUNT = 10;
+
+export interface WordUsage {
+  word: string;
+  /** True if the dictionary has the word. */
+  is_known: boolean;
+  is_common: boolean;
+}
+
+export const loadWordUsages = async (
+  db: Database,
+  words: string[],
+): Promise<WordUsage[]> => {
+  const wordQueries = words.map(word => buildWordQuery(word, 'whole'));
+  const { rows } = await sql<WordUsage>`
+    select word,
+      (select true from search_words where word = input.word) is not null as is_known,
+      exists (
+        select from album_search where tier = ${sql.lit(CATALOGUE_TIERS[0])} and tokens @@ word_query
+        offset ${sql.lit(COMMON_MATCH_COUNT - 1)}
+      ) as is_common
+    from unnest(${words}::text[], ${wordQueries}::tsquery[]) as input (word, word_query)
+  `.execute(db);
+  return rows;
+};
+
+export const findKnownWords = async (
+  db: Database,
+  words: string[],
+): Promise<Set<string>> => {
+  const { rows } = await sql<{ word: string }>`
+    select word from search_words where word = any(${words}::text[])
+  `.execute(db);
+  return new Set(rows.map(row => row.word));
+};
