@@ -3,7 +3,10 @@ import {
   createConversation,
   createMessage,
 } from '../../backend/test/support/chat';
-import { postLog } from '../../backend/test/support/factories';
+import {
+  postLog,
+  updateProfileRow,
+} from '../../backend/test/support/factories';
 import { postBlock } from '../../backend/test/support/socialFactory';
 import { expect, test } from '../support/fixtures';
 import { dragByTouch } from '../support/touch';
@@ -105,6 +108,20 @@ test("acceptance 10: a blocked member can no longer send, or see the blocker's r
   await app.open(`/albums/${album.id}`);
   await expect(page.getByText('Too quiet.')).toBeVisible();
   await expect(page.getByText('A quiet triumph.')).toHaveCount(0);
+});
+
+test('a suspended member reads a thread without a composer', async ({
+  api,
+  app,
+  page,
+}) => {
+  await createMessage(api, recipient, threadId, 'Side two!');
+  await updateProfileRow(api, sender, { status: 'suspended' });
+
+  await app.open(`/messages/${threadId}`, sender);
+
+  await expect(page.getByText('Side two!')).toBeVisible();
+  await expect(getComposer(page)).toHaveCount(0);
 });
 
 test('a queued message that the server refuses keeps its text and the reason', async ({

@@ -17,7 +17,7 @@ import {
 import { useAppSelector } from '../hooks/useAppStore';
 import { selectConnectionStatus } from '../redux/connection';
 import { selectIsStorageWritable } from '../redux/persistence/storageHealth';
-import { selectProfile } from '../redux/session';
+import { selectIsSuspended } from '../redux/session';
 import type { RootState } from '../redux/types';
 import AppText from './AppText';
 
@@ -38,7 +38,7 @@ const selectBannerType = (state: RootState): BannerType | null => {
   if (connectionStatus !== 'online') {
     return connectionStatus;
   }
-  return selectProfile(state)?.status === 'suspended' ? 'suspended' : null;
+  return selectIsSuspended(state) ? 'suspended' : null;
 };
 
 const StatusBanner = (): ReactElement | null => {
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    marginBottom: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     backgroundColor: COLORS.control,

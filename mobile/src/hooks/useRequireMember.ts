@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
 import { t } from '../locales/i18n';
-import { selectProfile } from '../redux/session';
+import { selectIsSuspended, selectProfile } from '../redux/session';
 import { useAppStore } from './useAppStore';
 import { useToast } from './useToast';
 
@@ -25,10 +25,7 @@ export const useRequireMember = (): RequireMember => {
   return useCallback<RequireMember>(
     (action, { allowSuspended = false } = {}) => {
       const runAction = (): void => {
-        if (
-          selectProfile(store.getState())?.status === 'suspended' &&
-          !allowSuspended
-        ) {
+        if (selectIsSuspended(store.getState()) && !allowSuspended) {
           showToast(t('errors.account_suspended'));
         } else {
           action();

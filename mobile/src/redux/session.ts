@@ -36,6 +36,7 @@ export const sessionSlice = createSlice({
     selectSessionStatus: state => state.status,
     selectProfile: state => state.profile,
     selectIsMember: state => state.profile !== null,
+    selectIsSuspended: state => state.profile?.status === 'suspended',
     selectUserId: state => state.profile?.id ?? null,
   },
 });
@@ -46,5 +47,6 @@ export const {
   selectSessionStatus,
   selectProfile,
   selectIsMember,
+  selectIsSuspended,
   selectUserId,
 } = sessionSlice.selectors;

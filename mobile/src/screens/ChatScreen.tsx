@@ -17,6 +17,7 @@ import { useResource } from '../hooks/useResource';
 import { chatApi } from '../redux/api/chat';
 import { messageDraftChanged } from '../redux/chat/messageDrafts';
 import type { StackScreenProps } from '../types/navigation';
+import { selectIsSuspended } from '../redux/session';
 
 const ChatScreen = ({
   navigation,
@@ -40,14 +41,16 @@ const ChatScreen = ({
     chatApi.endpoints.getThread,
     threadId,
   );
-  const isReadOnly = thread?.isFrozen || error?.code === 'not_found';
+  const isFrozen = thread?.isFrozen || error?.code === 'not_found';
+  const isSuspended = useAppSelector(selectIsSuspended);
+  const isReadOnly = isFrozen || isSuspended;
 
   return (
     <Screen
       title={thread?.user.handle}
       right={
         thread &&
-        !isReadOnly && (
+        !isFrozen && (
           <IconButton
             icon={CircleUserRound}
             label={t('chat.viewProfile')}

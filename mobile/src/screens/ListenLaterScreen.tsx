@@ -13,10 +13,12 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
 import { selectIsMember } from '../redux/session';
 import { NO_FILTERS } from '../utils/listenLaterView';
+import { useRequireMember } from '../hooks/useRequireMember';
 
 const ListenLaterScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const requireMember = useRequireMember();
   const isMember = useAppSelector(selectIsMember);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -46,7 +48,9 @@ const ListenLaterScreen = (): ReactElement => {
         <IconButton
           icon={Plus}
           label={t('listenLater.addAlbums')}
-          onPress={() => navigation.navigate('ListenLaterPicker')}
+          onPress={() =>
+            requireMember(() => navigation.navigate('ListenLaterPicker'))
+          }
         />
       }
       right={

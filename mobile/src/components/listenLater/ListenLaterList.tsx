@@ -21,6 +21,7 @@ import ListControls from './ListControls';
 import ListenLaterRow from './ListenLaterRow';
 import PickCard from './PickCard';
 import RejectedChanges from './RejectedChanges';
+import { useRequireMember } from '../../hooks/useRequireMember';
 
 const renderRow: ListRenderItem<ListenLaterItem> = ({ item }) => (
   <ListenLaterRow item={item} />
@@ -34,6 +35,7 @@ interface Props {
 const ListenLaterList = ({ filters, onChangeFilters }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const requireMember = useRequireMember();
   const { items, ...resource } = useListenLater();
   const [sortOrder, setSortOrder] = useState<SortOrder>('newest');
   const matchingItems = useMemo(
@@ -63,7 +65,9 @@ const ListenLaterList = ({ filters, onChangeFilters }: Props): ReactElement => {
       >
         <Button
           label={t('listenLater.addAlbums')}
-          onPress={() => navigation.navigate('ListenLaterPicker')}
+          onPress={() =>
+            requireMember(() => navigation.navigate('ListenLaterPicker'))
+          }
         />
       </EmptyState>
     ) : (
