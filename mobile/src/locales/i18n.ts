@@ -5,6 +5,7 @@ import { type Language, LANGUAGES } from '@fullspin/contract/languages';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { truncateText } from '../utils/excerpts';
 import en from './en';
 import es from './es';
 
@@ -13,6 +14,8 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
+
+const SHORT_TEXT_MAX_LENGTH = 40;
 
 const DEVICE_LOCALE = new Intl.DateTimeFormat().resolvedOptions().locale;
 const [deviceLanguageCode] = DEVICE_LOCALE.split('-');
@@ -34,6 +37,11 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },
 });
+
+// `{{title, short}}` keeps a long title from pushing the rest of its sentence out of view.
+i18n.services.formatter?.add('short', (text: string) =>
+  truncateText(text, SHORT_TEXT_MAX_LENGTH),
+);
 
 /**
  * Translates in the current language, for text that an event handler produces. Rendered text needs

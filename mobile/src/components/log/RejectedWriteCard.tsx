@@ -64,9 +64,7 @@ const RejectedWriteCard = ({ write }: Props): ReactElement => {
       <View style={styles.summary}>
         <Cover album={album} size={SIZES.rowAvatar} />
         <View style={styles.text}>
-          <AppText numberOfLines={3} isBold>
-            {title}
-          </AppText>
+          <AppText isBold>{title}</AppText>
           <AppText variant="label" color="danger">
             {reason}
           </AppText>

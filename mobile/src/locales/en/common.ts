@@ -21,11 +21,10 @@ export default {
   startupFailed: "Fullspin couldn't open",
   startupFailedMessage:
     'What you saved on this phone is untouched. Try again, or update the app.',
-  offlineBanner: "You're offline. Showing what's saved on this phone.",
-  slowBanner: "Slow connection. Showing what's saved on this phone.",
+  offlineBanner: "You're offline. Showing saved content.",
+  slowBanner: 'Slow connection. Showing saved content.',
   storageBanner: "Can't save on this phone. Free up some space.",
-  suspendedBanner:
-    'A moderator suspended your account, so the app is read-only.',
+  suspendedBanner: 'Account suspended. The app is read-only.',
   discardChangesTitle: 'Discard changes?',
   discardChangesMessage: "Your changes haven't been saved.",
   keepEditing: 'Keep editing',

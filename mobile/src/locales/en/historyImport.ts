@@ -123,11 +123,11 @@ export default {
     match: 'Match',
     matchAlbum: 'Match {{title}}',
     title: 'Match album',
-    prompt: 'Which album is “{{title}}” by {{artistName}}?',
-    confirmTitle: 'Move to “{{title}}”?',
+    prompt: 'Which album is “{{title, short}}” by {{artistName, short}}?',
+    confirmTitle: 'Move to “{{title, short}}”?',
     confirmMessage:
-      "Your listens, reviews, rating and bookmark move there from “{{title}}”. If you've already rated that album, its rating stays.",
+      "Your listens, reviews, rating and bookmark move there from “{{title, short}}”. If you've already rated that album, its rating stays.",
     confirm: 'Move',
-    done: 'Moved to “{{title}}”',
+    done: 'Moved to “{{title, short}}”',
   },
 };

@@ -6,7 +6,7 @@ export default {
   saved: 'Saved',
   removed: 'Removed from Listen Later',
   promptTitle: 'Remove from Listen Later?',
-  promptMessage: "You've heard {{title}}, and it's still on your list.",
+  promptMessage: "You've heard {{title, short}}, and it's still on your list.",
   keep: 'Keep',
   emptyTitle: 'Save albums to hear later.',
   emptyMessage: 'Tap the bookmark on any album. Only you can see this list.',

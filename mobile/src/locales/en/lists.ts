@@ -48,7 +48,7 @@ export default {
   changesSaved: 'Changes saved',
   published: 'Published',
   unpublished: 'Unpublished. Only you can see it.',
-  deleteTitle: 'Delete “{{title}}”?',
+  deleteTitle: 'Delete “{{title, short}}”?',
   deleteMessage: "This can't be undone. Your logs and ratings stay.",
   deleted: 'List deleted',
 };

@@ -8,7 +8,7 @@ export default {
   pickerMessage: 'Search by its title, its artist or both.',
   tooShort: 'Type at least {{limit}} characters',
   tooShortHint: 'For a one-character title, add the artist.',
-  noResults: 'Nothing found for “{{query}}”',
+  noResults: 'Nothing found for “{{query, short}}”',
   noResultsHint: 'Check the spelling, or try fewer words.',
   onThisPhone: 'On this phone',
   recent: 'Recent searches',

@@ -23,11 +23,10 @@ export default {
   startupFailed: 'Fullspin no se ha podido abrir',
   startupFailedMessage:
     'Lo que guardaste en este teléfono sigue intacto. Inténtalo de nuevo o actualiza la app.',
-  offlineBanner: 'Sin conexión. Ves lo guardado en este teléfono.',
-  slowBanner: 'Conexión lenta. Ves lo guardado en este teléfono.',
+  offlineBanner: 'Sin conexión. Se muestra lo guardado.',
+  slowBanner: 'Conexión lenta. Se muestra lo guardado.',
   storageBanner: 'No se puede guardar en este teléfono. Libera espacio.',
-  suspendedBanner:
-    'Un moderador ha suspendido tu cuenta: la app es de solo lectura.',
+  suspendedBanner: 'Cuenta suspendida. Solo puedes leer.',
   discardChangesTitle: '¿Descartar los cambios?',
   discardChangesMessage: 'Tus cambios no se han guardado.',
   keepEditing: 'Seguir editando',

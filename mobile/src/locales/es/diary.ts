@@ -19,7 +19,7 @@ export default {
   noMatchesMessage:
     'Prueba con un álbum, un artista o una palabra de tus reseñas.',
   noMatchesInYearMessage:
-    'Nada coincide en {{year}}. Elige Todo para buscar en todos los años.',
+    'Nada coincide en {{year}}. Elige «Todo» para buscar en todos los años.',
   logOptions: 'Opciones de {{title}}',
   reviewed: 'Con reseña',
   listensLabel_one: 'escucha',

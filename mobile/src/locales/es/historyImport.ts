@@ -127,11 +127,11 @@ export default {
     match: 'Asociar',
     matchAlbum: 'Asociar {{title}}',
     title: 'Asociar',
-    prompt: '¿Qué álbum es «{{title}}», de {{artistName}}?',
-    confirmTitle: '¿Mover a «{{title}}»?',
+    prompt: '¿Qué álbum es «{{title, short}}», de {{artistName, short}}?',
+    confirmTitle: '¿Mover a «{{title, short}}»?',
     confirmMessage:
-      'Tus escuchas, reseñas, valoración y marcador pasan allí desde «{{title}}». Si ya valoraste ese álbum, su valoración se mantiene.',
+      'Tus escuchas, reseñas, valoración y marcador pasan allí desde «{{title, short}}». Si ya valoraste ese álbum, su valoración se mantiene.',
     confirm: 'Mover',
-    done: 'Movido a «{{title}}»',
+    done: 'Movido a «{{title, short}}»',
   },
 } satisfies typeof en;

@@ -1,14 +1,14 @@
 import type en from '../en/listenLater';
 
 export default {
-  saveAlbum: 'Añadir {{title}} a Para escuchar',
-  removeAlbum: 'Quitar {{title}} de Para escuchar',
-  add: 'Añadir a Para escuchar',
-  remove: 'Quitar de Para escuchar',
+  saveAlbum: 'Añadir {{title}} a «Para escuchar»',
+  removeAlbum: 'Quitar {{title}} de «Para escuchar»',
+  add: 'Añadir a «Para escuchar»',
+  remove: 'Quitar de «Para escuchar»',
   saved: 'Guardado',
-  removed: 'Se ha quitado de Para escuchar',
-  promptTitle: '¿Quitar de Para escuchar?',
-  promptMessage: 'Ya has escuchado {{title}} y sigue en tu lista.',
+  removed: 'Quitado de «Para escuchar»',
+  promptTitle: '¿Quitar de «Para escuchar»?',
+  promptMessage: 'Ya has escuchado {{title, short}} y sigue en tu lista.',
   keep: 'Conservar',
   emptyTitle: 'Guarda álbumes para escucharlos más tarde.',
   emptyMessage: 'Toca el marcador de cualquier álbum. Solo tú ves esta lista.',

@@ -51,7 +51,7 @@ export default {
   changesSaved: 'Cambios guardados',
   published: 'Lista publicada',
   unpublished: 'Ya no está publicada. Solo tú puedes verla.',
-  deleteTitle: '¿Eliminar «{{title}}»?',
+  deleteTitle: '¿Eliminar «{{title, short}}»?',
   deleteMessage:
     'No se puede deshacer. Tus escuchas y valoraciones se conservan.',
   deleted: 'Lista eliminada',

@@ -10,7 +10,7 @@ export default {
   pickerMessage: 'Escribe su título, su artista o ambos.',
   tooShort: 'Escribe al menos {{limit}} caracteres',
   tooShortHint: 'Si el título tiene un solo carácter, añade el artista.',
-  noResults: 'No hay resultados para «{{query}}»',
+  noResults: 'No hay resultados para «{{query, short}}»',
   noResultsHint: 'Revisa cómo lo has escrito o usa menos palabras.',
   onThisPhone: 'En este teléfono',
   recent: 'Búsquedas recientes',
