@@ -93,7 +93,7 @@ test('a tap moves an album without dragging', async ({ api, app, page }) => {
   await openDraftEditor(api, app);
 
   await getButton(page, 'Vespertine').tap();
-  await page.getByRole('radio', { name: 'B', exact: true }).tap();
+  await page.getByRole('radio', { name: 'Tier B' }).tap();
 
   await expect(getButton(getZone(page, 'Tier B'), 'Vespertine')).toBeVisible();
 });

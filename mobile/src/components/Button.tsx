@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   small: {
     minHeight: SIZES.smallControl,
     borderRadius: RADII.md,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
   },
   primary: { backgroundColor: COLORS.accent },
   secondary: { backgroundColor: COLORS.control },

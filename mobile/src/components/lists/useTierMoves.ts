@@ -72,7 +72,10 @@ export const useTierMoves = (
       source: TierTarget,
     ): Promise<void> => {
       const moves = [
-        ...tiers.map(({ label }, target) => ({ target, label })),
+        ...tiers.map(({ label }, target) => ({
+          target,
+          label: t('lists.tier', { label }),
+        })),
         { target: 'pool' as const, label: t('lists.pool') },
       ].map(({ target, label }) => ({
         label,

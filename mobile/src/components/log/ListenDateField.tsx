@@ -18,7 +18,7 @@ interface Props {
   value: string;
   error: string | undefined;
   onChange: (changes: Draft) => void;
-  /** Called with the offset of the open calendar's bottom edge in the field's parent. */
+  /** Called with the offset of the calendar's bottom edge in the field's parent, or 0 while it is closed. */
   onCalendarLayout: (bottomOffset: number) => void;
 }
 
@@ -49,7 +49,7 @@ const ListenDateField = ({
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) =>
-        isCalendarOpen && onCalendarLayout(layout.y + layout.height)
+        onCalendarLayout(isCalendarOpen ? layout.y + layout.height : 0)
       }
     >
       <View role="group" aria-label={t('log.listenDate')} style={styles.chips}>

@@ -67,7 +67,6 @@ export const useReviewMenu = (
   const reportOption: MenuOption = {
     label: t('album.reportReview'),
     icon: Flag,
-    isDestructive: true,
     value: () => openReport({ targetType: 'review', targetId: review.id }),
   };
 
