@@ -15,10 +15,23 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'standard-navigation',
 ];
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
 const createProject = platform => {
   const { watchPlugins, ...preset } = require(
     `jest-expo/${platform}/jest-preset`,
   );
+  const [transformer, { caller }] = preset.transform[SCRIPT_PATTERN];
+  const scriptTransform = [
+    transformer,
+    {
+      // The phone builds' engine, which needs fewer transforms than the default one.
+      caller: { ...caller, engine: 'hermes' },
+      // The project has neither file, and Babel would search for them once per module.
+      babelrc: false,
+      browserslistConfigFile: false,
+    },
+  ];
   return {
     ...preset,
     testMatch: [`<rootDir>/test/**/*.test?(.${platform}).ts?(x)`],
@@ -32,7 +45,8 @@ const createProject = platform => {
     clearMocks: true,
     transform: {
       ...preset.transform,
-      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+      [SCRIPT_PATTERN]: scriptTransform,
+      '\\.mjs$': scriptTransform,
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
