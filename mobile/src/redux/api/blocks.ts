@@ -21,4 +21,4 @@ export const blocksApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useBlockUserMutation, useUnblockUserMutation } = blocksApi;
+export const { useBlockUserMutation } = blocksApi;
