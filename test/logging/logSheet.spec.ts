@@ -1,5 +1,5 @@
 import { createAlbum } from '../../backend/test/support/albumFactory';
-import { dragByTouch } from '../support/touch';
+import { doubleTap, dragByTouch } from '../support/touch';
 import {
   expect,
   getAverage,
@@ -153,6 +153,20 @@ test('a draft survives Escape, a swipe and a restart, until it is discarded', as
   await getButton(page, 'Discard').tap();
   await openSheet(page);
   await expect(getReviewInput(page)).toHaveValue('');
+});
+
+test('a double tap on Log leaves the sheet open with no stars', async ({
+  page,
+  openAlbum,
+}) => {
+  await openAlbum();
+
+  await doubleTap(getButton(page, 'Log'));
+
+  await expect(getSheetStars(page)).toHaveAttribute(
+    'aria-valuetext',
+    'No stars',
+  );
 });
 
 test('a double tap on Save makes one log', async ({

@@ -55,10 +55,11 @@ export const getAverage = page =>
 export const tapStar = (slider, stars) =>
   slider.getByTestId(`star-${stars}`).tap();
 
-/** Taps the button `buttonName` and waits until the sheet has slid in. */
+/** Taps the button `buttonName` and waits until the sheet has slid in and takes touches. */
 export const openSheet = async (page, buttonName = 'Log') => {
   await getButton(page, buttonName).tap();
   await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
+  await getButton(getSheet(page), 'Close').tap({ trial: true });
 };
 
 export const saveSheet = async page => {

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 const MOVE_STEP_COUNT = 15;
 const FRAME_MS = 20;
 const HOLD_MS = 500;
+const DOUBLE_TAP_INTERVAL_MS = 120;
 
 export const getCentre = async locator => {
   const { x, y, width, height } = await locator.boundingBox();
@@ -88,4 +89,16 @@ export const dragSortableItem = async (item, target) => {
   await finger.moveTo(await getCentre(target));
   await waitInPage(page, HOLD_MS);
   await finger.release();
+};
+
+/** Taps the position of `locator` twice. The page's clock is paused, so that a slow machine does not lengthen the interval. */
+export const doubleTap = async locator => {
+  const { clock, touchscreen } = locator.page();
+  const { x, y } = await getCentre(locator);
+  await clock.pauseAt(Date.now() + 10_000);
+  await touchscreen.tap(x, y);
+  await clock.runFor(DOUBLE_TAP_INTERVAL_MS);
+  await touchscreen.tap(x, y);
+  await clock.runFor(1000);
+  await clock.resume();
 };

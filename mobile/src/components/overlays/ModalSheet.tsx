@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import DialogProvider from './DialogProvider';
+import DoubleTapGuard from './DoubleTapGuard';
 
 // The default easing starts so slowly that the sheet seems to lag behind the tap.
 const ANIMATION = { duration: 200, easing: Easing.out(Easing.cubic) };
@@ -139,6 +140,7 @@ const ModalSheet = ({
           </DialogProvider>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Modal>
   );
 };
