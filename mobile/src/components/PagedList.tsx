@@ -22,6 +22,8 @@ import ResourceFallback from './ResourceFallback';
 const NO_SCROLL_ANCHORING = { disabled: true };
 /** How far beyond the viewport rows are mounted, in points. */
 const DRAW_DISTANCE = 250;
+/** By default, the extra rows of one fast scroll stay mounted for good. */
+const MAX_SPARE_ROW_COUNT = 12;
 // By default FlashList fills the first screenful two rows at a time, with a layout pass for each pair.
 const FIRST_LAYOUT_PROPS = { initialDrawBatchSize: 8 };
 
@@ -96,6 +98,7 @@ const PagedList = <Item,>({
       ref={listRef}
       data={items}
       drawDistance={DRAW_DISTANCE}
+      maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
       overrideProps={FIRST_LAYOUT_PROPS}
       onEndReached={requestNextPage}
       onEndReachedThreshold={1.5}
