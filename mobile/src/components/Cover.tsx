@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '../constants/theme';
+import { isDeepEqual } from '../utils/isDeepEqual';
 import CoverPlaceholder from './CoverPlaceholder';
 import MediaImage from './MediaImage';
 
@@ -23,7 +24,7 @@ const Cover = ({ album, size, radius = RADII.sm }: Props): ReactElement => (
   </View>
 );
 
-export default memo(Cover);
+export default memo(Cover, isDeepEqual);
 
 const styles = StyleSheet.create({
   cover: { overflow: 'hidden', pointerEvents: 'none' },

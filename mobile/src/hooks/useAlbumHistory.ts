@@ -1,13 +1,8 @@
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-
 import { type AlbumHistory, selectAlbumHistory } from '../redux/albumHistory';
 import { albumsApi } from '../redux/api/albums';
 import { selectIsMember } from '../redux/session';
+import { isDeepEqual } from '../utils/isDeepEqual';
 import { useAppSelector } from './useAppStore';
-
-/** The selector builds a new history on every outbox change, most of which leave this album alone. */
-const isDeepEqual = (previous: AlbumHistory, next: AlbumHistory): boolean =>
-  copyWithStructuralSharing(previous, next) === previous;
 
 /** Returns what the device knows at once, and the server's answer when it arrives. A guest's history is empty. */
 export const useAlbumHistory = (albumId: string): AlbumHistory => {
@@ -19,6 +14,7 @@ export const useAlbumHistory = (albumId: string): AlbumHistory => {
   };
   albumsApi.endpoints.getAlbum.useQuerySubscription(albumId, options);
   albumsApi.endpoints.getAlbumLogs.useQuerySubscription(albumId, options);
+  // The selector builds a new history on every outbox change, most of which leave this album alone.
   return useAppSelector(
     state => selectAlbumHistory(state, albumId),
     isDeepEqual,

@@ -2,8 +2,8 @@ import type { Album } from '@fullspin/contract/albums';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../locales/i18n';
 import { selectIsBookmarked } from '../redux/listenLater';
 import { useAppStore } from './useAppStore';
 import type { DialogOption } from './useDialog';
@@ -13,7 +13,6 @@ type GetBookmarkOption = (album: Album) => DialogOption<() => void>;
 
 /** Returns a function that builds the menu option that stands in for the bookmark button of `album`. */
 export const useBookmarkOption = (): GetBookmarkOption => {
-  const { t } = useTranslation();
   const { getState } = useAppStore();
   const toggleBookmark = useToggleBookmark();
 
@@ -26,6 +25,6 @@ export const useBookmarkOption = (): GetBookmarkOption => {
         value: () => toggleBookmark(album),
       };
     },
-    [getState, t, toggleBookmark],
+    [getState, toggleBookmark],
   );
 };

@@ -5,8 +5,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '../locales/i18n';
 import { refreshAlbumHistory } from '../redux/albumHistory';
 import { useAppNavigation } from './useAppNavigation';
 import { useAppDispatch } from './useAppStore';
@@ -19,7 +19,6 @@ import { useRequireMember } from './useRequireMember';
 
 /** Returns a function that opens the menu of one of the user's own logs. */
 export const useLogMenu = (): ((log: Log) => Promise<void>) => {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const requireMember = useRequireMember();
@@ -77,7 +76,6 @@ export const useLogMenu = (): ((log: Log) => Promise<void>) => {
       navigation,
       requireMember,
       showMenu,
-      t,
     ],
   );
 };

@@ -13,12 +13,31 @@ export interface AlbumResource extends Resource<AlbumDetails> {
   album: Album | undefined;
 }
 
+/** Omits the totals, so that a new rating does not change the album that each review receives. */
+const toAlbum = ({
+  id,
+  title,
+  artistId,
+  artistName,
+  releaseDate,
+  genre,
+  coverUrl,
+}: AlbumDetails): Album => ({
+  id,
+  title,
+  artistId,
+  artistName,
+  releaseDate,
+  genre,
+  coverUrl,
+});
+
 export const useAlbum = (albumId: string): AlbumResource => {
   const { getState } = useAppStore();
   const resource = useResource(albumsApi.endpoints.getAlbum, albumId);
   const { data, error } = resource;
   const album = useMemo(
-    () => data ?? findCachedAlbum(getState(), albumId),
+    () => (data ? toAlbum(data) : findCachedAlbum(getState(), albumId)),
     [albumId, data, getState],
   );
   return {

@@ -6,6 +6,7 @@ import { SIZES, SPACING } from '../../constants/theme';
 import { useLogMenu } from '../../hooks/useLogMenu';
 import type { LocalLog } from '../../redux/outbox/projections';
 import { getMatchExcerpt } from '../../utils/diarySearch';
+import { isDeepEqual } from '../../utils/isDeepEqual';
 import AlbumRow from '../AlbumRow';
 import AppText from '../AppText';
 import Cover from '../Cover';
@@ -52,7 +53,8 @@ const ListenRow = ({ log, searchTerms }: Props): ReactElement => {
   );
 };
 
-export default memo(ListenRow);
+// After a new log, a refetch returns every other log as a new object.
+export default memo(ListenRow, isDeepEqual);
 
 const styles = StyleSheet.create({
   // The touch target extends into the row's edge padding.

@@ -7,6 +7,7 @@ import { SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { LocalReview } from '../../redux/outbox/albumProjections';
+import { isDeepEqual } from '../../utils/isDeepEqual';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import WaitingLabel from '../log/WaitingLabel';
@@ -76,7 +77,7 @@ const ReviewCard = ({ album, review }: Props): ReactElement => {
   );
 };
 
-export default memo(ReviewCard);
+export default memo(ReviewCard, isDeepEqual);
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
