@@ -108,8 +108,10 @@ export const importRows = async (
 
 /** Updates planner statistics, search ranks and album counts. Call it once, after the last file. */
 export const finishImport = async (db: Database): Promise<void> => {
+  // Until it is vacuumed, an index-only scan of `albums` also reads each new row.
+  await sql`vacuum analyze albums`.execute(db);
   await sql`
-    analyze albums, artists, artist_aliases, search_words,
+    analyze artists, artist_aliases, search_words,
       album_search (id, weight, tier), artist_search (id, weight, tier)
   `.execute(db);
   await Promise.all([rankImportedEntries(db), refreshAlbumCounts(db)]);
