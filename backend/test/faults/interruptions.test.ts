@@ -13,7 +13,7 @@ import { startDatabaseProxy } from './support/tcpProxy';
 import {
   createWorkload,
   IMPORT_ROW_COUNT,
-  WRITER_COUNT,
+  MIN_TRANSACTION_COUNT,
 } from './support/workload';
 
 const startScenario = async () => {
@@ -30,7 +30,7 @@ const startScenario = async () => {
   return scenario;
 };
 
-/** Calls `injectFault` when every writer has committed some writes and is inside another transaction. */
+/** Calls `injectFault` when every writer has committed some writes and waits on another transaction. */
 const interruptTransactions = async ({ db, workload }, injectFault) => {
   const releaseBatch = await holdLocks(
     db,
@@ -45,7 +45,7 @@ const interruptTransactions = async ({ db, workload }, injectFault) => {
     sql`lock album_totals, messages in share mode`,
   );
   const writes = workload.writeConcurrently(5);
-  await waitForBlockedQueries(db, WRITER_COUNT);
+  await waitForBlockedQueries(db, MIN_TRANSACTION_COUNT);
   await injectFault();
   await Promise.all([releaseBatch(), releaseTables(), writes]);
 };

@@ -15,8 +15,8 @@ import { POLL_OPTIONS } from './connections';
 
 export const IMPORT_ROW_COUNT = 1100;
 const LOG_WRITER_COUNT = 4;
-/** The log writers, both members of a thread, and the import. */
-export const WRITER_COUNT = LOG_WRITER_COUNT + 3;
+/** One for each member of a thread, one for the import, and one that concurrent logs may share. */
+export const MIN_TRANSACTION_COUNT = 4;
 const RETRY_DELAY_MS = 20;
 
 const attemptLog = async (api, { accessToken }, input) => {
