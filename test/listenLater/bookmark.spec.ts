@@ -7,8 +7,9 @@ import {
 } from '../../backend/test/support/listFactory';
 import { postFollow } from '../../backend/test/support/socialFactory';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { signInWithCode } from '../support/signIn';
-import { fetchTitles, getButton, getRows } from './support';
+import { fetchTitles, getRows } from './support';
 
 const ADD_LABEL = 'Add Karma to Listen Later';
 const REMOVE_LABEL = 'Remove Karma from Listen Later';

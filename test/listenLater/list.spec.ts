@@ -1,13 +1,13 @@
 import { createAlbum } from '../../backend/test/support/albumFactory';
 import { createMember } from '../../backend/test/support/factories';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { dragByTouch } from '../support/touch';
 import {
   chooseOption,
   createMemberWithList,
   fetchItems,
   fetchTitles,
-  getButton,
   getRows,
   readRowTitles,
 } from './support';

@@ -1,9 +1,9 @@
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import {
   createMemberWithList,
   fetchItems,
   fetchTitles,
-  getButton,
   getRows,
 } from './support';
 

@@ -41,9 +41,6 @@ export const fetchItems = async member =>
 export const fetchTitles = async member =>
   (await fetchItems(member)).map(item => item.album.title);
 
-export const getButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
-
 export const getRows = page => page.getByRole('button', { name: /Added \d/ });
 
 /** Returns the rows' titles from top to bottom. Recycling makes the DOM order arbitrary. */

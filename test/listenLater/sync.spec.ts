@@ -8,13 +8,8 @@ import {
   updateProfileRow,
 } from '../../backend/test/support/factories';
 import { expect, test } from '../support/fixtures';
-import {
-  chooseOption,
-  fetchItems,
-  fetchTitles,
-  getButton,
-  getRows,
-} from './support';
+import { getButton } from '../support/locators';
+import { chooseOption, fetchItems, fetchTitles, getRows } from './support';
 
 const ADD_LABEL = 'Add Karma to Listen Later';
 const REMOVE_LABEL = 'Remove Karma from Listen Later';

@@ -4,12 +4,10 @@ import {
   postRanking,
 } from '../../backend/test/support/listFactory';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { dragSortableItem } from '../support/touch';
 
 const TITLES = ['Debut', 'Post', 'Homogenic'];
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 
 const getSavedRankings = async member => {
   const { body } = await member.get(`/users/${member.id}/rankings`);

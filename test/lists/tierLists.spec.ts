@@ -4,12 +4,11 @@ import {
   postTierList,
 } from '../../backend/test/support/listFactory';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { dragSortableItem } from '../support/touch';
 
 const TITLES = ['Debut', 'Post', 'Homogenic', 'Vespertine'];
 
-const getButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
 const getZone = (page, name) => page.getByRole('group', { name, exact: true });
 
 const dragAlbum = async (page, title, zoneName) => {

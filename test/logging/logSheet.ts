@@ -1,6 +1,7 @@
 import { createAlbum } from '../../backend/test/support/albumFactory';
 import { createMember, postLog } from '../../backend/test/support/factories';
 import { test as base, expect } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 export const test = base.extend({
   member: async ({ api }, provide) =>
@@ -32,10 +33,7 @@ export const test = base.extend({
     }),
 });
 
-export { expect };
-
-export const getButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
+export { expect, getButton };
 
 export const getSheet = page =>
   page.getByRole('dialog', { name: /^(Log|Edit) / });

@@ -6,10 +6,8 @@ import {
   postFollow,
 } from '../../backend/test/support/socialFactory';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { signInWithCode } from '../support/signIn';
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 
 test("a blocked user no longer sees the blocker's review, until unblocked", async ({
   api,

@@ -1,0 +1,2 @@
+export const getButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: true });
