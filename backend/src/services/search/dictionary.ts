@@ -36,7 +36,7 @@ export const findKnownWords = async (
   words: string[],
 ): Promise<Set<string>> => {
   const { rows } = await sql<{ word: string }>`
-    select word from search_words where word = any(${words}::text[])
+    select word from search_words where word = any(string_to_array(${words.join(' ')}, ' '))
   `.execute(db);
   return new Set(rows.map(row => row.word));
 };

@@ -21,8 +21,8 @@ export interface ParsedQuery {
   key: string;
   /** The distinct words that a match must contain. Of a long query, only the longest. */
   words: string[];
-  /** The word that may be unfinished. */
-  lastWord: string | undefined;
+  /** Every significant word, in order. The last may be unfinished. */
+  typedWords: string[];
   /** Every reading of the query as an artist and a title, in either order. */
   albumKeys: AlbumKeys[];
 }
@@ -45,7 +45,7 @@ export const parseQuery = (text: string): ParsedQuery => {
     words: [...new Set(significantWords)]
       .sort((first, second) => second.length - first.length)
       .slice(0, WORD_MAX_COUNT),
-    lastWord: significantWords.at(-1),
+    typedWords: significantWords,
     albumKeys: listAlbumKeys(allWords),
   };
 };
@@ -57,12 +57,15 @@ const isMostlyInitials = (words: string[]): boolean =>
 /** Builds the search that requires every word as typed, the last as a prefix. */
 export const buildLiteralSearch = ({
   words,
-  lastWord,
+  typedWords,
 }: ParsedQuery): TokenSearch =>
   createTokenSearch(
     words.map(word => ({
       word,
-      tokenQuery: buildWordQuery(word, word === lastWord ? 'prefix' : 'whole'),
+      tokenQuery: buildWordQuery(
+        word,
+        word === typedWords.at(-1) ? 'prefix' : 'whole',
+      ),
     })),
     !isMostlyInitials(words),
   );

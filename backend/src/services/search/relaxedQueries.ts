@@ -25,10 +25,13 @@ const listCorrections = (word: string): string[][] => [
   ...listSplits(word),
 ];
 
-const listJoinedForms = (word: string, words: string[]): string[] =>
-  words
-    .filter(other => other !== word)
-    .flatMap(other => [word + other, other + word])
+/** Joins `word` to each of its neighbours in `typedWords`. */
+const listJoinedForms = (word: string, typedWords: string[]): string[] =>
+  typedWords
+    .slice(1)
+    .map((nextWord, index) => [typedWords[index], nextWord])
+    .filter(pair => pair.includes(word))
+    .map(pair => pair.join(''))
     .filter(joinedForm => joinedForm.length >= CORRECTABLE_MIN_LENGTH);
 
 /**
@@ -61,7 +64,9 @@ export const buildCorrectedSearch = async (
   const alternatives = words.map(word => ({
     word,
     corrections: [
-      ...listJoinedForms(word, words).map(joinedForm => [joinedForm]),
+      ...listJoinedForms(word, query.typedWords).map(joinedForm => [
+        joinedForm,
+      ]),
       ...(correctedWords.includes(word) ? listCorrections(word) : []),
     ],
   }));
