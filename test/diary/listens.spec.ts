@@ -172,6 +172,20 @@ test.describe('a diary of 10,000 logs', () => {
     await expect(page.getByText('December 2025').last()).toBeInViewport();
   });
 
+  test('a deep row is still in view after a visit to another tab', async ({
+    page,
+  }) => {
+    const row = page.getByText('Volume 50', { exact: true });
+    await scrollToRow(page.getByTestId('diary-listens'), row);
+    await expect(row).toBeInViewport();
+
+    await page.getByRole('tab', { name: 'Search' }).tap();
+    await expect(row).toBeHidden();
+    await page.getByRole('tab', { name: 'Diary' }).tap();
+
+    await expect(row).toBeInViewport();
+  });
+
   test('editing a deep row keeps it in view and reloads no page', async ({
     page,
   }) => {

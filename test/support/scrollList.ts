@@ -13,15 +13,19 @@ export const scrollPastOffset = (list, minOffset) =>
     )
     .toBeGreaterThan(minOffset);
 
-/** Scrolls `list` one screen at a time until the locator `row` is mounted. */
+/** Scrolls `list` half a screen at a time until the locator `row` is mounted, and centres it. */
 export const scrollToRow = (list, row) =>
   expect
     .poll(
       async () => {
-        const isMounted = await row.isVisible();
+        // In one step, because the list may recycle a row that it mounted ahead of the viewport.
+        const isMounted = await row.evaluateAll(([element]) => {
+          element?.scrollIntoView({ block: 'center' });
+          return element !== undefined;
+        });
         if (!isMounted) {
           await list.evaluate(
-            element => (element.scrollTop += element.clientHeight),
+            element => (element.scrollTop += element.clientHeight / 2),
           );
         }
         return isMounted;
