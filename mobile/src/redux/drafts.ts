@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  type PayloadAction,
+  prepareAutoBatched,
+} from '@reduxjs/toolkit';
 
 import type { LogFormValues, LogSubject } from '../utils/logForm';
 import { getRecordKey } from './outbox/operations';
@@ -6,6 +10,11 @@ import { writeQueued } from './outbox/outboxSlice';
 
 /** The fields that the user has set. The others follow the latest known data. */
 export type Draft = Partial<LogFormValues>;
+
+interface DraftChange {
+  draftKey: string;
+  changes: Draft;
+}
 
 /** A new log's draft belongs to its album. An edit's draft has the record key of what it edits. */
 export const getDraftKey = (subject: LogSubject): string => {
@@ -25,14 +34,15 @@ export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {} as Record<string, Draft>,
   reducers: {
-    draftChanged: (
-      state,
-      { payload }: PayloadAction<{ draftKey: string; changes: Draft }>,
-    ) => {
-      state[payload.draftKey] = {
-        ...state[payload.draftKey],
-        ...payload.changes,
-      };
+    // The form holds its own values, so a keystroke or a star need not wait for the store's subscribers.
+    draftChanged: {
+      prepare: prepareAutoBatched<DraftChange>(),
+      reducer: (state, { payload }: PayloadAction<DraftChange>) => {
+        state[payload.draftKey] = {
+          ...state[payload.draftKey],
+          ...payload.changes,
+        };
+      },
     },
     draftCleared: (state, { payload: draftKey }: PayloadAction<string>) => {
       delete state[draftKey];
