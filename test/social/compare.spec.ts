@@ -1,5 +1,8 @@
 import { createAlbum } from '../../backend/test/support/albumFactory';
-import { createMember } from '../../backend/test/support/factories';
+import {
+  createMember,
+  updateProfileRow,
+} from '../../backend/test/support/factories';
 import {
   postFollow,
   putRating,
@@ -53,4 +56,18 @@ test('comparing from an album lists one shared album without a score', async ({
   await expect(
     page.getByRole('img', { name: 'b_sides: 2 stars' }),
   ).toBeVisible();
+});
+
+test('a suspended member can compare from an album', async ({
+  api,
+  app,
+  page,
+}) => {
+  const { viewer, albums } = await createSharedRatings(api, [2]);
+  await updateProfileRow(api, viewer, { status: 'suspended' });
+  await app.open(`/albums/${albums[0].id}`, viewer);
+
+  await page.getByRole('button', { name: 'Compare with a friend' }).tap();
+
+  await expect(page.getByText('Choose a friend')).toBeVisible();
 });

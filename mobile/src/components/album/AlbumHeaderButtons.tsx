@@ -40,15 +40,16 @@ const AlbumHeaderButtons = ({ album }: Props): ReactElement => {
         icon={Scale}
         label={t('album.compare')}
         onPress={() =>
-          requireMember(() =>
-            navigation.navigate('ComparePicker', { albumId: album.id }),
+          requireMember(
+            () => navigation.navigate('ComparePicker', { albumId: album.id }),
+            { allowSuspended: true },
           )
         }
       />
       <IconButton
         icon={Share}
         label={t('album.shareStory')}
-        onPress={() => requireMember(openStory)}
+        onPress={() => requireMember(openStory, { allowSuspended: true })}
       />
     </>
   );
