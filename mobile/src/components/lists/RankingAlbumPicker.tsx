@@ -41,7 +41,7 @@ const RankingAlbumPicker = ({ albums, onChange }: Props): ReactElement => {
         trailing={
           <IconButton
             icon={isAdded ? CircleCheck : CirclePlus}
-            color={isAdded ? 'link' : 'secondary'}
+            color={isAdded ? 'link' : 'text'}
             label={t(isAdded ? 'lists.removeAlbum' : 'lists.addAlbum', {
               title: album.title,
             })}

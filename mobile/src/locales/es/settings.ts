@@ -37,7 +37,7 @@ export default {
   currentPassword: 'Contraseña actual',
   newPassword: 'Contraseña nueva',
   newPasswordHint: 'Al menos {{limit}} caracteres',
-  codeHint: 'Pide un código abajo para confirmar que eres tú.',
+  codeHint: 'Pide un código para confirmar que eres tú.',
   codeSent: 'Código enviado a {{email}}',
   savePassword: 'Guardar contraseña',
   passwordSaved: 'Contraseña guardada',
