@@ -5,5 +5,5 @@ export default {
   allGenres: 'Todos los géneros',
   decade: 'Década',
   allDecades: 'Todas las décadas',
-  decadeName: 'Década de {{decade}}',
+  decadeName: 'Años {{decade}}',
 } satisfies typeof en;
