@@ -7,9 +7,9 @@ import social from './006-social';
 import chat from './007-chat';
 import reports from './008-reports';
 import imports from './009-imports';
-import readIndexes from './011-read-indexes';
-import searchTiers from './012-search-tiers';
-import integerIds from './013-integer-ids';
+import readIndexes from './010-read-indexes';
+import searchTiers from './011-search-tiers';
+import integerIds from './012-integer-ids';
 
 /** SQL scripts by migration name, applied in name order. A released script is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -22,7 +22,7 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '007-chat': chat,
   '008-reports': reports,
   '009-imports': imports,
-  '011-read-indexes': readIndexes,
-  '012-search-tiers': searchTiers,
-  '013-integer-ids': integerIds,
+  '010-read-indexes': readIndexes,
+  '011-search-tiers': searchTiers,
+  '012-integer-ids': integerIds,
 };
