@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_ARGS, findChromium } from './test/support/chromium';
 
+// A test's page lives for a few seconds, so V8's optimizing compilers cost more time than they save.
+const SHORT_LIVED_PAGE_FLAGS =
+  '--js-flags=--no-turbofan --no-maglev --single-threaded-gc --min-semi-space-size=32';
+
 export default defineConfig({
   testDir: 'test',
   testMatch: '**/*.spec.ts',
@@ -20,6 +24,9 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [...CHROMIUM_ARGS, SHORT_LIVED_PAGE_FLAGS],
+    },
   },
 });
