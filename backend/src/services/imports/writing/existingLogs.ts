@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { groupBy } from '../../../core/collections';
 import type { DatabaseTransaction } from '../../../db/database';
+import { lookUpRow } from '../../../db/lookUpRow';
 import { getPossibleIds } from '../derivedIds';
 import type { SourceLog } from '../types';
 
@@ -32,7 +33,7 @@ const selectLogsById = async (
 ): Promise<Map<string, ExistingLog>> => {
   const { rows } = await sql<ExistingLog>`
     select ${LOG_COLUMNS} from unnest(${logIds}::uuid[]) as log_id,
-    lateral (select * from logs where id = log_id offset 0) as logs
+    lateral ${lookUpRow('logs', sql`id = log_id`)}
     where logs.user_id = ${userId}
   `.execute(transaction);
   return new Map(rows.map(log => [log.id, log]));
