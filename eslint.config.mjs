@@ -110,6 +110,7 @@ export default [
   },
   {
     files: ['mobile/**/*.{ts,tsx}'],
+    ignores: ['mobile/src/components/TranslationProvider.tsx'],
     rules: {
       // A browser renders a string outside a Text, and a phone does not.
       'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
@@ -120,6 +121,10 @@ export default [
           message:
             'Import lucide-react-native/icons/<name>: the barrel adds 2.6 MB.',
           allowTypeImports: true,
+        },
+        {
+          name: 'react-i18next',
+          message: 'Import hooks/useTranslation, which is cheaper to mount.',
         },
         'react-dom',
         'react-native-web',

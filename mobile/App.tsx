@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,10 +8,10 @@ import LogSheetProvider from './src/components/log/LogSheetProvider';
 import DialogProvider from './src/components/overlays/DialogProvider';
 import ToastProvider from './src/components/overlays/ToastProvider';
 import StoreProvider from './src/components/StoreProvider';
+import TranslationProvider from './src/components/TranslationProvider';
 import { COLORS } from './src/constants/theme';
 import type { Device } from './src/device/types';
 import { DeviceContext } from './src/hooks/useDevice';
-import { i18n } from './src/locales/i18n';
 import Navigation from './src/navigations/Navigation';
 import RootStack from './src/navigations/RootStack';
 
@@ -24,7 +23,7 @@ const App = ({ device }: Props): ReactElement => (
   <GestureHandlerRootView style={styles.root}>
     <StatusBar barStyle="light-content" />
     <DeviceContext value={device}>
-      <I18nextProvider i18n={i18n}>
+      <TranslationProvider>
         <SafeAreaProvider>
           <KeyboardProvider>
             <StoreProvider>
@@ -40,7 +39,7 @@ const App = ({ device }: Props): ReactElement => (
             </StoreProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
-      </I18nextProvider>
+      </TranslationProvider>
     </DeviceContext>
   </GestureHandlerRootView>
 );

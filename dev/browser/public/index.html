@@ -28,6 +28,8 @@
       body {
         /* Makes the body the containing block of fixed-position modals. */
         contain: layout;
+        /* As on a phone, only fields and `selectable` text can be selected. */
+        user-select: none;
       }
       /* As on a phone, the caret alone shows which field has the focus. */
       input,

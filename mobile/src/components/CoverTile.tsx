@@ -1,7 +1,6 @@
 import type { Album } from '@fullspin/contract/albums';
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -11,6 +10,7 @@ import {
   RADII,
   SPACING,
 } from '../constants/theme';
+import { useTranslation } from '../hooks/useTranslation';
 import AppText from './AppText';
 import CoverButton from './CoverButton';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../hooks/useTranslation';
 import MenuChip from './MenuChip';
 
 interface Props {

@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   type ApiError,
@@ -9,6 +8,7 @@ import {
   isUnreachableError,
 } from '../api/apiError';
 import { useErrorMessage } from '../hooks/useErrorMessage';
+import { useTranslation } from '../hooks/useTranslation';
 import Button from './Button';
 import EmptyState from './EmptyState';
 

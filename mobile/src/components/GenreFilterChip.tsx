@@ -1,7 +1,7 @@
 import { type Genre, GENRES } from '@fullspin/contract/genres';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../hooks/useTranslation';
 import MenuChip from './MenuChip';
 
 interface Props {

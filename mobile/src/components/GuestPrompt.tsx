@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useTranslation } from '../hooks/useTranslation';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import ScrollContent from './ScrollContent';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -10,6 +9,7 @@ import {
   SPACING,
   type TextVariant,
 } from '../constants/theme';
+import { useTranslation } from '../hooks/useTranslation';
 import AppText from './AppText';
 import IconButton from './IconButton';
 

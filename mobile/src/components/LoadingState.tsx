@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { COLORS, SPACING } from '../constants/theme';
+import { useTranslation } from '../hooks/useTranslation';
 
 const LoadingState = (): ReactElement => {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { LIMITS } from '@fullspin/contract/limits';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING, TYPOGRAPHY } from '../constants/theme';
+import { useTranslation } from '../hooks/useTranslation';
 import IconButton from './IconButton';
 
 const ICON_SIZE = 18;

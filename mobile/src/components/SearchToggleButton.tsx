@@ -1,9 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCloseOnBack } from '../hooks/useCloseOnBack';
+import { useTranslation } from '../hooks/useTranslation';
 import IconButton from './IconButton';
 
 interface Props {

@@ -1,10 +1,10 @@
 import { STAR_VALUES } from '@fullspin/contract/stars';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { RADII, SIZES, SPACING } from '../constants/theme';
+import { useTranslation } from '../hooks/useTranslation';
 import StarInputCell from './StarInputCell';
 
 const MAX_STARS = STAR_VALUES.length;

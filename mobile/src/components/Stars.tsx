@@ -1,9 +1,9 @@
 import { STAR_VALUES } from '@fullspin/contract/stars';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { useTranslation } from '../hooks/useTranslation';
 import { STAR_BOX_SIZE } from '../utils/artwork';
 import StarShape from './StarShape';
 

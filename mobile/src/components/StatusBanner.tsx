@@ -5,7 +5,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -15,6 +14,7 @@ import {
   SPACING,
 } from '../constants/theme';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useTranslation } from '../hooks/useTranslation';
 import { selectConnectionStatus } from '../redux/connection';
 import { selectIsStorageWritable } from '../redux/persistence/storageHealth';
 import { selectIsSuspended } from '../redux/session';

@@ -6,11 +6,11 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { useDevice } from '../hooks/useDevice';
+import { useTranslation } from '../hooks/useTranslation';
 import { type AppStore, createStore } from '../redux/store';
 import Button from './Button';
 import EmptyState from './EmptyState';

@@ -1,9 +1,9 @@
 import { countCharacters } from '@fullspin/contract/text';
 import type { ComponentType, ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING, TYPOGRAPHY } from '../constants/theme';
+import { useTranslation } from '../hooks/useTranslation';
 import AppText from './AppText';
 import ErrorText from './ErrorText';
 

@@ -1,10 +1,10 @@
 import type { User } from '@fullspin/contract/profiles';
-import { useTranslation } from 'react-i18next';
 
 import { useBlockUserMutation } from '../redux/api/blocks';
 import { useDialog } from './useDialog';
 import { useOutcomeToast } from './useOutcomeToast';
 import { useRequireMember } from './useRequireMember';
+import { useTranslation } from './useTranslation';
 
 type BlockUser = (user: User, onBlocked?: () => void) => void;
 

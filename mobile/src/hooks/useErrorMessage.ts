@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { toApiError } from '../api/apiError';
+import { useTranslation } from './useTranslation';
 
 /** Returns a function that converts any caught error to a sentence in the user's language. */
 export const useErrorMessage = (): ((error: unknown) => string) => {

@@ -1,7 +1,8 @@
 import type { FieldErrorParams } from '@fullspin/contract/errors';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+
+import { useTranslation } from './useTranslation';
 
 /** Returns a Formik `validate` function that reports the first error of each field, translated. */
 export const useFormValidator = (

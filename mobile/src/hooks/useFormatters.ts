@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getLocale } from '../locales/i18n';
 import { toLocalDate } from '../utils/dates';
 import { type Formatters, getFormatters } from '../utils/formatters';
+import { useTranslation } from './useTranslation';
 
 interface LocalizedFormatters extends Formatters {
   /** "now", "5m", "3h" or "2d", and a date after a week. */
@@ -11,8 +11,8 @@ interface LocalizedFormatters extends Formatters {
 }
 
 export const useFormatters = (): LocalizedFormatters => {
-  const { t, i18n } = useTranslation();
-  const formatters = getFormatters(getLocale(i18n.language));
+  const { t, language } = useTranslation();
+  const formatters = getFormatters(getLocale(language));
 
   return useMemo(
     () => ({

@@ -1,11 +1,11 @@
 import type { Notification } from '@fullspin/contract/notifications';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { selectLatestNotification } from '../redux/chat/chatSlice';
 import { useAppNavigation } from './useAppNavigation';
 import { useAppSelector } from './useAppStore';
 import { useToast } from './useToast';
+import { useTranslation } from './useTranslation';
 
 /** Shows each incoming notification, unless it is for a thread that is on screen. */
 export const useNotificationBanner = (): void => {

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { selectQueuedWrites } from '../redux/outbox/outboxSlice';
 import { signOut } from '../redux/sessionThunks';
 import type { RootState } from '../redux/types';
 import { useAppStore } from './useAppStore';
 import { useDialog } from './useDialog';
+import { useTranslation } from './useTranslation';
 
 const countUnsentWork = (state: RootState): number =>
   selectQueuedWrites(state).length +

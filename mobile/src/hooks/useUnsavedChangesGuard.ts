@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDialog } from './useDialog';
+import { useTranslation } from './useTranslation';
 
 /** Asks before Back drops unsaved changes. Call the returned `allowLeaving` before leaving after a save. */
 export const useUnsavedChangesGuard = (

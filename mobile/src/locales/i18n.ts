@@ -3,7 +3,6 @@ import 'intl-pluralrules';
 
 import { type Language, LANGUAGES } from '@fullspin/contract/languages';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import { truncateText } from '../utils/excerpts';
 import en from './en';
@@ -29,7 +28,7 @@ export const getLocale = (language: string): string =>
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { en: { translation: en }, es: { translation: es } },
   lng: DEVICE_LANGUAGE,
   fallbackLng: 'en',
@@ -43,8 +42,5 @@ i18n.services.formatter?.add('short', (text: string) =>
   truncateText(text, SHORT_TEXT_MAX_LENGTH),
 );
 
-/**
- * Translates in the current language, for text that an event handler produces. Rendered text needs
- * `useTranslation`, which follows a change of language but is costly to mount in every list row.
- */
+/** For text that an event handler produces. Rendered text needs `useTranslation`, which follows a change of language. */
 export const { t } = i18n;

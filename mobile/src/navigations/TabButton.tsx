@@ -6,12 +6,12 @@ import House from 'lucide-react-native/icons/house';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Search from 'lucide-react-native/icons/search';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Touchable from '../components/Touchable';
 import { TAB_ROLE } from '../constants/roles';
 import { COLORS, RADII, SIZES } from '../constants/theme';
+import { useTranslation } from '../hooks/useTranslation';
 import type { TabParamList } from '../types/navigation';
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {

@@ -6,7 +6,6 @@ import {
 import { createFieldError } from '@fullspin/contract/errors';
 import { type Genre, GENRES } from '@fullspin/contract/genres';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
@@ -19,6 +18,7 @@ import ScrollContent from '../components/ScrollContent';
 import LikelyMatches from '../components/search/LikelyMatches';
 import TextField from '../components/TextField';
 import { useForm } from '../hooks/useForm';
+import { useTranslation } from '../hooks/useTranslation';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import { useAddAlbumMutation } from '../redux/api/catalogue';
 import type { StackScreenProps } from '../types/navigation';

@@ -1,6 +1,5 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import ListenCard from '../components/album/ListenCard';
 import StarTrend from '../components/album/StarTrend';
@@ -13,6 +12,7 @@ import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import { useAlbumHistory } from '../hooks/useAlbumHistory';
 import { useResource } from '../hooks/useResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { albumsApi } from '../redux/api/albums';
 import type { StackScreenProps } from '../types/navigation';
 

@@ -1,5 +1,4 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import AlbumHeaderButtons from '../components/album/AlbumHeaderButtons';
@@ -15,6 +14,7 @@ import Screen from '../components/Screen';
 import SectionTitle from '../components/SectionTitle';
 import { SPACING } from '../constants/theme';
 import { useAppDispatch } from '../hooks/useAppStore';
+import { useTranslation } from '../hooks/useTranslation';
 import { baseApi } from '../redux/api/baseApi';
 import type { ReviewSort } from '../redux/api/reviews';
 import type { LocalReview } from '../redux/outbox/albumProjections';

@@ -1,6 +1,5 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import ArtistAlbumRow from '../components/artist/ArtistAlbumRow';
 import ArtistHeader from '../components/artist/ArtistHeader';
@@ -12,6 +11,7 @@ import Screen from '../components/Screen';
 import { usePagedResource } from '../hooks/usePagedResource';
 import { useRequireMember } from '../hooks/useRequireMember';
 import { useResource } from '../hooks/useResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { artistsApi } from '../redux/api/artists';
 import { createArtistStarsSelector } from '../redux/artistStars';
 import type { StackScreenProps } from '../types/navigation';

@@ -1,12 +1,12 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import EmptyState from '../components/EmptyState';
 import RemovableUserRow from '../components/follows/RemovableUserRow';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import { usePagedResource } from '../hooks/usePagedResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { blocksApi } from '../redux/api/blocks';
 
 const BlockedUsersScreen = (): ReactElement => {

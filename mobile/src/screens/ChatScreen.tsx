@@ -1,6 +1,5 @@
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,10 +13,11 @@ import { SPACING } from '../constants/theme';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { usePagedResource } from '../hooks/usePagedResource';
 import { useResource } from '../hooks/useResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { chatApi } from '../redux/api/chat';
 import { messageDraftChanged } from '../redux/chat/messageDrafts';
-import type { StackScreenProps } from '../types/navigation';
 import { selectIsSuspended } from '../redux/session';
+import type { StackScreenProps } from '../types/navigation';
 
 const ChatScreen = ({
   navigation,

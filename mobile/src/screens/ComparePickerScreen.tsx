@@ -2,7 +2,6 @@ import type { User } from '@fullspin/contract/profiles';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import Scale from 'lucide-react-native/icons/scale';
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import AlbumRow from '../components/AlbumRow';
 import AppText from '../components/AppText';
@@ -18,6 +17,7 @@ import { useAppSelector } from '../hooks/useAppStore';
 import { useLocalWrites } from '../hooks/useLocalWrites';
 import { usePagedResource } from '../hooks/usePagedResource';
 import { useResource } from '../hooks/useResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { albumsApi } from '../redux/api/albums';
 import { compareApi } from '../redux/api/compare';
 import { followsApi } from '../redux/api/follows';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import AlbumRow from '../components/AlbumRow';
 import AgreementCard from '../components/compare/AgreementCard';
@@ -7,6 +6,7 @@ import NamedStars from '../components/compare/NamedStars';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import { usePagedResource } from '../hooks/usePagedResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { compareApi } from '../redux/api/compare';
 import type { StackScreenProps } from '../types/navigation';
 

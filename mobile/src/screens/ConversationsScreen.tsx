@@ -1,6 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Button from '../components/Button';
 import ThreadRow from '../components/chat/ThreadRow';
@@ -9,6 +8,7 @@ import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import { useAppSelector } from '../hooks/useAppStore';
 import { usePagedResource } from '../hooks/usePagedResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { chatApi } from '../redux/api/chat';
 import { selectUserId } from '../redux/session';
 import type { StackScreenProps } from '../types/navigation';

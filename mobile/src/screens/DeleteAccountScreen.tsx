@@ -5,7 +5,6 @@ import {
 } from '@fullspin/contract/account';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -18,6 +17,7 @@ import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useExportData } from '../hooks/useExportData';
 import { useForm } from '../hooks/useForm';
 import { useToast } from '../hooks/useToast';
+import { useTranslation } from '../hooks/useTranslation';
 import { useDeleteAccountMutation } from '../redux/api/auth';
 import { selectProfile } from '../redux/session';
 import { signOut } from '../redux/sessionThunks';

@@ -1,7 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import DiaryTabs, { type DiaryTab } from '../components/diary/DiaryTabs';
 import GuestPrompt from '../components/GuestPrompt';
@@ -9,6 +8,7 @@ import LogPickerButton from '../components/log/LogPickerButton';
 import Screen from '../components/Screen';
 import SearchToggleButton from '../components/SearchToggleButton';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useTranslation } from '../hooks/useTranslation';
 import { selectIsMember } from '../redux/session';
 import type { TabParamList } from '../types/navigation';
 

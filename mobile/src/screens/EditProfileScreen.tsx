@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import EditProfileForm from '../components/profile/EditProfileForm';
 import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useResource } from '../hooks/useResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { usersApi } from '../redux/api/users';
 import { selectUserId } from '../redux/session';
 

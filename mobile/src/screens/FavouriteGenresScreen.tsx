@@ -1,6 +1,5 @@
 import { updateProfileSchema } from '@fullspin/contract/profiles';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Button from '../components/Button';
 import ErrorText from '../components/ErrorText';
@@ -9,6 +8,7 @@ import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useForm } from '../hooks/useForm';
+import { useTranslation } from '../hooks/useTranslation';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import { useUpdateProfileMutation } from '../redux/api/profile';
 import { selectProfile } from '../redux/session';

@@ -1,6 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import ConversationsButton from '../components/chat/ConversationsButton';
 import FeedList from '../components/feed/FeedList';
@@ -10,6 +9,7 @@ import Screen from '../components/Screen';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useOwnProfilePrefetch } from '../hooks/useOwnProfilePrefetch';
 import { useTabPreload } from '../hooks/useTabPreload';
+import { useTranslation } from '../hooks/useTranslation';
 import { selectIsMember } from '../redux/session';
 
 const FeedScreen = (): ReactElement => {

@@ -1,12 +1,12 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import EmptyState from '../components/EmptyState';
 import FollowRequestRow from '../components/follows/FollowRequestRow';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
 import { usePagedResource } from '../hooks/usePagedResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { followsApi } from '../redux/api/follows';
 
 const FollowRequestsScreen = (): ReactElement => {

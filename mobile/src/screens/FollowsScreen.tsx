@@ -4,7 +4,6 @@ import {
 } from '@fullspin/contract/follows';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import EmptyState from '../components/EmptyState';
 import FindPeopleButton from '../components/follows/FindPeopleButton';
@@ -17,6 +16,7 @@ import TabStrip from '../components/TabStrip';
 import { useAppSelector } from '../hooks/useAppStore';
 import { usePagedResource } from '../hooks/usePagedResource';
 import { useResource } from '../hooks/useResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { followsApi } from '../redux/api/follows';
 import { usersApi } from '../redux/api/users';
 import { selectUserId } from '../redux/session';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import ImportIntro from '../components/historyImport/ImportIntro';
 import ImportPreview from '../components/historyImport/ImportPreview';
@@ -8,6 +7,7 @@ import ImportResult from '../components/historyImport/ImportResult';
 import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
 import { useResource } from '../hooks/useResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { importsApi } from '../redux/api/imports';
 
 const HistoryImportScreen = (): ReactElement => {

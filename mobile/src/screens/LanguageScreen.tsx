@@ -1,12 +1,12 @@
 import { type Language, LANGUAGES } from '@fullspin/contract/languages';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import OptionRow from '../components/OptionRow';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useTranslation } from '../hooks/useTranslation';
 import { preferencesChanged } from '../redux/preferences';
 
 // Each language is named in itself, so that its speakers can find it.

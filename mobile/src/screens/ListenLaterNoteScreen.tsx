@@ -1,7 +1,6 @@
 import { LIMITS } from '@fullspin/contract/limits';
 import { listenLaterNoteSchema } from '@fullspin/contract/listenLater';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Button from '../components/Button';
 import AlbumSummary from '../components/listenLater/AlbumSummary';
@@ -10,6 +9,7 @@ import ScrollContent from '../components/ScrollContent';
 import TextField from '../components/TextField';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useForm } from '../hooks/useForm';
+import { useTranslation } from '../hooks/useTranslation';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import { writeQueued } from '../redux/outbox/outboxSlice';
 import type { StackScreenProps } from '../types/navigation';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import AlbumRow from '../components/AlbumRow';
 import Screen from '../components/Screen';
 import AlbumPicker from '../components/search/AlbumPicker';
+import { useTranslation } from '../hooks/useTranslation';
 
 const ListenLaterPickerScreen = (): ReactElement => {
   const { t } = useTranslation();

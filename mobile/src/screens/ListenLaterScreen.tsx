@@ -1,7 +1,6 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import GuestPrompt from '../components/GuestPrompt';
 import IconButton from '../components/IconButton';
@@ -11,9 +10,10 @@ import SearchField from '../components/SearchField';
 import SearchToggleButton from '../components/SearchToggleButton';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useRequireMember } from '../hooks/useRequireMember';
+import { useTranslation } from '../hooks/useTranslation';
 import { selectIsMember } from '../redux/session';
 import { NO_FILTERS } from '../utils/listenLaterView';
-import { useRequireMember } from '../hooks/useRequireMember';
 
 const ListenLaterScreen = (): ReactElement => {
   const { t } = useTranslation();

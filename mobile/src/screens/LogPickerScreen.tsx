@@ -1,6 +1,5 @@
 import type { Album } from '@fullspin/contract/albums';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import AlbumRow from '../components/AlbumRow';
 import SuggestedAlbums from '../components/log/SuggestedAlbums';
@@ -10,6 +9,7 @@ import SearchField from '../components/SearchField';
 import Stars from '../components/Stars';
 import { useAlbumSearch } from '../hooks/useAlbumSearch';
 import { useLogSheet } from '../hooks/useLogSheet';
+import { useTranslation } from '../hooks/useTranslation';
 import type { StackScreenProps } from '../types/navigation';
 
 const LogPickerScreen = ({

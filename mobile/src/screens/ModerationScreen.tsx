@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import HiddenContentList from '../components/moderation/HiddenContentList';
 import ReportQueue from '../components/moderation/ReportQueue';
 import SuspendedUserList from '../components/moderation/SuspendedUserList';
 import Screen from '../components/Screen';
 import TabStrip from '../components/TabStrip';
+import { useTranslation } from '../hooks/useTranslation';
 
 const TABS = ['reports', 'hidden', 'suspended'] as const;
 

@@ -1,6 +1,5 @@
 import type { Album } from '@fullspin/contract/albums';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import AlbumRow from '../components/AlbumRow';
@@ -12,6 +11,7 @@ import { SPACING } from '../constants/theme';
 import { useAlbumSearch } from '../hooks/useAlbumSearch';
 import { useDialog } from '../hooks/useDialog';
 import { useOutcomeToast } from '../hooks/useOutcomeToast';
+import { useTranslation } from '../hooks/useTranslation';
 import { useMoveEntriesMutation } from '../redux/api/imports';
 import type { StackScreenProps } from '../types/navigation';
 

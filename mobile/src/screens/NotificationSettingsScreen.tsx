@@ -1,6 +1,5 @@
 import { NOTIFICATION_TYPES } from '@fullspin/contract/notifications';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import AppText from '../components/AppText';
@@ -12,6 +11,7 @@ import SwitchRow from '../components/SwitchRow';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { useRequireMember } from '../hooks/useRequireMember';
 import { useResource } from '../hooks/useResource';
+import { useTranslation } from '../hooks/useTranslation';
 import {
   notificationsApi,
   useUpdateNotificationSettingsMutation,

@@ -1,7 +1,6 @@
 import { createProfileSchema } from '@fullspin/contract/profiles';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import Button from '../components/Button';
 import ErrorText from '../components/ErrorText';
@@ -14,6 +13,7 @@ import ScrollContent from '../components/ScrollContent';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useForm } from '../hooks/useForm';
 import { useSignOut } from '../hooks/useSignOut';
+import { useTranslation } from '../hooks/useTranslation';
 import { useCreateProfileMutation } from '../redux/api/profile';
 import { completeOnboarding } from '../redux/sessionThunks';
 

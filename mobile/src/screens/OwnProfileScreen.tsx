@@ -2,7 +2,6 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import GuestPrompt from '../components/GuestPrompt';
 import IconButton from '../components/IconButton';
@@ -12,6 +11,7 @@ import Screen from '../components/Screen';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useResource } from '../hooks/useResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { usersApi } from '../redux/api/users';
 import { selectProfile } from '../redux/session';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
 import PasswordForm from '../components/settings/PasswordForm';
 import { useResource } from '../hooks/useResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { authApi } from '../redux/api/auth';
 
 const PasswordScreen = (): ReactElement => {

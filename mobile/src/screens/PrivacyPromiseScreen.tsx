@@ -5,11 +5,11 @@ import Eye from 'lucide-react-native/icons/eye';
 import Gift from 'lucide-react-native/icons/gift';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import PromiseSection from '../components/promise/PromiseSection';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
+import { useTranslation } from '../hooks/useTranslation';
 
 const SECTIONS = [
   { name: 'free', icon: Gift },

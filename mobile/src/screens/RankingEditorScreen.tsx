@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import RankingForm from '../components/lists/RankingForm';
 import { useList } from '../components/lists/useList';
 import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
+import { useTranslation } from '../hooks/useTranslation';
 import type { StackScreenProps } from '../types/navigation';
 
 const RankingEditorScreen = ({

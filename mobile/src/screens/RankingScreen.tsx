@@ -1,6 +1,5 @@
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import AlbumRow from '../components/AlbumRow';
 import EmptyState from '../components/EmptyState';
@@ -10,6 +9,7 @@ import RankedCover from '../components/lists/RankedCover';
 import { useList } from '../components/lists/useList';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
+import { useTranslation } from '../hooks/useTranslation';
 import type { StackScreenProps } from '../types/navigation';
 
 const RankingScreen = ({

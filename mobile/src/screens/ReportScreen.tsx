@@ -5,7 +5,6 @@ import {
   type ReportReason,
 } from '@fullspin/contract/reports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -16,6 +15,7 @@ import ScrollContent from '../components/ScrollContent';
 import TextField from '../components/TextField';
 import { useForm } from '../hooks/useForm';
 import { useToast } from '../hooks/useToast';
+import { useTranslation } from '../hooks/useTranslation';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import { useCreateReportMutation } from '../redux/api/moderation';
 import type { StackScreenProps } from '../types/navigation';

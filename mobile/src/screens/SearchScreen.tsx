@@ -4,8 +4,8 @@ import {
   type SearchType,
 } from '@fullspin/contract/catalogue';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 
 import DiscoverList from '../components/discover/DiscoverList';
 import Screen from '../components/Screen';
@@ -16,8 +16,8 @@ import UsersTab from '../components/search/UsersTab';
 import SearchField from '../components/SearchField';
 import TabStrip from '../components/TabStrip';
 import { useAppDispatch } from '../hooks/useAppStore';
+import { useTranslation } from '../hooks/useTranslation';
 import { searchUsed } from '../redux/recentSearches';
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { TabParamList } from '../types/navigation';
 
 const TAB_COMPONENTS = { album: AlbumsTab, artist: ArtistsTab, user: UsersTab };

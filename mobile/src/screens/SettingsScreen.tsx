@@ -12,7 +12,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import OptionRow from '../components/OptionRow';
 import Screen from '../components/Screen';
@@ -24,6 +23,7 @@ import { useAppSelector } from '../hooks/useAppStore';
 import { useExportData } from '../hooks/useExportData';
 import { useRequireMember } from '../hooks/useRequireMember';
 import { useSignOut } from '../hooks/useSignOut';
+import { useTranslation } from '../hooks/useTranslation';
 import { selectProfile } from '../redux/session';
 
 const SettingsScreen = (): ReactElement => {

@@ -1,7 +1,6 @@
 import { LIMITS } from '@fullspin/contract/limits';
 import { createTextSchema } from '@fullspin/contract/text';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { z } from 'zod';
 
@@ -15,6 +14,7 @@ import { useStoryAssets } from '../components/story/useStoryAssets';
 import TextField from '../components/TextField';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useFormValidator } from '../hooks/useFormValidator';
+import { useTranslation } from '../hooks/useTranslation';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import { selectProfile } from '../redux/session';
 import type { StackScreenProps } from '../types/navigation';

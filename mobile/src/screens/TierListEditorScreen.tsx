@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import TierListForm from '../components/lists/TierListForm';
 import { useList } from '../components/lists/useList';
 import ResourceFallback from '../components/ResourceFallback';
 import Screen from '../components/Screen';
 import { useResource } from '../hooks/useResource';
+import { useTranslation } from '../hooks/useTranslation';
 import { artistsApi } from '../redux/api/artists';
 import type { StackScreenProps } from '../types/navigation';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import ListActions from '../components/lists/ListActions';
 import ListHeading from '../components/lists/ListHeading';
@@ -8,10 +7,11 @@ import { useList } from '../components/lists/useList';
 import { useTierLayout } from '../components/lists/useTierLayout';
 import PagedList from '../components/PagedList';
 import Screen from '../components/Screen';
-import { useIsCompact } from '../hooks/useIsCompact';
-import type { StackScreenProps } from '../types/navigation';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { useTranslation } from '../hooks/useTranslation';
 import { selectUserId } from '../redux/session';
+import type { StackScreenProps } from '../types/navigation';
 
 const MAX_COLUMN_COUNT = 4;
 const COMPACT_MAX_COLUMN_COUNT = 3;

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../components/AppText';
@@ -12,6 +11,7 @@ import ScrollContent from '../components/ScrollContent';
 import { SPACING } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useTranslation } from '../hooks/useTranslation';
 import { guestModeChosen, selectSessionStatus } from '../redux/session';
 
 const WelcomeScreen = (): ReactElement => {

@@ -1,7 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { Modal } from 'react-native';
 import { Provider } from 'react-redux';
 
@@ -9,8 +8,8 @@ import LogButton from '../../src/components/log/LogButton';
 import LogSheetProvider from '../../src/components/log/LogSheetProvider';
 import DialogProvider from '../../src/components/overlays/DialogProvider';
 import ToastProvider from '../../src/components/overlays/ToastProvider';
+import TranslationProvider from '../../src/components/TranslationProvider';
 import { DeviceContext } from '../../src/hooks/useDevice';
-import { i18n } from '../../src/locales/i18n';
 import {
   advanceTime,
   ALBUM,
@@ -35,7 +34,7 @@ export const renderSheet = async (sibling = null) => {
   });
   render(
     <DeviceContext value={{ SheetTextInput: BottomSheetTextInput }}>
-      <I18nextProvider i18n={i18n}>
+      <TranslationProvider>
         <Provider store={app.store}>
           <DialogProvider>
             <ToastProvider>
@@ -48,7 +47,7 @@ export const renderSheet = async (sibling = null) => {
             </ToastProvider>
           </DialogProvider>
         </Provider>
-      </I18nextProvider>
+      </TranslationProvider>
     </DeviceContext>,
   );
   await finishAnimations();

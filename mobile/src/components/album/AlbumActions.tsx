@@ -2,12 +2,12 @@ import type { Album } from '@fullspin/contract/albums';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLogSheet } from '../../hooks/useLogSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDraftKey } from '../../redux/drafts';
 import Button from '../Button';
 import BookmarkButton from '../listenLater/BookmarkButton';

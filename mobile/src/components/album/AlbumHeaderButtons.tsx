@@ -2,11 +2,11 @@ import type { Album } from '@fullspin/contract/albums';
 import Scale from 'lucide-react-native/icons/scale';
 import Share from 'lucide-react-native/icons/share';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   refreshAlbumHistory,
   selectAlbumHistory,

@@ -1,10 +1,10 @@
 import type { FollowedRating } from '@fullspin/contract/compare';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinDetails } from '../../utils/albums';
 import Avatar from '../Avatar';
 import Stars from '../Stars';

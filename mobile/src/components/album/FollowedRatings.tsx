@@ -1,13 +1,13 @@
 import type { FollowedRating } from '@fullspin/contract/compare';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useNextPageRequest } from '../../hooks/useNextPageRequest';
 import { usePagedResource } from '../../hooks/usePagedResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import { compareApi } from '../../redux/api/compare';
 import { selectIsMember } from '../../redux/session';
 import SectionTitle from '../SectionTitle';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLogMenu } from '../../hooks/useLogMenu';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { LocalLog } from '../../redux/outbox/projections';
 import { joinDetails } from '../../utils/albums';
 import AppText from '../AppText';

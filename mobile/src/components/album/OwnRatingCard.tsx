@@ -1,19 +1,19 @@
 import type { Album } from '@fullspin/contract/albums';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { useAlbumHistory } from '../../hooks/useAlbumHistory';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRateAlbum } from '../../hooks/useRateAlbum';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import WaitingLabel from '../log/WaitingLabel';
 import StarInput from '../StarInput';
 import Touchable from '../Touchable';
-import { useIsCompact } from '../../hooks/useIsCompact';
 
 interface Props {
   album: Album;

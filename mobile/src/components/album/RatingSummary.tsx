@@ -1,11 +1,11 @@
 import type { AlbumDetails } from '@fullspin/contract/albumDetails';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHROME_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocalWrites } from '../../hooks/useLocalWrites';
+import { useTranslation } from '../../hooks/useTranslation';
 import { albumsApi } from '../../redux/api/albums';
 import { getQueryKey } from '../../redux/api/baseApi';
 import { projectAlbumDetails } from '../../redux/outbox/albumProjections';

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import { useDialog } from '../../hooks/useDialog';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ReviewSort } from '../../redux/api/reviews';
 import AppText from '../AppText';
 import Touchable from '../Touchable';

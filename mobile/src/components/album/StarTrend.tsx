@@ -1,12 +1,12 @@
 import type { Log } from '@fullspin/contract/logs';
 import { STAR_VALUES } from '@fullspin/contract/stars';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 
 const MAX_POINT_COUNT = 24;

@@ -1,6 +1,5 @@
 import { type Album, getReleaseYear } from '@fullspin/contract/albums';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
@@ -8,6 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRateAlbum } from '../../hooks/useRateAlbum';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ArtistStarsSelector } from '../../redux/artistStars';
 import { joinDetails } from '../../utils/albums';
 import AppText from '../AppText';

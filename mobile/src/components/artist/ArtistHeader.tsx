@@ -1,12 +1,12 @@
 import type { ArtistDetails } from '@fullspin/contract/artists';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHROME_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ArtistStarsSelector } from '../../redux/artistStars';
 import AppText from '../AppText';
 import Button from '../Button';

@@ -3,7 +3,6 @@ import {
   signInCodeSchema,
 } from '@fullspin/contract/auth';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
@@ -11,6 +10,7 @@ import { CODE_INPUT } from '../../constants/inputs';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useForm } from '../../hooks/useForm';
 import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useRequestCodeMutation } from '../../redux/api/auth';
 import AppText from '../AppText';
 import Button from '../Button';

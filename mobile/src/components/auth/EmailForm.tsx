@@ -1,10 +1,10 @@
 import { emailSchema, passwordSchema } from '@fullspin/contract/auth';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { EMAIL_INPUT, PASSWORD_INPUT } from '../../constants/inputs';
 import { useForm } from '../../hooks/useForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useRequestCodeMutation } from '../../redux/api/auth';
 import Button from '../Button';
 import ErrorText from '../ErrorText';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { COLORS, SPACING } from '../../constants/theme';
-import AppText from '../AppText';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useTranslation } from '../../hooks/useTranslation';
+import AppText from '../AppText';
 
 const RECORD_SIZE = 112;
 const COMPACT_RECORD_SIZE = 72;

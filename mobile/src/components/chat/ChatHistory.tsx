@@ -1,12 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useNextPageRequest } from '../../hooks/useNextPageRequest';
 import { usePagedResource } from '../../hooks/usePagedResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import { chatApi } from '../../redux/api/chat';
 import { buildChatItems, type ChatItem } from '../../redux/chat/chatItems';
 import { selectLiveMessages } from '../../redux/chat/chatSlice';

@@ -4,12 +4,12 @@ import { countCharacters } from '@fullspin/contract/text';
 import { randomUUID } from 'expo-crypto';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import { writeQueued } from '../../redux/outbox/outboxSlice';
 import IconButton from '../IconButton';
 import TextField from '../TextField';

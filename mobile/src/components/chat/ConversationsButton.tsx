@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -9,6 +8,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { usePagedResource } from '../../hooks/usePagedResource';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import { useResource } from '../../hooks/useResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import { chatApi } from '../../redux/api/chat';
 import { selectIsMember } from '../../redux/session';
 import IconButton from '../IconButton';

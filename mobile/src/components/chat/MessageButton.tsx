@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useOpenThreadMutation } from '../../redux/api/chat';
 import Button from '../Button';
 

@@ -1,12 +1,12 @@
 import type { Message } from '@fullspin/contract/chat';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenReport } from '../../hooks/useOpenReport';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectUserId } from '../../redux/session';
 import { joinDetails } from '../../utils/albums';
 import { getToday, toLocalDate } from '../../utils/dates';

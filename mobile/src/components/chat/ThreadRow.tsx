@@ -1,12 +1,12 @@
 import type { Thread } from '@fullspin/contract/chat';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectQueuedWrites } from '../../redux/outbox/outboxSlice';
 import AppText from '../AppText';
 import MemberRow from '../MemberRow';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -8,6 +7,7 @@ import {
   RADII,
   SPACING,
 } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 
 const MAX_SHOWN_COUNT = 99;

@@ -1,11 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsChatConnected } from '../../redux/chat/chatSlice';
 import { selectConnectionStatus } from '../../redux/connection';
 import { syncRequested } from '../../redux/outbox/outboxSender';

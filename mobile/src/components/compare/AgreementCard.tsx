@@ -3,11 +3,11 @@ import {
   type Comparison,
 } from '@fullspin/contract/compare';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProfile } from '../../redux/session';
 import AppText from '../AppText';
 import Avatar from '../Avatar';

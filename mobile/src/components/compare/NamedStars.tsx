@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import Stars from '../Stars';
 

@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 

@@ -1,10 +1,10 @@
 import type { PeriodTotals } from '@fullspin/contract/diary';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import Figure from '../Figure';
 
 interface Props {

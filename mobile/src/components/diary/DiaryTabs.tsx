@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { INITIAL_RATING_FILTER } from '../../redux/api/diary';
 import StatsTab from '../stats/StatsTab';
 import TabStrip from '../TabStrip';

@@ -1,11 +1,11 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { Resource } from '../../hooks/useResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { DiaryTotals } from '../../redux/outbox/diaryProjections';
 import type { LocalLog } from '../../redux/outbox/projections';
 import { buildDiaryRows } from '../../utils/diaryRows';

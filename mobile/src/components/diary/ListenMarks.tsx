@@ -1,10 +1,10 @@
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { LocalLog } from '../../redux/outbox/projections';
 import WaitingLabel from '../log/WaitingLabel';
 import Stars from '../Stars';

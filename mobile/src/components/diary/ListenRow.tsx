@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { useLogMenu } from '../../hooks/useLogMenu';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { LocalLog } from '../../redux/outbox/projections';
 import { getMatchExcerpt } from '../../utils/diarySearch';
 import { isDeepEqual } from '../../utils/isDeepEqual';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { Resource } from '../../hooks/useResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { DiaryTotals } from '../../redux/outbox/diaryProjections';
 import SearchField from '../SearchField';
 import ListenList from './ListenList';

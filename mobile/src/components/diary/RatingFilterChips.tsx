@@ -3,10 +3,10 @@ import { RATING_SORTS, type RatingGroup } from '@fullspin/contract/ratedAlbums';
 import { STAR_VALUES } from '@fullspin/contract/stars';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RatingFilter } from '../../redux/api/diary';
 import ChipRow from '../ChipRow';
 import DecadeFilterChip from '../DecadeFilterChip';

@@ -2,11 +2,11 @@ import type { RatingGroup } from '@fullspin/contract/ratedAlbums';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinDetails } from '../../utils/albums';
 import { sumBy } from '../../utils/sumBy';
 import AppText from '../AppText';

@@ -3,9 +3,9 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RatingFilter } from '../../redux/api/diary';
 import { matchesRatingFilter } from '../../redux/outbox/ratingProjections';
 import { preferencesChanged } from '../../redux/preferences';

@@ -1,10 +1,10 @@
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsMember } from '../../redux/session';
 import Button from '../Button';
 import EmptyState from '../EmptyState';

@@ -1,10 +1,10 @@
 import type { Recommendation } from '@fullspin/contract/discover';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import AlbumRow from '../AlbumRow';
 import AppText from '../AppText';
 import IconButton from '../IconButton';

@@ -1,11 +1,11 @@
 import type { FeedItem } from '@fullspin/contract/feed';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Touchable from '../Touchable';

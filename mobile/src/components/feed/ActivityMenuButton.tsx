@@ -2,11 +2,11 @@ import type { FeedItem } from '@fullspin/contract/feed';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useBlockUser } from '../../hooks/useBlockUser';
 import { useDialog } from '../../hooks/useDialog';
 import { type ReportTarget, useOpenReport } from '../../hooks/useOpenReport';
+import { useTranslation } from '../../hooks/useTranslation';
 import RowMenuButton from '../RowMenuButton';
 
 /** A log without a review has no text of its own, so the report is of its author. */

@@ -2,9 +2,9 @@ import type { Page } from '@fullspin/contract/pages';
 import type { SuggestedUser } from '@fullspin/contract/users';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Resource } from '../../hooks/useResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import EmptyState from '../EmptyState';
 import FindPeopleButton from '../follows/FindPeopleButton';
 import FollowButton from '../follows/FollowButton';

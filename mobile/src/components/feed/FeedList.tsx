@@ -1,9 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePagedResource } from '../../hooks/usePagedResource';
 import { useResource } from '../../hooks/useResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import { feedApi } from '../../redux/api/feed';
 import PagedList from '../PagedList';
 import ActivityCard from './ActivityCard';

@@ -1,12 +1,13 @@
 import type { LogActivity } from '@fullspin/contract/feed';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatAlbumCredit } from '../../utils/albums';
 import AppText from '../AppText';
 import Cover from '../Cover';
@@ -16,7 +17,6 @@ import LikeButton from '../review/LikeButton';
 import ReviewText from '../review/ReviewText';
 import Stars from '../Stars';
 import Touchable from '../Touchable';
-import { useIsCompact } from '../../hooks/useIsCompact';
 
 const COVER_WIDTH_RATIO = 0.38;
 const STAR_SIZE = 19;

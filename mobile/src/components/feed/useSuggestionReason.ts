@@ -1,5 +1,6 @@
 import type { SuggestedUser } from '@fullspin/contract/users';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '../../hooks/useTranslation';
 
 export const useSuggestionReason = (): ((user: SuggestedUser) => string) => {
   const { t } = useTranslation();

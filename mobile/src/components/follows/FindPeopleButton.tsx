@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import Button from '../Button';
 
 const FindPeopleButton = (): ReactElement => {

@@ -1,12 +1,12 @@
 import type { FollowListUser, FollowState } from '@fullspin/contract/follows';
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useDialog } from '../../hooks/useDialog';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   useFollowUserMutation,
   useUnfollowUserMutation,

@@ -1,10 +1,10 @@
 import type { User } from '@fullspin/contract/profiles';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   useAcceptFollowRequestMutation,
   useRemoveFollowerMutation,

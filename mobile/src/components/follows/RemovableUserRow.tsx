@@ -1,10 +1,10 @@
 import type { User } from '@fullspin/contract/profiles';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '../../hooks/useDialog';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import { blocksApi } from '../../redux/api/blocks';
 import { followsApi } from '../../redux/api/follows';
 import Button from '../Button';

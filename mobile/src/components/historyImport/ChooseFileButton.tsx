@@ -1,7 +1,6 @@
 import { LIMITS } from '@fullspin/contract/limits';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type ApiError, toApiError } from '../../api/apiError';
@@ -9,6 +8,7 @@ import { SPACING } from '../../constants/theme';
 import { useDevice } from '../../hooks/useDevice';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUploadHistoryFileMutation } from '../../redux/api/imports';
 import Button from '../Button';
 import ErrorText from '../ErrorText';

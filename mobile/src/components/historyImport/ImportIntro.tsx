@@ -2,9 +2,9 @@ import type { ImportFormat } from '@fullspin/contract/imports';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Import from 'lucide-react-native/icons/import';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import EmptyState from '../EmptyState';
 import ScrollContent from '../ScrollContent';

@@ -3,11 +3,11 @@ import type {
   ImportOptionChanges,
 } from '@fullspin/contract/imports';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   useConfirmImportMutation,
   useDiscardImportPreviewMutation,

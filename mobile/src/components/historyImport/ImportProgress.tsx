@@ -1,8 +1,8 @@
 import type { HistoryImport } from '@fullspin/contract/imports';
 import Import from 'lucide-react-native/icons/import';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import EmptyState from '../EmptyState';
 import ProgressBar from '../ProgressBar';

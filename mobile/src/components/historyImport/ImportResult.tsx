@@ -6,12 +6,12 @@ import type {
 } from '@fullspin/contract/imports';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePagedResource } from '../../hooks/usePagedResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import { importsApi } from '../../redux/api/imports';
 import AppText from '../AppText';
 import PagedList from '../PagedList';

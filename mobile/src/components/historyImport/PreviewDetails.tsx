@@ -1,7 +1,7 @@
 import type { HistoryImport } from '@fullspin/contract/imports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import ImportCard from './ImportCard';
 import ReportedRowItem from './ReportedRowItem';

@@ -6,9 +6,9 @@ import {
   SCORE_SCALES,
 } from '@fullspin/contract/imports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import SwitchRow from '../SwitchRow';
 import ChoiceQuestion from './ChoiceQuestion';
 import ImportCard from './ImportCard';

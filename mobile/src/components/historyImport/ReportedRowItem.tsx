@@ -1,10 +1,10 @@
 import type { ReportedRow } from '@fullspin/contract/imports';
 import { LIMITS } from '@fullspin/contract/limits';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinDetails } from '../../utils/albums';
 import AppText from '../AppText';
 

@@ -1,11 +1,11 @@
 import type { HistoryImport, ImportResult } from '@fullspin/contract/imports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinDetails } from '../../utils/albums';
 import { toLocalDate } from '../../utils/dates';
 import AppText from '../AppText';

@@ -1,10 +1,10 @@
 import type { SampleRow } from '@fullspin/contract/imports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinDetails } from '../../utils/albums';
 import AppText from '../AppText';
 import Stars from '../Stars';

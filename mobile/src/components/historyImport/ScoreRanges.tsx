@@ -1,9 +1,9 @@
 import type { ScoreRange } from '@fullspin/contract/imports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import Stars from '../Stars';
 import ImportCard from './ImportCard';

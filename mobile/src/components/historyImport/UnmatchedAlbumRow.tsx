@@ -1,9 +1,9 @@
 import type { Album } from '@fullspin/contract/albums';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import AlbumRow from '../AlbumRow';
 import Button from '../Button';
 

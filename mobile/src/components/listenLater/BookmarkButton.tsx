@@ -2,11 +2,11 @@ import type { Album } from '@fullspin/contract/albums';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useToggleBookmark } from '../../hooks/useToggleBookmark';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsBookmarked } from '../../redux/listenLater';
 import Button from '../Button';
 import IconButton from '../IconButton';

@@ -1,8 +1,8 @@
 import type { ListenLaterItem } from '@fullspin/contract/listenLater';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { toLocalDate } from '../../utils/dates';
 import AppText from '../AppText';
 

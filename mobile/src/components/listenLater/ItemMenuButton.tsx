@@ -2,11 +2,11 @@ import type { ListenLaterItem } from '@fullspin/contract/listenLater';
 import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDialog } from '../../hooks/useDialog';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import RowMenuButton from '../RowMenuButton';
 
 interface Props {

@@ -3,8 +3,8 @@ import { GENRES } from '@fullspin/contract/genres';
 import type { ListenLaterItem } from '@fullspin/contract/listenLater';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   type ItemFilters,
   SORT_ORDERS,

@@ -3,10 +3,11 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useListenLater } from '../../hooks/useListenLater';
+import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   filterItems,
   type ItemFilters,
@@ -21,7 +22,6 @@ import ListControls from './ListControls';
 import ListenLaterRow from './ListenLaterRow';
 import PickCard from './PickCard';
 import RejectedChanges from './RejectedChanges';
-import { useRequireMember } from '../../hooks/useRequireMember';
 
 const renderRow: ListRenderItem<ListenLaterItem> = ({ item }) => (
   <ListenLaterRow item={item} />

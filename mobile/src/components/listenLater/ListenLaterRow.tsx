@@ -1,6 +1,5 @@
 import type { ListenLaterItem } from '@fullspin/contract/listenLater';
 import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -10,6 +9,7 @@ import { COLORS, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRemoveFromListenLater } from '../../hooks/useRemoveFromListenLater';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import AlbumRow from '../AlbumRow';
 import AppText from '../AppText';
 import LogButton from '../log/LogButton';

@@ -2,10 +2,10 @@ import type { ListenLaterItem } from '@fullspin/contract/listenLater';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { appendRandomPick } from '../../utils/listenLaterView';
 import AppText from '../AppText';
 import Button from '../Button';

@@ -2,12 +2,12 @@ import type { ListenLaterItem } from '@fullspin/contract/listenLater';
 import Plus from 'lucide-react-native/icons/plus';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLogSheet } from '../../hooks/useLogSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import Button from '../Button';
 import Touchable from '../Touchable';
 import AlbumSummary from './AlbumSummary';

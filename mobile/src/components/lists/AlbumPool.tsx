@@ -1,6 +1,5 @@
 import type { Album } from '@fullspin/contract/albums';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   type NativeScrollEvent,
   ScrollView,
@@ -13,6 +12,7 @@ import type { SortStrategyFactory } from 'react-native-sortables';
 import { CHROME_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { usePagedResource } from '../../hooks/usePagedResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import { artistsApi } from '../../redux/api/artists';
 import AppText from '../AppText';
 import Cover from '../Cover';

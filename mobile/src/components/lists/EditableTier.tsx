@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 
 import { RADII, SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { DraftTier } from '../../utils/listEdits';
 import Cover from '../Cover';
 import AlbumSortGrid from './AlbumSortGrid';

@@ -1,10 +1,10 @@
 import type { List } from '@fullspin/contract/lists';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useOpenReport } from '../../hooks/useOpenReport';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectUserId } from '../../redux/session';
 import IconButton from '../IconButton';
 import ListMenuButton from './ListMenuButton';

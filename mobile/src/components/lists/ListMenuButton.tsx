@@ -5,7 +5,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { toApiError } from '../../api/apiError';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -14,6 +13,7 @@ import { useErrorToast } from '../../hooks/useErrorToast';
 import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   useDeleteListMutation,
   useSetListStateMutation,

@@ -1,7 +1,7 @@
 import { LIMITS } from '@fullspin/contract/limits';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import TextField from '../TextField';
 
 interface Props {

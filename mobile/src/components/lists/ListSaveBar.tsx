@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import ActionBar from '../ActionBar';
 import Button from '../Button';
 import type { ListSubmission } from './useListForm';

@@ -3,10 +3,10 @@ import { LIMITS } from '@fullspin/contract/limits';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
 import { insertAlbum, removeAlbum } from '../../utils/listEdits';
 import AlbumRow from '../AlbumRow';
 import IconButton from '../IconButton';

@@ -1,9 +1,9 @@
 import type { Album } from '@fullspin/contract/albums';
 import { type Ranking, saveRankingSchema } from '@fullspin/contract/lists';
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import TabStrip from '../TabStrip';
 import ListNameField from './ListNameField';
 import ListSaveBar from './ListSaveBar';

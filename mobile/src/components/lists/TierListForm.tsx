@@ -1,9 +1,9 @@
 import { LIMITS } from '@fullspin/contract/limits';
 import { saveTierListSchema, type TierList } from '@fullspin/contract/lists';
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { truncateText } from '../../utils/excerpts';
 import {
   DEFAULT_TIERS,

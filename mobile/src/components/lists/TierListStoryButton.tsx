@@ -1,8 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { TierListStorySubject } from '../../types/story';
 import { getTierAlbums } from '../../utils/listEdits';
 import IconButton from '../IconButton';

@@ -1,9 +1,9 @@
 import type { Tier } from '@fullspin/contract/lists';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import CoverButton from '../CoverButton';
 import CoverCaption from './CoverCaption';
 import TierLabel from './TierLabel';

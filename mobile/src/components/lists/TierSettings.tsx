@@ -3,11 +3,11 @@ import { tierInputSchema } from '@fullspin/contract/lists';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useFormValidator } from '../../hooks/useFormValidator';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   addTier,
   type DraftTier,

@@ -1,7 +1,6 @@
 import type { List, ListState } from '@fullspin/contract/lists';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
@@ -9,6 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { type Form, useForm } from '../../hooks/useForm';
 import { useRequireMember } from '../../hooks/useRequireMember';
 import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { type SaveListInput, useSaveListMutation } from '../../redux/api/lists';
 

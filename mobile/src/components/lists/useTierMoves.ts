@@ -1,11 +1,11 @@
 import type { Album } from '@fullspin/contract/albums';
 import { LIMITS } from '@fullspin/contract/limits';
 import { useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useBookmarkOption } from '../../hooks/useBookmarkOption';
 import { useDialog } from '../../hooks/useDialog';
 import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   type DraftTier,
   getTierAlbums,

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsStorageWritable } from '../../redux/persistence/storageHealth';
 import AppText from '../AppText';
 import ErrorText from '../ErrorText';

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Draft } from '../../redux/drafts';
 import SwitchRow from '../SwitchRow';
 

@@ -1,10 +1,11 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Draft } from '../../redux/drafts';
 import { addDays } from '../../utils/dates';
 import Chip from '../Chip';
@@ -12,7 +13,6 @@ import ChipRow from '../ChipRow';
 import ErrorText from '../ErrorText';
 import Calendar from './Calendar';
 import { useToday } from './useToday';
-import { useIsCompact } from '../../hooks/useIsCompact';
 
 interface Props {
   value: string;

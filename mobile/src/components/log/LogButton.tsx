@@ -1,10 +1,10 @@
 import type { Album } from '@fullspin/contract/albums';
 import SquarePlus from 'lucide-react-native/icons/square-plus';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLogSheet } from '../../hooks/useLogSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import Button from '../Button';
 import IconButton from '../IconButton';
 

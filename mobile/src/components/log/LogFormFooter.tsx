@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useTranslation } from '../../hooks/useTranslation';
 import Button from '../Button';
 import ErrorText from '../ErrorText';
 

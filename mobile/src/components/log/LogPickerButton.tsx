@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import IconButton from '../IconButton';
 
 const LogPickerButton = (): ReactElement => {

@@ -1,8 +1,8 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LogSheetRequest } from '../../hooks/useLogSheet';
 import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
 import ModalSheet from '../overlays/ModalSheet';
 import LogForm from './LogForm';
 import LogSheetHeader from './LogSheetHeader';

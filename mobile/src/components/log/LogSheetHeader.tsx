@@ -1,7 +1,6 @@
 import type { Album } from '@fullspin/contract/albums';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -11,6 +10,7 @@ import {
   SIZES,
   SPACING,
 } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatAlbumCredit } from '../../utils/albums';
 import AppText from '../AppText';
 import Cover from '../Cover';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
 import { useLogSheet } from '../../hooks/useLogSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { draftCleared, getDraftKey } from '../../redux/drafts';
 import { getOperationAlbum } from '../../redux/outbox/operations';
 import {

@@ -1,12 +1,12 @@
 import { LIMITS } from '@fullspin/contract/limits';
 import { countCharacters } from '@fullspin/contract/text';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useDevice } from '../../hooks/useDevice';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Draft } from '../../redux/drafts';
 import AppText from '../AppText';
 import TextField from '../TextField';

@@ -1,10 +1,10 @@
 import type { Log } from '@fullspin/contract/logs';
 import { applyLogStarsRemoval } from '@fullspin/contract/ratings';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { AlbumHistory } from '../../redux/albumHistory';
 import type { Draft } from '../../redux/drafts';
 import AppText from '../AppText';

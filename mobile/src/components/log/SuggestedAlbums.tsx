@@ -1,10 +1,10 @@
 import type { Album } from '@fullspin/contract/albums';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useListenLater } from '../../hooks/useListenLater';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectKnownAlbums } from '../../redux/knownAlbums';
 import EmptyState from '../EmptyState';
 import PagedList from '../PagedList';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Write } from '../../redux/outbox/outboxSlice';
 
 /** Returns the reason that the server rejected `write`, in the user's language. */

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getOperationAlbum } from '../../redux/outbox/operations';
 import { selectRejectedWrites } from '../../redux/outbox/outboxSlice';
 

@@ -1,9 +1,9 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { usePagedResource } from '../../hooks/usePagedResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   moderationApi,
   useRestoreTargetMutation,

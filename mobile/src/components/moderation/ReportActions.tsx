@@ -1,11 +1,11 @@
 import type { OpenReport, Resolution } from '@fullspin/contract/moderation';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { type DialogOption, useDialog } from '../../hooks/useDialog';
 import { useOutcomeToast } from '../../hooks/useOutcomeToast';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useResolveReportMutation } from '../../redux/api/moderation';
 import Button from '../Button';
 

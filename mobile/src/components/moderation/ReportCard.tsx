@@ -1,8 +1,8 @@
 import type { OpenReport } from '@fullspin/contract/moderation';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinDetails } from '../../utils/albums';
 import AppText from '../AppText';
 import ReportActions from './ReportActions';

@@ -1,8 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePagedResource } from '../../hooks/usePagedResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import { moderationApi } from '../../redux/api/moderation';
 import EmptyState from '../EmptyState';
 import PagedList from '../PagedList';

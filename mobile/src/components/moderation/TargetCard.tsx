@@ -1,9 +1,9 @@
 import type { ModerationTarget } from '@fullspin/contract/moderation';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinDetails } from '../../utils/albums';
 import AppText from '../AppText';
 import Avatar from '../Avatar';

@@ -1,9 +1,9 @@
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import Button from '../Button';
 import OptionRow from '../OptionRow';

@@ -1,13 +1,13 @@
 import { LIMITS } from '@fullspin/contract/limits';
 import type { User } from '@fullspin/contract/profiles';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { toApiError } from '../../api/apiError';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useDevice } from '../../hooks/useDevice';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUploadAvatarMutation } from '../../redux/api/profile';
 import Avatar from '../Avatar';
 import Button from '../Button';

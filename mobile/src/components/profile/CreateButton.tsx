@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import Button from '../Button';
 import type { ProfileTab } from './useProfileTab';
 

@@ -3,11 +3,11 @@ import { LIMITS } from '@fullspin/contract/limits';
 import { updateProfileSchema } from '@fullspin/contract/profiles';
 import type { UserProfile } from '@fullspin/contract/users';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForm } from '../../hooks/useForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useUpdateProfileMutation } from '../../redux/api/profile';
 import ActionBar from '../ActionBar';

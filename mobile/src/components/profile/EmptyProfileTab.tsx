@@ -2,8 +2,8 @@ import Disc3 from 'lucide-react-native/icons/disc-3';
 import Layers from 'lucide-react-native/icons/layers';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import EmptyState from '../EmptyState';
 import CreateButton from './CreateButton';
 import type { ProfileTab } from './useProfileTab';

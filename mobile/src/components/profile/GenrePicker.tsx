@@ -1,10 +1,10 @@
 import { type Genre, GENRES } from '@fullspin/contract/genres';
 import { LIMITS } from '@fullspin/contract/limits';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import Chip from '../Chip';
 import ErrorText from '../ErrorText';

@@ -1,10 +1,10 @@
 import type { Album } from '@fullspin/contract/albums';
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import AlbumRow from '../AlbumRow';
 import AlbumPicker from '../search/AlbumPicker';
 

@@ -1,11 +1,11 @@
 import type { Album } from '@fullspin/contract/albums';
 import { LIMITS } from '@fullspin/contract/limits';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useTileSize } from '../../hooks/useTileSize';
+import { useTranslation } from '../../hooks/useTranslation';
 import CoverButton from '../CoverButton';
 import SectionTitle from '../SectionTitle';
 

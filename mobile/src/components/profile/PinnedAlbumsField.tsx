@@ -3,10 +3,10 @@ import { LIMITS } from '@fullspin/contract/limits';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import AlbumRow from '../AlbumRow';
 import AppText from '../AppText';
 import Button from '../Button';

@@ -1,11 +1,11 @@
 import type { UserProfile } from '@fullspin/contract/users';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import Button from '../Button';
 import MessageButton from '../chat/MessageButton';
 import FollowButton from '../follows/FollowButton';

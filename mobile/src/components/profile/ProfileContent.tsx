@@ -1,11 +1,11 @@
 import type { UserProfile } from '@fullspin/contract/users';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectUserId } from '../../redux/session';
 import CoverTile, { GRID_COLUMN_COUNT } from '../CoverTile';
 import EmptyState from '../EmptyState';

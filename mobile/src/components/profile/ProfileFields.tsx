@@ -1,9 +1,9 @@
 import type { Profile } from '@fullspin/contract/profiles';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { VERBATIM_INPUT } from '../../constants/inputs';
 import type { Form } from '../../hooks/useForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import TextField from '../TextField';
 import AvatarPicker from './AvatarPicker';
 import GenrePicker from './GenrePicker';

@@ -1,13 +1,13 @@
 import type { FollowDirection } from '@fullspin/contract/follows';
 import type { UserProfile } from '@fullspin/contract/users';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Chip from '../Chip';

@@ -2,11 +2,11 @@ import type { User } from '@fullspin/contract/profiles';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBlockUser } from '../../hooks/useBlockUser';
 import { useOpenReport } from '../../hooks/useOpenReport';
+import { useTranslation } from '../../hooks/useTranslation';
 import IconButton from '../IconButton';
 
 interface Props {

@@ -1,6 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
@@ -8,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import { setLike } from '../../redux/likes';
 import AppText from '../AppText';
 import Touchable from '../Touchable';

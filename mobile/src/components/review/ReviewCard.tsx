@@ -1,11 +1,11 @@
 import type { Album } from '@fullspin/contract/albums';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { LocalReview } from '../../redux/outbox/albumProjections';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import AppText from '../AppText';

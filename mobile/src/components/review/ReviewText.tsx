@@ -1,9 +1,9 @@
 import type { Review } from '@fullspin/contract/reviews';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 import SpoilerCover from './SpoilerCover';

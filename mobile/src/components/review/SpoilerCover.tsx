@@ -1,9 +1,9 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 

@@ -1,9 +1,9 @@
 import type { AlbumResult } from '@fullspin/contract/catalogue';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAlbumSearch } from '../../hooks/useAlbumSearch';
+import { useTranslation } from '../../hooks/useTranslation';
 import EmptyState from '../EmptyState';
 import SearchField from '../SearchField';
 import AlbumSearchResults from './AlbumSearchResults';

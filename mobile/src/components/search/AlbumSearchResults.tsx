@@ -1,7 +1,6 @@
 import type { AlbumResult } from '@fullspin/contract/catalogue';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -9,6 +8,7 @@ import type { AlbumSearch } from '../../hooks/useAlbumSearch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectConnectionStatus } from '../../redux/connection';
 import Button from '../Button';
 import OfflineAlbumResults from './OfflineAlbumResults';

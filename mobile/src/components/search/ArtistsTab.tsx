@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedResource } from '../../hooks/usePagedResource';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { catalogueApi } from '../../redux/api/catalogue';
 import Avatar from '../Avatar';
 import ListRow from '../ListRow';

@@ -1,10 +1,10 @@
 import type { Album } from '@fullspin/contract/albums';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAlbumSearch } from '../../hooks/useAlbumSearch';
+import { useTranslation } from '../../hooks/useTranslation';
 import AlbumRow from '../AlbumRow';
 import SectionTitle from '../SectionTitle';
 

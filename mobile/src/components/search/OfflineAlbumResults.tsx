@@ -1,10 +1,10 @@
 import type { AlbumResult } from '@fullspin/contract/catalogue';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { AlbumSearch } from '../../hooks/useAlbumSearch';
+import { useTranslation } from '../../hooks/useTranslation';
 import InlineRetry from '../InlineRetry';
 import PagedList from '../PagedList';
 import SectionTitle from '../SectionTitle';

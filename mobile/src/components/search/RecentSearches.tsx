@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   recentSearchesCleared,
   selectRecentSearches,

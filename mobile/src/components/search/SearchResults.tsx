@@ -3,9 +3,9 @@ import type { Page } from '@fullspin/contract/pages';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PagedResource } from '../../hooks/usePagedResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import EmptyState from '../EmptyState';
 import PagedList from '../PagedList';
 

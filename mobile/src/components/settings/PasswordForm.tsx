@@ -7,7 +7,6 @@ import {
 } from '@fullspin/contract/auth';
 import { LIMITS } from '@fullspin/contract/limits';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { CODE_INPUT, PASSWORD_INPUT } from '../../constants/inputs';
@@ -15,6 +14,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useForm } from '../../hooks/useForm';
 import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   useRequestCodeMutation,
   useSetPasswordMutation,

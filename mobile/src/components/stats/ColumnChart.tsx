@@ -1,5 +1,4 @@
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
@@ -14,6 +13,7 @@ import {
   TYPOGRAPHY,
 } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
 import type { CountField } from './RankedBar';
 

@@ -1,8 +1,8 @@
 import type { DiaryStats } from '@fullspin/contract/diaryStats';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import CoverTile from '../CoverTile';
 import SectionTitle from '../SectionTitle';
 

@@ -1,8 +1,8 @@
 import type { DiaryStats } from '@fullspin/contract/diaryStats';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import ChartCard from './ChartCard';
 import ColumnChart from './ColumnChart';
 import RelistenChart from './RelistenChart';

@@ -1,11 +1,11 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useLocalWrites } from '../../hooks/useLocalWrites';
 import { useResource } from '../../hooks/useResource';
+import { useTranslation } from '../../hooks/useTranslation';
 import { diaryApi } from '../../redux/api/diary';
 import AppText from '../AppText';
 import DiaryEmptyState from '../diary/DiaryEmptyState';

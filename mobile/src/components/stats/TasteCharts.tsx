@@ -1,9 +1,9 @@
 import type { PeriodTotals } from '@fullspin/contract/diary';
 import type { DiaryStats } from '@fullspin/contract/diaryStats';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import ChartCard from './ChartCard';
 import ColumnChart from './ColumnChart';
 import RankedBar, { type CountField } from './RankedBar';

@@ -1,11 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { useDevice } from '../../hooks/useDevice';
 import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
 import { renderStoryPng, type Story } from '../../utils/story/renderStory';
 import type { StoryAssets } from '../../utils/story/types';
 import ActionBar from '../ActionBar';

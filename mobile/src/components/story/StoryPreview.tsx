@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { STORY_SIZE } from '../../constants/storyTheme';
 import { COLORS, RADII } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useTranslation } from '../../hooks/useTranslation';
 import { renderStoryPreview, type Story } from '../../utils/story/renderStory';
 import type { StoryAssets } from '../../utils/story/types';
 import LoadingState from '../LoadingState';
