@@ -114,7 +114,7 @@ test('an album is logged with the keyboard alone', async ({
 
   await getButton(page, 'Log').press('Enter');
   await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
-  await pressKeys('Tab', 'ArrowRight', 'ArrowRight', 'ArrowRight');
+  await pressKeys('Tab', 'Tab', 'ArrowRight', 'ArrowRight', 'ArrowRight');
   await pressKeys('Tab', 'Tab', 'Enter', 'Tab', 'Tab');
   await page.keyboard.type('Icy');
   await pressKeys('Tab', 'Tab', 'Tab', 'Enter', 'Tab', 'Enter');

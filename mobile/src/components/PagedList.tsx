@@ -10,6 +10,7 @@ import { RefreshControl } from 'react-native';
 import { isUnreachableError } from '../api/apiError';
 import { COLORS } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useHasPainted } from '../hooks/useHasPainted';
 import {
   type Pagination,
   useNextPageRequest,
@@ -42,6 +43,8 @@ interface Props<Item> extends Omit<
   footer?: ReactNode;
   /** The list scrolls to the top whenever this value changes. */
   scrollResetKey?: string;
+  /** The other rows mount after the first frame, so that a screen starts to open sooner. */
+  firstFrameItemCount?: number;
 }
 
 /** A virtualized list with paging, pull-to-refresh, and loading, error and empty states. */
@@ -52,6 +55,7 @@ const PagedList = <Item,>({
   errorTitle,
   footer,
   scrollResetKey,
+  firstFrameItemCount = 3,
   ...listProps
 }: Props<Item>): ReactElement => {
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -67,7 +71,14 @@ const PagedList = <Item,>({
   const requestNextPage = useNextPageRequest(resource);
   const { error, hasNextPage, fetchNextPage } = resource;
 
+  const hasPainted = useHasPainted();
+  const hasPaintedViewport = useHasPainted(hasPainted);
+  const isTruncated = !hasPainted && items.length > firstFrameItemCount;
+
   const renderFooter = (): ReactNode => {
+    if (isTruncated) {
+      return null;
+    }
     if (
       resource.data === undefined ||
       (items.length === 0 && error && !isUnreachableError(error))
@@ -96,11 +107,11 @@ const PagedList = <Item,>({
   return (
     <FlashList
       ref={listRef}
-      data={items}
-      drawDistance={DRAW_DISTANCE}
+      data={isTruncated ? items.slice(0, firstFrameItemCount) : items}
+      drawDistance={hasPaintedViewport ? DRAW_DISTANCE : 0}
       maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
       overrideProps={FIRST_LAYOUT_PROPS}
-      onEndReached={requestNextPage}
+      onEndReached={isTruncated ? undefined : requestNextPage}
       onEndReachedThreshold={1.5}
       refreshControl={
         <RefreshControl

@@ -1,9 +1,10 @@
 import { STAR_VALUES } from '@fullspin/contract/stars';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { RADII, SIZES, SPACING } from '../constants/theme';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { useTranslation } from '../hooks/useTranslation';
 import StarInputCell from './StarInputCell';
 
@@ -43,31 +44,36 @@ const StarInput = ({
   const cellSize = Math.max(size + SPACING.row, SIZES.touchTarget);
   const currentStars = value ?? 0;
 
-  const getStarsAt = (x: number): number => clampStars(Math.ceil(x / cellSize));
-  const commitStars = (stars: number): void => {
+  const commitStars = useStableCallback((stars: number) => {
     if (stars !== currentStars) {
       onChange(stars || null);
     }
-  };
+  });
+  const toggleStars = useStableCallback((stars: number) =>
+    commitStars(stars === value ? 0 : stars),
+  );
   const applyStep = (name: string): void =>
     commitStars(clampStars(currentStars + (STEPS[name] ?? 0)));
 
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(DRAG_THRESHOLD)
-    .maxDuration(MAX_TAP_DURATION_MS)
-    .onBegin(({ x }) => setPressedStars(getStarsAt(x)))
-    .onStart(({ x }) =>
-      commitStars(getStarsAt(x) === value ? 0 : getStarsAt(x)),
-    )
-    .onFinalize(() => setPressedStars(undefined));
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onUpdate(({ x }) => setDraggedStars(getStarsAt(x)))
-    .onEnd(({ x }, isCompleted) => isCompleted && commitStars(getStarsAt(x)))
-    .onFinalize(() => setDraggedStars(undefined));
+  const gesture = useMemo(() => {
+    const getStarsAt = (x: number): number =>
+      clampStars(Math.ceil(x / cellSize));
+    const tap = Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(DRAG_THRESHOLD)
+      .maxDuration(MAX_TAP_DURATION_MS)
+      .onBegin(({ x }) => setPressedStars(getStarsAt(x)))
+      .onStart(({ x }) => toggleStars(getStarsAt(x)))
+      .onFinalize(() => setPressedStars(undefined));
+    const drag = Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onUpdate(({ x }) => setDraggedStars(getStarsAt(x)))
+      .onEnd(({ x }, isCompleted) => isCompleted && commitStars(getStarsAt(x)))
+      .onFinalize(() => setDraggedStars(undefined));
+    return Gesture.Race(drag, tap);
+  }, [cellSize, commitStars, toggleStars]);
 
   // Spread, because React Native's TypeScript types omit this View prop.
   const keyboardProps = {
@@ -76,7 +82,7 @@ const StarInput = ({
   };
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
         tabIndex={0}

@@ -1,13 +1,12 @@
 import type { Page } from '@fullspin/contract/pages';
-import {
-  type SkipToken,
-  skipToken,
-  type TypedUseInfiniteQueryState,
-  type TypedUseInfiniteQuerySubscription,
+import type {
+  SkipToken,
+  TypedUseInfiniteQueryState,
+  TypedUseInfiniteQuerySubscription,
 } from '@reduxjs/toolkit/query/react';
 import { useCallback, useMemo } from 'react';
 
-import { type BaseQuery, getQueryKey } from '../redux/api/baseApi';
+import type { BaseQuery } from '../redux/api/baseApi';
 import type { Cursor } from '../redux/api/definePagedQuery';
 import { useCachedResult } from './useCachedResult';
 import type { Resource } from './useResource';
@@ -42,10 +41,10 @@ export const usePagedResource = <Arg, PageData extends Page<unknown>>(
   endpoint: PagedEndpoint<Arg, PageData>,
   arg: NoInfer<Arg> | SkipToken,
 ): PagedResource<PageData> => {
-  const isSkipped = arg === skipToken;
   const queryState = endpoint.useInfiniteQueryState(arg);
-  const { data, ...result } = useCachedResult<{ pages: PageData[] }>(
-    isSkipped ? '' : getQueryKey(endpoint.name, arg),
+  const { data, isSkipped, ...result } = useCachedResult<{ pages: PageData[] }>(
+    endpoint.name,
+    arg,
     queryState,
   );
   const pages = data?.pages;
@@ -55,6 +54,7 @@ export const usePagedResource = <Arg, PageData extends Page<unknown>>(
   const { refetch, fetchNextPage } = endpoint.useInfiniteQuerySubscription(
     arg,
     {
+      skip: isSkipped,
       refetchOnMountOrArgChange: true,
       refetchOnFocus: isAutoRefetchEnabled,
       refetchOnReconnect: isAutoRefetchEnabled,

@@ -1,17 +1,20 @@
-import {
-  type SkipToken,
-  skipToken,
-  type TypedUseQuery,
+import type {
+  SkipToken,
+  TypedUseQueryState,
+  TypedUseQuerySubscription,
 } from '@reduxjs/toolkit/query/react';
 import { useCallback } from 'react';
 
-import { type BaseQuery, getQueryKey } from '../redux/api/baseApi';
+import type { BaseQuery } from '../redux/api/baseApi';
 import { type CachedResult, useCachedResult } from './useCachedResult';
 
 interface QueryEndpoint<Arg, Data> {
   name: string;
   Types: { QueryArg: Arg; ResultType: Data };
-  useQuery: NoInfer<TypedUseQuery<Data, Arg, BaseQuery>>;
+  useQueryState: NoInfer<TypedUseQueryState<Data, Arg, BaseQuery>>;
+  useQuerySubscription: NoInfer<
+    TypedUseQuerySubscription<Data, Arg, BaseQuery>
+  >;
 }
 
 interface RefetchOptions {
@@ -29,10 +32,7 @@ export const useResource = <Arg, Data>(
   arg: NoInfer<Arg> | SkipToken,
   { refetchOnMount = true, refetchOnFocus = true }: RefetchOptions = {},
 ): Resource<Data> => {
-  const { refetch, ...result } = endpoint.useQuery(arg, {
-    refetchOnMountOrArgChange: refetchOnMount,
-    refetchOnFocus,
-    refetchOnReconnect: true,
+  const queryState = endpoint.useQueryState(arg, {
     // Without the request's status, a refetch that changes nothing renders nothing.
     selectFromResult: ({ currentData, error, isError }) => ({
       currentData,
@@ -40,12 +40,19 @@ export const useResource = <Arg, Data>(
       isError,
     }),
   });
-  const isSkipped = arg === skipToken;
+  const { isSkipped, ...result } = useCachedResult<Data>(
+    endpoint.name,
+    arg,
+    queryState,
+  );
+  const { refetch } = endpoint.useQuerySubscription(arg, {
+    skip: isSkipped,
+    refetchOnMountOrArgChange: refetchOnMount,
+    refetchOnFocus,
+    refetchOnReconnect: true,
+  });
   return {
-    ...useCachedResult<Data>(
-      isSkipped ? '' : getQueryKey(endpoint.name, arg),
-      result,
-    ),
+    ...result,
     refetch: useCallback(
       async () => (isSkipped ? undefined : refetch()),
       [isSkipped, refetch],

@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import AlbumHeaderButtons from '../components/album/AlbumHeaderButtons';
 import AlbumOverview from '../components/album/AlbumOverview';
+import FollowedRatings from '../components/album/FollowedRatings';
 import ReviewSortButton from '../components/album/ReviewSortButton';
 import { useAlbum } from '../components/album/useAlbum';
 import { useAlbumReviews } from '../components/album/useAlbumReviews';
 import AppText from '../components/AppText';
+import DeferredContent from '../components/DeferredContent';
 import PagedList from '../components/PagedList';
 import ResourceFallback from '../components/ResourceFallback';
 import ReviewCard from '../components/review/ReviewCard';
@@ -55,22 +57,26 @@ const AlbumScreen = ({ route }: StackScreenProps<'Album'>): ReactElement => {
         items={hasDetails ? reviews.data : undefined}
         keyExtractor={({ id, logId }) => logId ?? id}
         renderItem={renderReview}
+        firstFrameItemCount={0}
         errorTitle={t(
           hasDetails ? 'album.reviewsLoadFailed' : 'album.ratingsLoadFailed',
         )}
         ListHeaderComponent={
           <>
             <AlbumOverview album={album} details={details.data} />
-            {hasDetails && (
-              <SectionTitle
-                title={t('album.reviews')}
-                right={
-                  reviews.data?.length !== 0 && (
-                    <ReviewSortButton value={sort} onChange={setSort} />
-                  )
-                }
-              />
-            )}
+            <DeferredContent>
+              <FollowedRatings albumId={albumId} />
+              {hasDetails && (
+                <SectionTitle
+                  title={t('album.reviews')}
+                  right={
+                    reviews.data?.length !== 0 && (
+                      <ReviewSortButton value={sort} onChange={setSort} />
+                    )
+                  }
+                />
+              )}
+            </DeferredContent>
           </>
         }
         emptyState={

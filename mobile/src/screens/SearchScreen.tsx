@@ -3,9 +3,9 @@ import {
   searchQuerySchema,
   type SearchType,
 } from '@fullspin/contract/catalogue';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 
 import DiscoverList from '../components/discover/DiscoverList';
 import Screen from '../components/Screen';

@@ -7,7 +7,6 @@ import { SPACING } from '../../constants/theme';
 import RejectedWrites from '../log/RejectedWrites';
 import AlbumActions from './AlbumActions';
 import AlbumHeading from './AlbumHeading';
-import FollowedRatings from './FollowedRatings';
 import OwnRatingCard from './OwnRatingCard';
 import RatingSummary from './RatingSummary';
 
@@ -26,7 +25,6 @@ const AlbumOverview = ({ album, details }: Props): ReactElement => (
       <OwnRatingCard album={album} />
       {details && <RatingSummary album={details} />}
     </View>
-    <FollowedRatings albumId={album.id} />
   </>
 );
 

@@ -1,19 +1,15 @@
 import type { Album } from '@fullspin/contract/albums';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useAlbumHistory } from '../../hooks/useAlbumHistory';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRateAlbum } from '../../hooks/useRateAlbum';
 import { useTranslation } from '../../hooks/useTranslation';
 import AppText from '../AppText';
-import WaitingLabel from '../log/WaitingLabel';
 import StarInput from '../StarInput';
-import Touchable from '../Touchable';
+import ListensButton from './ListensButton';
 
 interface Props {
   album: Album;
@@ -21,8 +17,6 @@ interface Props {
 
 const OwnRatingCard = ({ album }: Props): ReactElement => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { formatDate } = useFormatters();
   const isCompact = useIsCompact();
   const rateAlbum = useRateAlbum();
   const { rating, logs } = useAlbumHistory(album.id);
@@ -42,23 +36,12 @@ const OwnRatingCard = ({ album }: Props): ReactElement => {
         />
       </View>
       {latestLog && (
-        <Touchable
-          onPress={() =>
-            navigation.navigate('AlbumListens', { albumId: album.id })
-          }
-          style={styles.listens}
-        >
-          <View style={styles.summary}>
-            <AppText variant="secondary" color="secondary">
-              {t('album.listenSummary', {
-                count: logs.length,
-                date: formatDate(latestLog.listenedOn),
-              })}
-            </AppText>
-            {logs.some(log => log.isWaitingToSync) && <WaitingLabel />}
-          </View>
-          <ChevronRight color={COLORS.secondary} size={20} />
-        </Touchable>
+        <ListensButton
+          albumId={album.id}
+          listenCount={logs.length}
+          latestDate={latestLog.listenedOn}
+          isWaitingToSync={logs.some(log => log.isWaitingToSync)}
+        />
       )}
     </View>
   );
@@ -80,21 +63,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
-  },
-  listens: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
-    borderTopWidth: 1,
-    borderTopColor: COLORS.control,
-  },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
   },
 });

@@ -1,5 +1,5 @@
 import type { ListenLaterItem } from '@fullspin/contract/listenLater';
-import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -9,6 +9,7 @@ import { COLORS, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRemoveFromListenLater } from '../../hooks/useRemoveFromListenLater';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useTranslation } from '../../hooks/useTranslation';
 import AlbumRow from '../AlbumRow';
 import AppText from '../AppText';
@@ -32,13 +33,9 @@ const ListenLaterRow = ({ item }: Props): ReactElement => {
   const isSwipingRef = useRef(false);
   const { album } = item;
 
-  const removeItem = (): void =>
-    requireMember(() => removeFromListenLater(item));
-
-  const removeItemRef = useRef(removeItem);
-  useEffect(() => {
-    removeItemRef.current = removeItem;
-  });
+  const removeItem = useStableCallback(() =>
+    requireMember(() => removeFromListenLater(item)),
+  );
 
   // New handlers would make Swipeable rebuild its worklets each time the list recycles this row.
   const swipeHandlers = useMemo(
@@ -52,10 +49,10 @@ const ListenLaterRow = ({ item }: Props): ReactElement => {
       onSwipeableWillOpen: () => {
         // The row is reused for another item, so it must not stay open.
         swipeableRef.current?.close();
-        removeItemRef.current();
+        removeItem();
       },
     }),
-    [],
+    [removeItem],
   );
 
   // Releasing a mouse after a swipe also fires the row's press.

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { LogSheetRequest } from '../../hooks/useLogSheet';
+import DeferredContent from '../DeferredContent';
 import FlagFields from './FlagFields';
 import ListenDateField from './ListenDateField';
 import LogFormFooter from './LogFormFooter';
@@ -17,7 +18,7 @@ interface Props {
   onDiscarded: () => void;
 }
 
-/** The fields are memoized, because Formik renders several times for each change and each submit. */
+/** The fields are memoized, because Formik renders several times for each change. */
 const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
   const { subject, values, errors, changeValues, discardDraft, ...form } =
     useLogForm(request, onSaved);
@@ -60,47 +61,52 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
         contentContainerStyle={styles.content}
       >
         {hasLog && (
-          <>
-            <StarsField
-              history={form.history}
-              editedLog={subject.type === 'log' ? subject.log : undefined}
-              stars={values.stars}
-              onChange={changeValues}
-            />
+          <StarsField
+            history={form.history}
+            editedLog={subject.type === 'log' ? subject.log : undefined}
+            stars={values.stars}
+            onChange={changeValues}
+          />
+        )}
+        <DeferredContent>
+          {hasLog && (
             <ListenDateField
               value={values.listenedOn}
               error={errors.listenedOn}
               onChange={changeValues}
               onCalendarLayout={revealCalendar}
             />
-          </>
-        )}
-        <View
-          onLayout={event =>
-            (reviewOffset.current = event.nativeEvent.layout.y)
-          }
-          style={styles.review}
-        >
-          <ReviewField
-            value={values.body}
-            error={errors.body}
-            hasDraft={form.hasDraft}
+          )}
+          <View
+            onLayout={event =>
+              (reviewOffset.current = event.nativeEvent.layout.y)
+            }
+            style={styles.review}
+          >
+            <ReviewField
+              value={values.body}
+              error={errors.body}
+              hasDraft={form.hasDraft}
+              onChange={changeValues}
+              onFocusChange={setIsReviewFocused}
+              onDiscard={handleDiscard}
+            />
+          </View>
+          <FlagFields
+            isRelisten={hasLog ? values.isRelisten : undefined}
+            hasSpoilers={values.hasSpoilers}
             onChange={changeValues}
-            onFocusChange={setIsReviewFocused}
-            onDiscard={handleDiscard}
           />
-        </View>
-        <FlagFields
-          isRelisten={hasLog ? values.isRelisten : undefined}
-          hasSpoilers={values.hasSpoilers}
-          onChange={changeValues}
-        />
+        </DeferredContent>
       </ScrollView>
-      <LogFormFooter
-        error={rejectionReason}
-        canSave={form.isValid}
-        onSave={form.submitForm}
-      />
+      <DeferredContent>
+        <LogFormFooter
+          error={rejectionReason}
+          canSave={form.isValid}
+          isSaved={form.isSaved}
+          onSave={form.submitForm}
+        />
+      </DeferredContent>
     </>
   );
 };

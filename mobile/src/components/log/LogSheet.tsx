@@ -4,6 +4,7 @@ import type { LogSheetRequest } from '../../hooks/useLogSheet';
 import { useToast } from '../../hooks/useToast';
 import { useTranslation } from '../../hooks/useTranslation';
 import ModalSheet from '../overlays/ModalSheet';
+import SheetDragArea from '../overlays/SheetDragArea';
 import LogForm from './LogForm';
 import LogSheetHeader from './LogSheetHeader';
 
@@ -25,10 +26,6 @@ const LogSheet = ({ request, onClosed }: Props): ReactElement => {
   const { title } = album;
 
   const closeSheet = useCallback(() => setIsOpen(false), []);
-  const renderHeader = useCallback(
-    () => <LogSheetHeader album={album} onClose={closeSheet} />,
-    [album, closeSheet],
-  );
 
   const handleSaved = useCallback(
     (writeId: string | undefined) => {
@@ -45,15 +42,20 @@ const LogSheet = ({ request, onClosed }: Props): ReactElement => {
     [closeSheet, showToast, t, title, type],
   );
   // The same element keeps the sheet from rendering again as it starts to close.
-  const form = useMemo(
+  const content = useMemo(
     () => (
-      <LogForm
-        request={request}
-        onSaved={handleSaved}
-        onDiscarded={closeSheet}
-      />
+      <>
+        <SheetDragArea>
+          <LogSheetHeader album={album} onClose={closeSheet} />
+        </SheetDragArea>
+        <LogForm
+          request={request}
+          onSaved={handleSaved}
+          onDiscarded={closeSheet}
+        />
+      </>
     ),
-    [closeSheet, handleSaved, request],
+    [album, closeSheet, handleSaved, request],
   );
 
   return (
@@ -62,12 +64,11 @@ const LogSheet = ({ request, onClosed }: Props): ReactElement => {
       preferredHeight={
         type === 'review' ? REVIEW_SHEET_HEIGHT : LOG_SHEET_HEIGHT
       }
-      renderHeader={renderHeader}
       isOpen={isOpen}
       onRequestClose={closeSheet}
       onClosed={() => onClosed(savedWriteId)}
     >
-      {form}
+      {content}
     </ModalSheet>
   );
 };

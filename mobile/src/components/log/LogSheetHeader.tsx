@@ -1,6 +1,6 @@
 import type { Album } from '@fullspin/contract/albums';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -58,7 +58,7 @@ const LogSheetHeader = ({ album, onClose }: Props): ReactElement => {
   );
 };
 
-export default memo(LogSheetHeader);
+export default LogSheetHeader;
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingVertical: SPACING.sm },

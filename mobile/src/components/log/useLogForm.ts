@@ -5,6 +5,7 @@ import { useAlbumHistory } from '../../hooks/useAlbumHistory';
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useFormValidator } from '../../hooks/useFormValidator';
 import type { LogSheetRequest } from '../../hooks/useLogSheet';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import type { AlbumHistory } from '../../redux/albumHistory';
 import {
   type Draft,
@@ -27,6 +28,7 @@ interface LogForm {
   values: LogFormValues;
   errors: FormikErrors<LogFormValues>;
   isValid: boolean;
+  isSaved: boolean;
   hasDraft: boolean;
   changeValues(changes: Draft): void;
   discardDraft(): void;
@@ -79,6 +81,7 @@ export const useLogForm = (
   const [openedOn] = useState(getToday);
   // Set synchronously, so that a second tap on Save or a late keystroke does nothing.
   const savedValues = useRef<LogFormValues>(null);
+  const [isSaved, setIsSaved] = useState(false);
 
   const initialValues = useMemo(
     () =>
@@ -90,19 +93,27 @@ export const useLogForm = (
     [subject, history, openedOn, rejection, getState, draftKey],
   );
 
-  const { values, errors, isValid, setValues, submitForm } = useFormik({
+  const saveValues = (submittedValues: LogFormValues): void => {
+    if (!savedValues.current) {
+      savedValues.current = submittedValues;
+      setIsSaved(true);
+      onSaved(
+        dispatch(saveLogForm(subject, submittedValues, rejection?.write.id)),
+      );
+    }
+  };
+  const { values, errors, isValid, setValues } = useFormik({
     initialValues,
     enableReinitialize: true,
     validateOnMount: true,
     validate: useFormValidator(logFormSchema),
-    onSubmit: submittedValues => {
-      if (!savedValues.current) {
-        savedValues.current = submittedValues;
-        onSaved(
-          dispatch(saveLogForm(subject, submittedValues, rejection?.write.id)),
-        );
-      }
-    },
+    onSubmit: saveValues,
+  });
+  // Formik's own `submitForm` is asynchronous, and renders the form four times before the next frame.
+  const submitForm = useStableCallback(() => {
+    if (logFormSchema.safeParse(values).success) {
+      saveValues(values);
+    }
   });
 
   // A new log's draft keeps its date, so that finishing it tomorrow does not move the listen.
@@ -127,6 +138,7 @@ export const useLogForm = (
     values,
     errors,
     isValid,
+    isSaved,
     hasDraft,
     changeValues,
     discardDraft: useCallback(

@@ -15,8 +15,11 @@ import {
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Easing } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Easing, useSharedValue } from 'react-native-reanimated';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import DialogProvider from './DialogProvider';
@@ -49,13 +52,12 @@ interface Props {
   label: string;
   /** The sheet is shorter if the screen is. */
   preferredHeight: number;
-  /** The area that drags the sheet. It remounts whenever this function changes. */
-  renderHeader: () => ReactElement;
   isOpen: boolean;
   /** Called on Back, Escape, a swipe down or a tap outside. */
   onRequestClose: () => void;
   /** Called once the sheet has left the screen and another modal can be presented. */
   onClosed: () => void;
+  /** A `SheetDragArea`, then the content. */
   children: ReactNode;
 }
 
@@ -63,7 +65,6 @@ interface Props {
 const ModalSheet = ({
   label,
   preferredHeight,
-  renderHeader,
   isOpen,
   onRequestClose,
   onClosed,
@@ -76,6 +77,12 @@ const ModalSheet = ({
     () => [preferredHeight + insets.bottom],
     [preferredHeight, insets.bottom],
   );
+  const topInset = insets.top + SPACING.sm;
+  // An estimate, with which the sheet starts to open before its container is measured.
+  const containerLayout = useSharedValue({
+    height: useSafeAreaFrame().height - topInset,
+    offset: { top: topInset, bottom: 0, left: 0, right: 0 },
+  });
 
   // iOS cannot present another modal until this one is dismissed.
   const dismissModal = useEffectEvent(() =>
@@ -120,17 +127,21 @@ const ModalSheet = ({
             <BottomSheet
               ref={sheetRef}
               snapPoints={snapPoints}
-              topInset={insets.top + SPACING.sm}
+              topInset={topInset}
+              containerLayoutState={containerLayout}
               animationConfigs={ANIMATION}
               enableDynamicSizing={false}
               enableContentPanningGesture={false}
+              // Room for an over-drag is padding that changes, and needs a layout, in every frame.
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               enablePanDownToClose
               keyboardBlurBehavior="restore"
               android_keyboardInputMode="adjustResize"
               accessible={false}
               accessibilityRole={null}
               accessibilityLabel={null}
-              handleComponent={renderHeader}
+              handleComponent={null}
               backdropComponent={renderBackdrop}
               backgroundComponent={renderBackground}
               onClose={onRequestClose}

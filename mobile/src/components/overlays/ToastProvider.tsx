@@ -1,6 +1,7 @@
 import {
   type PropsWithChildren,
   type ReactElement,
+  startTransition,
   useCallback,
   useState,
 } from 'react';
@@ -22,7 +23,8 @@ const ToastProvider = ({ children }: PropsWithChildren): ReactElement => {
   const showToast = useCallback<ShowToast>(
     (message, action, position = 'bottom') => {
       const setToast = position === 'top' ? setTopToast : setBottomToast;
-      setToast({ message, action });
+      // The control that was tapped responds first.
+      startTransition(() => setToast({ message, action }));
     },
     [],
   );

@@ -5,6 +5,7 @@ export default {
   close: 'Close',
   closeSearch: 'Close search',
   save: 'Save',
+  saved: 'Saved',
   edit: 'Edit',
   delete: 'Delete',
   remove: 'Remove',
