@@ -24,6 +24,7 @@ const ACCENTS_AND_FORMAT_CHARACTERS = /[\u0300-\u036f\p{Cf}]/gu;
 const DOLLARS_AS_LETTERS = /(?<=[a-z])\$+|(?<!\$)\$+(?=[a-z])/g;
 const INITIAL_WITH_DOT = /\b([a-z])\.(?=[a-z]\b)/g;
 const PLAIN_WORD = /^[A-Za-z0-9]+$/;
+const PUNCTUATED_PLAIN_WORD = /^[([]?([A-Za-z0-9]+)[,.:!?)\]]*$/;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
@@ -50,8 +51,11 @@ const listWords = (text: string, includeJoinedForms: boolean): string[] => {
   const words: string[] = [];
   for (const part of text.split(' ')) {
     // Most words need no folding, which would dominate the time of a catalogue import.
-    if (PLAIN_WORD.test(part)) {
-      words.push(part.toLowerCase());
+    const plainWord = PLAIN_WORD.test(part)
+      ? part
+      : PUNCTUATED_PLAIN_WORD.exec(part)?.[1];
+    if (plainWord) {
+      words.push(plainWord.toLowerCase());
     } else if (part) {
       for (const chunkWords of splitChunks(part)) {
         words.push(...chunkWords);

@@ -62,7 +62,12 @@ export const loadSampleCatalogue = async ({
     const filePath = await writeImportFiles(directory);
     const { stderr } = await promisify(execFile)(
       process.execPath,
-      ['--import', 'tsx', 'backend/src/commands/importCatalogue.ts', filePath],
+      [
+        '--import',
+        './backend/registerTsx.js',
+        'backend/src/commands/importCatalogue.ts',
+        filePath,
+      ],
       {
         cwd: resolveRepositoryPath(),
         env: {

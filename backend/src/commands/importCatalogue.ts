@@ -7,13 +7,11 @@ import { z } from 'zod';
 
 import { runCommand } from '../core/runCommand';
 import type { Database } from '../db/database';
-import { readCsvRecords } from '../services/catalogueImport/csvRecords';
 import type { ImportedRow } from '../services/catalogueImport/importBatch';
 import {
   finishImport,
-  importRows,
-} from '../services/catalogueImport/importRows';
-import { readMusicBrainzRecords } from '../services/catalogueImport/musicBrainzRecords';
+  importBatches,
+} from '../services/catalogueImport/importPipeline';
 import { DATE_ORDERS } from '../services/catalogueImport/releaseDates';
 import { isHttpUrl } from '../services/covers/coverDownloads';
 import { type CoverRequest, storeCovers } from '../services/covers/storeCovers';
@@ -27,11 +25,16 @@ import {
   type ProgressReport,
   startProgressReport,
 } from './support/progressReport';
+import { readBatchesInThread } from './support/readerThread';
 
 const USAGE =
   'Usage: npm run catalogue:import -- [--format csv|musicbrainz] [--source NAME] [--date-order dmy|mdy] FILE... (- is standard input)';
 const CHUNK_BYTE_COUNT = 256 * 1024;
-const READERS = { csv: readCsvRecords, musicbrainz: readMusicBrainzRecords };
+// The extension is `.ts` in the source tree and `.js` in the build.
+const READER_WORKER_URL = new URL(
+  `./support/readerWorker${path.extname(import.meta.filename)}`,
+  import.meta.url,
+);
 
 const optionsSchema = z.object({
   format: z.enum(['csv', 'musicbrainz']).default('csv'),
@@ -81,7 +84,7 @@ const listCoverRequests = (
   file: InputFile,
   rows: ImportedRow[],
 ): CoverRequest[] =>
-  rows.flatMap(({ album, record: { cover } }) =>
+  rows.flatMap(({ album, entry: { cover } }) =>
     cover && !album.cover_key
       ? [
           {
@@ -106,13 +109,18 @@ const importFile = async (
     file.byteCount,
   );
   const excludedCounts = new Map<string, number>();
-  const sourceRows = READERS[options.format](readChunks(file, report), {
-    source: options.source ?? file.name,
-    dateOrder: options['date-order'],
-    onWarning: report.printWarning,
-  });
+  const batches = readBatchesInThread(
+    READER_WORKER_URL,
+    readChunks(file, report),
+    {
+      format: options.format,
+      source: options.source ?? file.name,
+      dateOrder: options['date-order'],
+    },
+    report.printWarning,
+  );
   try {
-    await importRows(db, sourceRows, {
+    await importBatches(db, batches, {
       onSkippedRow: ({ lineNumber, reason, isInvalid }) => {
         report.incrementCounter('skipped');
         if (isInvalid) {

@@ -3,7 +3,7 @@ import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { AppError } from './errors';
 import {
   type ByteChunks,
-  LINE_MAX_LENGTH,
+  LINE_MAX_BYTE_COUNT,
   readTextLines,
   type TextLine,
 } from './textLines';
@@ -53,7 +53,7 @@ const parseLine = (
   if (isTooLong) {
     throw new AppError(
       'payload_too_large',
-      `Line ${lineNumber} exceeds ${LINE_MAX_LENGTH} characters`,
+      `Line ${lineNumber} exceeds ${LINE_MAX_BYTE_COUNT} bytes`,
     );
   }
   // csv-parse cannot combine `rtrim` with `relax_quotes`: it rejects text after a closing quote.

@@ -1,61 +1,87 @@
 import { AppError } from './errors';
 
-export const LINE_MAX_LENGTH = 8_000_000;
-const LINE_BREAK = /\r\n|\n|\r/;
+export const LINE_MAX_BYTE_COUNT = 8_000_000;
+const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
 
-export type ByteChunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+export type ByteChunks = AsyncIterable<Buffer> | Iterable<Buffer>;
 
 export interface TextLine {
   /** Starts at 1. */
   lineNumber: number;
   text: string;
-  /** True if the line exceeds `LINE_MAX_LENGTH`. `text` is then incomplete. */
+  /** True if the line exceeds `LINE_MAX_BYTE_COUNT`. `text` is then empty. */
   isTooLong: boolean;
 }
 
-/** Yields the lines of a UTF-8 file, without its byte-order mark. Throws `invalid_file` for any other bytes. */
+const decoder = new TextDecoder('utf-8', { fatal: true });
+
+const decodeLine = (parts: Buffer[]): string => {
+  try {
+    return decoder.decode(parts.length === 1 ? parts[0] : Buffer.concat(parts));
+  } catch (cause) {
+    throw new AppError(
+      'invalid_file',
+      'The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".',
+      { cause },
+    );
+  }
+};
+
+const listLineBreakOffsets = (chunk: Buffer): number[] => {
+  const offsets: number[] = [];
+  for (const byte of [LINE_FEED, CARRIAGE_RETURN]) {
+    let offset = chunk.indexOf(byte);
+    while (offset !== -1) {
+      offsets.push(offset);
+      offset = chunk.indexOf(byte, offset + 1);
+    }
+  }
+  return offsets.sort((first, second) => first - second);
+};
+
+/**
+ * Yields the lines of a UTF-8 file, without its byte-order mark. Throws `invalid_file` for any other bytes.
+ * Lines are decoded one at a time, because a streaming `TextDecoder` is several times slower.
+ */
 export async function* readTextLines(
   chunks: ByteChunks,
 ): AsyncGenerator<TextLine, void> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  const decodeChunk = (chunk?: Uint8Array): string => {
-    try {
-      return decoder.decode(chunk, { stream: chunk !== undefined });
-    } catch (cause) {
-      throw new AppError(
-        'invalid_file',
-        'The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".',
-        { cause },
-      );
+  const parts: Buffer[] = [];
+  let byteCount = 0;
+  let lineNumber = 0;
+  const appendPart = (part: Buffer): void => {
+    byteCount += part.length;
+    if (byteCount > LINE_MAX_BYTE_COUNT) {
+      parts.length = 0;
+    } else {
+      parts.push(part);
     }
   };
-
-  let lineNumber = 0;
-  let pendingText = '';
   const takeLine = (): TextLine => {
-    const text = pendingText;
-    pendingText = '';
+    const isTooLong = byteCount > LINE_MAX_BYTE_COUNT;
+    byteCount = 0;
     lineNumber += 1;
-    return { lineNumber, text, isTooLong: text.length > LINE_MAX_LENGTH };
+    return { lineNumber, text: decodeLine(parts.splice(0)), isTooLong };
   };
 
-  let previousText = '';
+  let previousByte: number | undefined;
   for await (const chunk of chunks) {
-    const text = decodeChunk(chunk);
-    const isInsideCrLf = previousText.endsWith('\r') && text.startsWith('\n');
-    previousText = text;
-    const parts = text.slice(isInsideCrLf ? 1 : 0).split(LINE_BREAK);
-    for (const [index, part] of parts.entries()) {
-      if (index > 0) {
+    let start = 0;
+    for (const end of listLineBreakOffsets(chunk)) {
+      const isEndOfCrLf =
+        chunk[end] === LINE_FEED &&
+        (chunk[end - 1] ?? previousByte) === CARRIAGE_RETURN;
+      if (!isEndOfCrLf) {
+        appendPart(chunk.subarray(start, end));
         yield takeLine();
       }
-      if (pendingText.length <= LINE_MAX_LENGTH) {
-        pendingText += part;
-      }
+      start = end + 1;
     }
+    appendPart(chunk.subarray(start));
+    previousByte = chunk.at(-1) ?? previousByte;
   }
-  pendingText += decodeChunk();
-  if (pendingText) {
+  if (byteCount > 0) {
     yield takeLine();
   }
 }

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { readCsvRecords } from '../../src/services/catalogueImport/csvRecords';
-import { importRows } from '../../src/services/catalogueImport/importRows';
+import { importBatches } from '../../src/services/catalogueImport/importPipeline';
+import { buildSourceBatches } from '../../src/services/catalogueImport/sourceBatches';
 import { createMember, postLog } from '../support/factories';
 import { createTestApi } from '../support/testApi';
 import { importCsv, runScript } from './importSupport';
@@ -65,7 +66,7 @@ test('repeating an interrupted import makes its albums searchable', async () => 
     onWarning: () => {},
   });
   await expect(
-    importRows(api.db, sourceRows, {
+    importBatches(api.db, buildSourceBatches(sourceRows), {
       onSkippedRow: () => {},
       onImportedRows: () => Promise.reject(new Error('Interrupted')),
     }),

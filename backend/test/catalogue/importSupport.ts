@@ -3,18 +3,19 @@ import { mkdtemp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { readCsvRecords } from '../../src/services/catalogueImport/csvRecords';
-import { importRows } from '../../src/services/catalogueImport/importRows';
+import { importBatches } from '../../src/services/catalogueImport/importPipeline';
 import { readMusicBrainzRecords } from '../../src/services/catalogueImport/musicBrainzRecords';
+import { buildSourceBatches } from '../../src/services/catalogueImport/sourceBatches';
 
 const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../../..');
 
 /** Returns, in line order, each row's outcome or the reason why it was skipped. */
 const collectOutcomes = async (api, sourceRows) => {
   const outcomes = [];
-  await importRows(api.db, sourceRows, {
+  await importBatches(api.db, buildSourceBatches(sourceRows), {
     onSkippedRow: row => (outcomes[row.lineNumber] = row.reason),
     onImportedRows: rows =>
-      rows.forEach(row => (outcomes[row.record.lineNumber] = row.outcome)),
+      rows.forEach(row => (outcomes[row.entry.lineNumber] = row.outcome)),
   });
   return outcomes.filter(Boolean);
 };

@@ -64,7 +64,7 @@ test('each line is loaded or skipped with its reason', async () => {
     'artist-credit is missing',
     'title contains NUL or a lone surrogate',
     'not valid JSON',
-    'longer than 8000000 characters',
+    'longer than 8000000 bytes',
     'added',
   ]);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { finishImport } from '../../src/services/catalogueImport/importRows';
+import { finishImport } from '../../src/services/catalogueImport/importPipeline';
 import { refreshSearchRanks } from '../../src/services/search/searchRanks';
 import { createAlbum } from '../support/albumFactory';
 import { createMember } from '../support/factories';

@@ -10,6 +10,7 @@ import imports from './009-imports';
 import readIndexes from './010-read-indexes';
 import searchTiers from './011-search-tiers';
 import integerIds from './012-integer-ids';
+import catalogueWrites from './013-catalogue-writes';
 
 /** SQL scripts by migration name, applied in name order. A released script is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -25,4 +26,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '010-read-indexes': readIndexes,
   '011-search-tiers': searchTiers,
   '012-integer-ids': integerIds,
+  '013-catalogue-writes': catalogueWrites,
 };

@@ -13,8 +13,8 @@ export type AlbumNameColumns = Pick<
   'artist_name' | 'title' | 'artist_key' | 'title_key' | 'search_text'
 >;
 
-/** A row to save, with the other names by which search finds it. */
-export type WithAliases<Row> = Row & { aliases?: string[] };
+/** An artist to save, with the other names by which search finds them. */
+export type ArtistWithAliases = StoredArtist & { aliases?: string[] };
 
 /** Serializes the transactions that match and create albums, so that no two create the same one. */
 export const lockCatalogue = (
@@ -96,7 +96,7 @@ const saveRows = async (
 /** Inserts or updates `artists` and their search entries. */
 export const saveArtists = async (
   db: Database,
-  artists: WithAliases<StoredArtist>[],
+  artists: ArtistWithAliases[],
   indexEntries: SearchIndexer = saveSearchEntries,
 ): Promise<void> => {
   if (artists.length === 0) {
@@ -118,8 +118,9 @@ export const saveArtists = async (
 /** Inserts or updates `albums` and their search entries. An existing album keeps its cover. */
 export const saveAlbums = async (
   db: Database,
-  albums: WithAliases<StoredAlbum>[],
+  albums: StoredAlbum[],
   indexEntries: SearchIndexer = saveSearchEntries,
+  aliasTextsByAlbum: Map<StoredAlbum, string[]> = new Map(),
 ): Promise<void> => {
   if (albums.length === 0) {
     return;
@@ -130,7 +131,10 @@ export const saveAlbums = async (
     'album_search',
     albums.map(album => ({
       id: album.id,
-      searchText: `${album.search_text} ${buildSearchText(...(album.aliases ?? []))}`,
+      searchText: [
+        album.search_text,
+        ...(aliasTextsByAlbum.get(album) ?? []),
+      ].join(' '),
       popularity: album.popularity,
       isMemberAdded: album.is_member_added,
     })),

@@ -3,11 +3,10 @@ import { sql } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../db/database';
 import {
+  type ArtistWithAliases as Artist,
   lockArtists,
   saveArtists,
-  type StoredArtist,
   UNSAVED_ID,
-  type WithAliases,
 } from '../catalogue/catalogueWrites';
 import { queueSearchEntries } from '../search/searchQueue';
 import {
@@ -18,8 +17,6 @@ import {
 } from './artistLinks';
 import type { ArtistRecord } from './catalogueRecord';
 import { type IdentityIndex, loadIdentityIndex } from './identityIndex';
-
-type Artist = WithAliases<StoredArtist>;
 
 const CREDIT_SEPARATOR = /^(,| (&|\/|\+|and|with|feat\.?|featuring)) /i;
 

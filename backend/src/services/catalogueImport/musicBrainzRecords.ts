@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import {
   type ByteChunks,
-  LINE_MAX_LENGTH,
+  LINE_MAX_BYTE_COUNT,
   readTextLines,
   type TextLine,
 } from '../../core/textLines';
@@ -73,6 +73,9 @@ const releaseSchema = z.object({
     .nullish(),
 });
 type Release = z.infer<typeof releaseSchema>;
+
+const compiledReleaseGroupSchema = z.compile(releaseGroupSchema);
+const compiledReleaseSchema = z.compile(releaseSchema);
 
 const parseEntity = <Entity>(
   schema: z.ZodType<Entity>,
@@ -164,7 +167,7 @@ const parseLine = ({
   isTooLong,
 }: TextLine): CatalogueRecord => {
   if (isTooLong) {
-    throw new SkippedRowError(`longer than ${LINE_MAX_LENGTH} characters`);
+    throw new SkippedRowError(`longer than ${LINE_MAX_BYTE_COUNT} bytes`);
   }
   let json: unknown;
   try {
@@ -173,8 +176,11 @@ const parseLine = ({
     throw new SkippedRowError('not valid JSON');
   }
   return json instanceof Object && 'release-group' in json
-    ? mapRelease(lineNumber, parseEntity(releaseSchema, json))
-    : mapReleaseGroup(lineNumber, parseEntity(releaseGroupSchema, json));
+    ? mapRelease(lineNumber, parseEntity(compiledReleaseSchema, json))
+    : mapReleaseGroup(
+        lineNumber,
+        parseEntity(compiledReleaseGroupSchema, json),
+      );
 };
 
 /** Reads JSON lines of MusicBrainz release groups, releases, or both. */
@@ -182,7 +188,7 @@ export async function* readMusicBrainzRecords(
   chunks: ByteChunks,
 ): AsyncGenerator<SourceRow, void> {
   for await (const line of readTextLines(chunks)) {
-    if (line.text.trim()) {
+    if (line.isTooLong || line.text.trim()) {
       yield catchSkippedRow(line.lineNumber, () => parseLine(line));
     }
   }

@@ -22,7 +22,10 @@ const ALBUM_LOADERS = createRowLoaders<AlbumSearchRow>({
   selectExactIds: values => sql`
     (${selectNamesakeIds(values)} order by popularity desc, id limit ${EXACT_MATCH_LIMIT})
     union all
-    (select id from albums where title_key = ${values.key} order by popularity desc, id limit ${EXACT_MATCH_LIMIT})
+    (
+      select id from albums where hashtext(title_key) = hashtext(${values.key}) and title_key = ${values.key}
+      order by popularity desc, id limit ${EXACT_MATCH_LIMIT}
+    )
     union all
     (
       select album.id from (${selectArtistIdsByName(values.key)}) as artist, lateral (

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { acquireLock } from '../../db/advisoryLock';
-import type { Database } from '../../db/database';
+import type { Database, DatabaseTransaction } from '../../db/database';
 import { buildTokenVector } from './tokens';
 
 export const SEARCH_TABLE_NAMES = ['album_search', 'artist_search'] as const;
@@ -23,13 +23,36 @@ export interface SearchEntry {
   isMemberAdded: boolean;
 }
 
-/** The id stands in for the rank until the next rank refresh, which breaks ties by id. */
-export const getInitialTier = (id: number): number =>
-  CATALOGUE_TIERS[0] + TIER_MAX_RANKS.filter(maxRank => id > maxRank).length;
+/**
+ * The id stands in for the rank until the next rank refresh, which breaks ties by id. Past the popular
+ * tiers, an entry with no weight starts in the last tier, to which the refresh would probably move it.
+ */
+export const getInitialTier = (id: number, weight: number): number => {
+  const tier =
+    CATALOGUE_TIERS[0] + TIER_MAX_RANKS.filter(maxRank => id > maxRank).length;
+  return tier > POPULAR_MAX_TIER && weight === 0 ? LAST_TIER : tier;
+};
 
-/** Serializes the writers of the search tables, which would otherwise deadlock on shared rows. */
-export const lockSearchIndex = (db: Database): Promise<void> =>
-  acquireLock(db, 'search_index');
+/** Serializes the writers of a table, which would otherwise deadlock on shared rows. Lock `search_words` first. */
+export const lockSearchTable = (
+  db: Database,
+  tableName: SearchTableName | 'search_words',
+): Promise<void> => acquireLock(db, tableName);
+
+/** Runs a bulk write to the search tables. A crash can lose its commit, so a later run must redo the work. */
+export const runIndexTransaction = <Result>(
+  db: Database,
+  callback: (transaction: DatabaseTransaction) => Promise<Result>,
+): Promise<Result> =>
+  db.transaction().execute(async transaction => {
+    // A longer pending list is merged less often, and each merge rewrites much of its index.
+    await sql`
+      set local gin_pending_list_limit = '16MB';
+      set local work_mem = '32MB';
+      set local synchronous_commit = off
+    `.execute(transaction);
+    return callback(transaction);
+  });
 
 /** Moves new entries into the GIN indexes proper. Until then, every search scans them sequentially. */
 export const mergePendingLists = async (db: Database): Promise<void> => {
@@ -48,25 +71,45 @@ export type SearchIndexer = (
   entries: SearchEntry[],
 ) => Promise<void>;
 
-/** An entry that is already indexed also keeps its earlier tokens. */
-export const saveSearchEntries: SearchIndexer = async (
-  db,
-  tableName,
-  entries,
-) => {
+/** Returns the dictionary words of `entries` that `seenWords` lacks, and adds them to it. */
+const takeUnseenWords = (
+  entries: SearchEntry[],
+  seenWords: Set<string>,
+): string[] => {
+  const words: string[] = [];
+  for (const { searchText } of entries) {
+    for (const word of searchText.split(' ')) {
+      if (!seenWords.has(word) && DICTIONARY_WORD.test(word)) {
+        seenWords.add(word);
+        words.push(word);
+      }
+    }
+  }
+  return words;
+};
+
+/**
+ * An entry that is already indexed also keeps its earlier tokens. A series of calls that ends
+ * at its first failure can share `seenWords`, so that each word goes to the dictionary once.
+ */
+export const saveSearchEntries = async (
+  db: Database,
+  tableName: SearchTableName,
+  entries: SearchEntry[],
+  seenWords: Set<string> = new Set(),
+): Promise<void> => {
   const rows = entries.map(entry => ({
     id: entry.id,
     weight: entry.popularity,
     tier: entry.isMemberAdded
       ? MEMBER_ADDED_TIER
-      : getInitialTier(Number(entry.id)),
+      : getInitialTier(Number(entry.id), entry.popularity),
     tokens: buildTokenVector(entry.searchText),
   }));
-  const words = [
-    ...new Set(entries.flatMap(entry => entry.searchText.split(' '))),
-  ].filter(word => DICTIONARY_WORD.test(word));
+  const words = takeUnseenWords(entries, seenWords);
   const table = sql.table(tableName);
-  await lockSearchIndex(db);
+  await lockSearchTable(db, 'search_words');
+  await lockSearchTable(db, tableName);
   await sql`
     with added_words as (
       insert into search_words select string_to_table(${words.join(' ')}, ' ') collate "C" order by 1

@@ -3,13 +3,14 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import {
   mergePendingLists,
+  runIndexTransaction,
   saveSearchEntries,
   type SearchEntry,
   type SearchIndexer,
   type SearchTableName,
 } from './searchIndex';
 
-const QUEUE_ROWS_PER_TRANSACTION = 4;
+const MAX_SEEN_WORD_COUNT = 250_000;
 
 /** Queues `entries` in the transaction `db`, so that an import can index them on another connection. */
 export const queueSearchEntries: SearchIndexer = async (
@@ -22,36 +23,47 @@ export const queueSearchEntries: SearchIndexer = async (
   `.execute(db);
 };
 
-/** Indexes the oldest rows of the queue, and returns their count. */
-const indexOldestEntries = (db: Database): Promise<number> =>
-  db.transaction().execute(async transaction => {
-    // A longer pending list is merged less often, and each merge rewrites much of its index.
-    // A commit that a crash loses leaves its rows in the queue.
-    await sql`
-      set local gin_pending_list_limit = '16MB';
-      set local work_mem = '32MB';
-      set local synchronous_commit = off
-    `.execute(transaction);
-    const { rows } = await sql<{
-      table_name: SearchTableName;
-      entries: SearchEntry[];
-    }>`
-      delete from search_queue where id = any(array(
-        select id from search_queue order by id limit ${QUEUE_ROWS_PER_TRANSACTION} for update
-      ))
+/**
+ * Returns a function that indexes the oldest row of the queue that no other transaction has taken,
+ * and resolves to false if there is none. It must not be called again after a failure.
+ */
+export const createQueueIndexer = (db: Database): (() => Promise<boolean>) => {
+  const seenWords = new Set<string>();
+  return () =>
+    runIndexTransaction(db, async transaction => {
+      const {
+        rows: [row],
+      } = await sql<{
+        table_name: SearchTableName;
+        entries: SearchEntry[];
+      }>`
+      delete from search_queue where id = (
+        select id from search_queue order by id limit 1 for update skip locked
+      )
       returning table_name, entries
     `.execute(transaction);
-    for (const row of rows) {
-      await saveSearchEntries(transaction, row.table_name, row.entries);
-    }
-    return rows.length;
-  });
+      if (!row) {
+        return false;
+      }
+      if (seenWords.size > MAX_SEEN_WORD_COUNT) {
+        seenWords.clear();
+      }
+      await saveSearchEntries(
+        transaction,
+        row.table_name,
+        row.entries,
+        seenWords,
+      );
+      return true;
+    });
+};
 
 export const indexQueuedEntries = async (db: Database): Promise<void> => {
-  let rowCount: number;
+  const indexNextRow = createQueueIndexer(db);
+  let hasIndexed: boolean;
   do {
-    rowCount = await indexOldestEntries(db);
-  } while (rowCount === QUEUE_ROWS_PER_TRANSACTION);
+    hasIndexed = await indexNextRow();
+  } while (hasIndexed);
 };
 
 /** Does the indexing that an interrupted import left undone. */

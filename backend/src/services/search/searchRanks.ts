@@ -5,9 +5,9 @@ import { forEachRowBatch } from '../../db/rowBatches';
 import {
   CATALOGUE_TIERS,
   LAST_TIER,
-  lockSearchIndex,
+  lockSearchTable,
   mergePendingLists,
-  SEARCH_TABLE_NAMES,
+  runIndexTransaction,
   type SearchTableName,
   TIER_MAX_RANKS,
 } from './searchIndex';
@@ -35,8 +35,8 @@ const updateEntries = (
     sql`${changesQuery} order by id`,
     UPDATE_BATCH_SIZE,
     changes =>
-      db.transaction().execute(async transaction => {
-        await lockSearchIndex(transaction);
+      runIndexTransaction(db, async transaction => {
+        await lockSearchTable(transaction, tableName);
         await sql`
           update ${table} as entry set ${column} = changes.${column}
           from json_populate_recordset(null::${table}, ${JSON.stringify(changes)}) as changes
@@ -66,18 +66,16 @@ const selectTierChanges = (tableName: SearchTableName): RawBuilder<unknown> => {
   `;
 };
 
-const refreshTiers = async (db: Database): Promise<void> => {
-  for (const tableName of SEARCH_TABLE_NAMES) {
-    await updateEntries(db, tableName, 'tier', selectTierChanges(tableName));
-  }
-  await mergePendingLists(db);
-};
+const refreshTiers = (
+  db: Database,
+  tableName: SearchTableName,
+): Promise<void> =>
+  updateEntries(db, tableName, 'tier', selectTierChanges(tableName));
 
 const sumWeights = (weight: RawBuilder<number>): RawBuilder<number> =>
   sql`least(sum(${weight}), ${sql.lit(MAX_WEIGHT)})::int`;
 
-/** Applies the popularity that an import stored. It reads no ratings, so it only raises weights. */
-export const rankImportedEntries = async (db: Database): Promise<void> => {
+const rankImportedArtists = async (db: Database): Promise<void> => {
   await updateEntries(
     db,
     'artist_search',
@@ -90,7 +88,16 @@ export const rankImportedEntries = async (db: Database): Promise<void> => {
       where totals.weight > artist_search.weight
     `,
   );
-  await refreshTiers(db);
+  await refreshTiers(db, 'artist_search');
+};
+
+/** Applies the popularity that an import stored. It reads no ratings, so it only raises weights. */
+export const rankImportedEntries = async (db: Database): Promise<void> => {
+  await Promise.all([
+    refreshTiers(db, 'album_search'),
+    rankImportedArtists(db),
+  ]);
+  await mergePendingLists(db);
 };
 
 /** Recomputes the weight and tier of every album and artist from popularity and ratings. */
@@ -117,5 +124,7 @@ export const refreshSearchRanks = async (db: Database): Promise<void> => {
       where totals.weight <> artist_search.weight
     `,
   );
-  await refreshTiers(db);
+  await refreshTiers(db, 'album_search');
+  await refreshTiers(db, 'artist_search');
+  await mergePendingLists(db);
 };

@@ -1,30 +1,21 @@
 import { PassThrough, Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { refreshAlbumCounts } from '../artists/artistDetails';
-import { indexQueuedEntries } from '../search/searchQueue';
+import { createQueueIndexer, indexQueuedEntries } from '../search/searchQueue';
 import { rankImportedEntries } from '../search/searchRanks';
 import { saveArtistRecords } from './artistMatching';
-import {
-  isSkippedRow,
-  type SkippedRow,
-  type SourceRow,
-} from './catalogueRecord';
-import {
-  type BatchEntry,
-  buildDraft,
-  importBatch,
-  type ImportedRow,
-} from './importBatch';
+import { isSkippedRow, type SkippedRow } from './catalogueRecord';
+import { importBatch, type ImportedRow } from './importBatch';
+import type { BatchEntry, SourceBatch } from './sourceBatches';
 
-const BATCH_SIZE = 500;
 /** In batches. It lets albums be saved while indexing merges a GIN pending list. */
-const INDEXING_BUFFER_SIZE = 25;
-const EVENT_LOOP_YIELD_INTERVAL = 20;
+const INDEXING_BUFFER_SIZE = 50;
+/** One connection builds a batch's tokens while the other writes its own. */
+const INDEXING_CONCURRENCY = 2;
 
 export interface ImportListener {
   onSkippedRow(row: SkippedRow): void;
@@ -45,44 +36,25 @@ const runBatchTransaction = <Result>(
     return callback(transaction);
   });
 
-/**
- * Imports `rows` in batches. Four stages run at once, each on its own batch: reading, saving
- * artists, saving albums and indexing.
- */
-export const importRows = async (
+/** Three stages run at once, each on its own batch: saving artists, saving albums and indexing. */
+export const importBatches = async (
   db: Database,
-  rows: AsyncIterable<SourceRow>,
+  batches: AsyncIterable<SourceBatch>,
   listener: ImportListener,
 ): Promise<void> => {
-  async function* readBatches(): AsyncGenerator<BatchEntry[], void> {
-    const entries: BatchEntry[] = [];
-    for await (const row of rows) {
-      if (isSkippedRow(row)) {
-        listener.onSkippedRow(row);
-        continue;
-      }
-      entries.push({ record: row, draft: buildDraft(row) });
-      if (entries.length === BATCH_SIZE) {
-        yield entries.splice(0);
-      } else if (entries.length % EVENT_LOOP_YIELD_INTERVAL === 0) {
-        // Lets the batch that is being written send its next statement.
-        await setImmediate();
-      }
-    }
-    yield entries;
-  }
-
-  const saveBatchArtists = async (
-    entries: BatchEntry[],
-  ): Promise<BatchEntry[]> => {
+  const saveBatchArtists = async ({
+    entries,
+    skippedRows,
+  }: SourceBatch): Promise<BatchEntry[]> => {
+    skippedRows.forEach(listener.onSkippedRow);
     const artistIds = await runBatchTransaction(db, transaction =>
       saveArtistRecords(
         transaction,
-        entries.map(entry => entry.record.artist),
+        entries.map(entry => entry.artist),
       ),
     );
-    for (const { draft, record } of entries) {
-      draft.artist_id = artistIds.get(record.artist)!;
+    for (const { draft, artist } of entries) {
+      draft.artist_id = artistIds.get(artist)!;
     }
     return entries;
   };
@@ -98,12 +70,24 @@ export const importRows = async (
     return results.length;
   };
 
+  const indexNextRow = createQueueIndexer(db);
+  // A batch queues up to two rows: its artists and its albums.
+  const indexBatch = async (): Promise<void> => {
+    await indexNextRow();
+    await indexNextRow();
+  };
+
   await pipeline(
-    Readable.from(readBatches()).map(saveBatchArtists).map(saveBatchAlbums),
+    Readable.from(batches, { highWaterMark: 1 })
+      .map(saveBatchArtists)
+      .map(saveBatchAlbums),
     new PassThrough({ objectMode: true, highWaterMark: INDEXING_BUFFER_SIZE }),
     savedBatches =>
-      Readable.from(savedBatches).forEach(() => indexQueuedEntries(db)),
+      Readable.from(savedBatches).forEach(indexBatch, {
+        concurrency: INDEXING_CONCURRENCY,
+      }),
   );
+  await indexQueuedEntries(db);
 };
 
 /** Updates planner statistics, search ranks and album counts. Call it once, after the last file. */

@@ -1,0 +1,82 @@
+import { buildSearchText } from '@fullspin/contract/searchText';
+
+import {
+  buildAlbumNameColumns,
+  type StoredAlbum,
+  UNSAVED_ID,
+} from '../catalogue/catalogueWrites';
+import {
+  type CatalogueRecord,
+  isSkippedRow,
+  type SkippedRow,
+  type SourceRow,
+} from './catalogueRecord';
+
+const BATCH_SIZE = 500;
+const INDEXED_ALIAS_MAX_COUNT = 12;
+
+export interface BatchEntry extends Pick<
+  CatalogueRecord,
+  'lineNumber' | 'externalId' | 'artist' | 'cover' | 'isEdition'
+> {
+  /** The album that the record adds if it matches none. */
+  draft: StoredAlbum;
+  /** The search text of the album's and its artist's other names. */
+  aliasText: string;
+}
+
+export interface SourceBatch {
+  entries: BatchEntry[];
+  skippedRows: SkippedRow[];
+}
+
+const listAlbumAliases = ({
+  artist,
+  artistCredit,
+  titleAliases,
+}: CatalogueRecord): string[] =>
+  [...new Set([...titleAliases, artist.name, ...artist.aliases])]
+    .filter(alias => alias !== artistCredit)
+    .slice(0, INDEXED_ALIAS_MAX_COUNT);
+
+const buildEntry = (record: CatalogueRecord): BatchEntry => ({
+  lineNumber: record.lineNumber,
+  externalId: record.externalId,
+  artist: record.artist,
+  cover: record.cover,
+  isEdition: record.isEdition,
+  draft: {
+    id: UNSAVED_ID,
+    artist_id: UNSAVED_ID,
+    release_date: record.releaseDate,
+    genre: record.genre,
+    track_count: record.trackCount,
+    popularity: record.popularity,
+    cover_key: null,
+    is_member_added: false,
+    source: record.source,
+    ...buildAlbumNameColumns(record.artistCredit, record.title),
+  },
+  aliasText: buildSearchText(...listAlbumAliases(record)),
+});
+
+/** Groups `rows` into batches, and does the part of their import that needs no database. */
+export async function* buildSourceBatches(
+  rows: AsyncIterable<SourceRow>,
+): AsyncGenerator<SourceBatch, void> {
+  let batch: SourceBatch = { entries: [], skippedRows: [] };
+  for await (const row of rows) {
+    if (isSkippedRow(row)) {
+      batch.skippedRows.push(row);
+    } else {
+      batch.entries.push(buildEntry(row));
+    }
+    if (
+      Math.max(batch.entries.length, batch.skippedRows.length) === BATCH_SIZE
+    ) {
+      yield batch;
+      batch = { entries: [], skippedRows: [] };
+    }
+  }
+  yield batch;
+}
