@@ -80,7 +80,7 @@ export const selectCandidates = (
     where user_id = any(${selectFriendIds(viewerId)}) and stars >= ${FRIEND_MIN_STARS}
     group by album_id
   ), leaders as (
-    select * from (select * from counts order by friend_rating_count desc) as sorted
+    select * from (select * from counts order by friend_rating_count desc, album_id) as sorted
     where ${isRecommendable(viewerId, genres, 'sorted.album_id')}
     order by friend_rating_count desc fetch first ${RECOMMENDATION_LIMIT} rows with ties
   ), cutoff as (

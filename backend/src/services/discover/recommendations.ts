@@ -30,13 +30,18 @@ export const listRecommendations = async (
   const listedIds = decodeCursor(cursor, cursorSchema) ?? [];
   const genres = await getFavouriteGenres(db, viewerId);
   const score = sql`case when exists ${selectFollowees(viewerId)} then ${RECOMMENDATION_SCORE} end`;
+  // Only these need their row of `albums`.
+  const finalists = sql<{ album_id: string; friend_rating_count: number }>`(
+    select album_id, friend_rating_count, ${score} as score, coalesce(rating_count, 0) as rating_count
+    from ${selectCandidates(viewerId, genres)} as candidates left join album_totals using (album_id)
+    order by score desc, rating_count desc fetch first ${RECOMMENDATION_LIMIT} rows with ties
+  )`;
   const rows = await db
-    .selectFrom(selectCandidates(viewerId, genres).as('candidates'))
-    .innerJoin('albums', 'albums.id', 'candidates.album_id')
-    .leftJoin('album_totals', 'album_totals.album_id', 'albums.id')
+    .selectFrom(finalists.as('finalists'))
+    .innerJoin('albums', 'albums.id', 'finalists.album_id')
     .select([...ALBUM_COLUMNS, 'friend_rating_count'])
-    .orderBy(score, 'desc')
-    .orderBy(sql`coalesce(rating_count, 0)`, 'desc')
+    .orderBy(sql`score`, 'desc')
+    .orderBy(sql`rating_count`, 'desc')
     .orderBy('popularity', 'desc')
     .orderBy('albums.id')
     .limit(RECOMMENDATION_LIMIT)

@@ -4,7 +4,7 @@ import type { Database } from '../../db/database';
 import { CATALOGUE_TIERS } from './searchIndex';
 import { buildWordQuery } from './tokens';
 
-/** A word is common if this many albums of the first tier match it. */
+/** A word is common if this many albums of the first tier match it as a prefix. */
 const COMMON_MATCH_COUNT = 10;
 
 export interface WordUsage {
@@ -18,7 +18,7 @@ export const loadWordUsages = async (
   db: Database,
   words: string[],
 ): Promise<WordUsage[]> => {
-  const wordQueries = words.map(word => buildWordQuery(word, 'whole'));
+  const wordQueries = words.map(word => buildWordQuery(word, 'prefix'));
   const { rows } = await sql<WordUsage>`
     select word,
       (select true from search_words where word = input.word) is not null as is_known,

@@ -6,7 +6,11 @@ import type { ParsedQuery } from './parsedQuery';
 import { DICTIONARY_WORD } from './searchIndex';
 import { isWithinOneEdit, listEdits, listSplits } from './spelling';
 import { buildWordQuery, joinWithAnd, joinWithOr } from './tokens';
-import { createTokenSearch, type TokenSearch } from './tokenSearch';
+import {
+  createTokenSearch,
+  isLikelyCommon,
+  type TokenSearch,
+} from './tokenSearch';
 
 const YEAR = /^(19|20)\d\d$/;
 const CORRECTABLE_MIN_LENGTH = 3;
@@ -77,6 +81,9 @@ export const buildCorrectedSearch = async (
   return createTokenSearch(
     alternatives.map(({ word, corrections }) => ({
       word,
+      isRare:
+        !isLikelyCommon(word) &&
+        usages.some(usage => usage.word === word && !usage.is_common),
       tokenQuery: joinWithOr([
         buildWordQuery(word, 'prefix'),
         ...corrections

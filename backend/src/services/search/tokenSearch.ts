@@ -9,6 +9,8 @@ const SHORT_WORD = /^[a-z0-9]{1,4}$/;
 export interface WordQuery {
   word: string;
   tokenQuery: string;
+  /** True if few albums are known to have the word. */
+  isRare?: boolean;
 }
 
 /**
@@ -35,21 +37,22 @@ export const createTokenSearch = (
   wordQueries: WordQuery[],
   readsLastTier: boolean,
 ): TokenSearch => {
-  const tokenQueries = wordQueries
+  // Two rare words leave so few rows that filtering them is faster than reading the other words' index entries.
+  const rareQueries = wordQueries.filter(wordQuery => wordQuery.isRare);
+  const indexedQueries = rareQueries.length >= 2 ? rareQueries : wordQueries;
+  const [leadQuery = '', ...otherQueries] = indexedQueries
     .toSorted(
       (first, second) =>
         estimateRarity(second.word) - estimateRarity(first.word),
     )
-    .map(wordQuery => wordQuery.tokenQuery);
-  const [leadQuery = '', ...otherQueries] = tokenQueries;
-  return {
-    tokenQuery: joinWithAnd(tokenQueries),
-    leadQuery,
     // GIN reads all matches of a prefix scan, however rare the other words are.
-    otherQuery:
-      otherQueries.length > 0
-        ? removePrefixScans(joinWithAnd(otherQueries))
-        : leadQuery,
+    .map(({ tokenQuery, isRare }, index) =>
+      index === 0 || isRare ? tokenQuery : removePrefixScans(tokenQuery),
+    );
+  return {
+    tokenQuery: joinWithAnd(wordQueries.map(wordQuery => wordQuery.tokenQuery)),
+    leadQuery,
+    otherQuery: otherQueries.length > 0 ? joinWithAnd(otherQueries) : leadQuery,
     readsLastTier,
   };
 };
