@@ -54,10 +54,8 @@ const createProject = platform => {
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
-      // The worklets plugin cannot process the CommonJS builds of these two.
+      // The worklets plugin cannot process its CommonJS build.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       // Jest has no XMLHttpRequest. The Node build of axios reaches the test API.
       '^axios$': require.resolve('axios'),
     },

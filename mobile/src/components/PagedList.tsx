@@ -73,7 +73,7 @@ const PagedList = <Item,>({
 
   const hasPainted = useHasPainted();
   const hasPaintedViewport = useHasPainted(hasPainted);
-  const isTruncated = !hasPainted && items.length > firstFrameItemCount;
+  const isTruncated = !hasPainted && items.length >= firstFrameItemCount;
 
   const renderFooter = (): ReactNode => {
     if (isTruncated) {

@@ -13,6 +13,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 
+import DeferredContent from '../components/DeferredContent';
 import OptionRow from '../components/OptionRow';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
@@ -79,63 +80,65 @@ const SettingsScreen = (): ReactElement => {
         >
           <PrivateAccountSwitch />
         </SettingsSection>
-        <SettingsSection
-          title={t('settings.dataSection')}
-          rows={[
-            {
-              icon: Download,
-              label: t('settings.importHistory'),
-              onPress: () => navigate('HistoryImport'),
-            },
-            {
-              icon: Share,
-              label: t('settings.exportData'),
-              onPress: exportData,
-              opensScreen: false,
-              isBusy: isExporting,
-            },
-          ]}
-        />
-        <SettingsSection
-          title={t('settings.appSection')}
-          rows={[
-            {
-              icon: Languages,
-              label: t('settings.language'),
-              onPress: () => navigate('Language'),
-            },
-            {
-              icon: HeartHandshake,
-              label: t('settings.promise'),
-              onPress: () => navigate('PrivacyPromise'),
-            },
-          ]}
-        >
-          {isModerator && (
-            <OptionRow
-              opensScreen
-              icon={Shield}
-              label={t('settings.moderation')}
-              onPress={() => navigate('Moderation')}
-            />
-          )}
-        </SettingsSection>
-        <SettingsSection
-          rows={[
-            {
-              icon: LogOut,
-              label: t('settings.signOut'),
-              onPress: confirmSignOut,
-              opensScreen: false,
-            },
-            {
-              icon: Trash,
-              label: t('settings.deleteAccount'),
-              onPress: () => navigate('DeleteAccount'),
-              isDestructive: true,
-            },
-          ]}
-        />
+        <DeferredContent>
+          <SettingsSection
+            title={t('settings.dataSection')}
+            rows={[
+              {
+                icon: Download,
+                label: t('settings.importHistory'),
+                onPress: () => navigate('HistoryImport'),
+              },
+              {
+                icon: Share,
+                label: t('settings.exportData'),
+                onPress: exportData,
+                opensScreen: false,
+                isBusy: isExporting,
+              },
+            ]}
+          />
+          <SettingsSection
+            title={t('settings.appSection')}
+            rows={[
+              {
+                icon: Languages,
+                label: t('settings.language'),
+                onPress: () => navigate('Language'),
+              },
+              {
+                icon: HeartHandshake,
+                label: t('settings.promise'),
+                onPress: () => navigate('PrivacyPromise'),
+              },
+            ]}
+          >
+            {isModerator && (
+              <OptionRow
+                opensScreen
+                icon={Shield}
+                label={t('settings.moderation')}
+                onPress={() => navigate('Moderation')}
+              />
+            )}
+          </SettingsSection>
+          <SettingsSection
+            rows={[
+              {
+                icon: LogOut,
+                label: t('settings.signOut'),
+                onPress: confirmSignOut,
+                opensScreen: false,
+              },
+              {
+                icon: Trash,
+                label: t('settings.deleteAccount'),
+                onPress: () => navigate('DeleteAccount'),
+                isDestructive: true,
+              },
+            ]}
+          />
+        </DeferredContent>
       </ScrollContent>
     </Screen>
   );

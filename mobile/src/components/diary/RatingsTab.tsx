@@ -55,6 +55,7 @@ const RatingsTab = ({ filter, onChangeFilter }: Props): ReactElement => {
       )}
       <PagedList
         key={JSON.stringify([filter, isGrid])}
+        testID="diary-ratings"
         resource={resource}
         items={ratings}
         keyExtractor={getRatingKey}

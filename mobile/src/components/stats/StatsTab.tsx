@@ -8,6 +8,7 @@ import { useResource } from '../../hooks/useResource';
 import { useTranslation } from '../../hooks/useTranslation';
 import { diaryApi } from '../../redux/api/diary';
 import AppText from '../AppText';
+import DeferredContent from '../DeferredContent';
 import DiaryEmptyState from '../diary/DiaryEmptyState';
 import DiaryFigures from '../diary/DiaryFigures';
 import PagedList from '../PagedList';
@@ -55,13 +56,15 @@ const StatsTab = ({ year }: Props): ReactElement => {
             </AppText>
           )}
           {stats.totals.listenCount > 0 && <ListenCharts stats={stats} />}
-          <TasteCharts
-            stats={stats}
-            countField={year === null ? 'albumCount' : 'listenCount'}
-          />
-          {stats.highestRated.length > 0 && (
-            <HighestRated albums={stats.highestRated} />
-          )}
+          <DeferredContent>
+            <TasteCharts
+              stats={stats}
+              countField={year === null ? 'albumCount' : 'listenCount'}
+            />
+            {stats.highestRated.length > 0 && (
+              <HighestRated albums={stats.highestRated} />
+            )}
+          </DeferredContent>
         </>
       )}
       emptyState={
