@@ -12,6 +12,7 @@ test.each([
   ['What’s Going On', ['whats', 'going', 'on']],
   ['R.E.M.', ['rem']],
   ['Vol.2', ['vol', '2']],
+  ['Help! (Live) [1965]', ['help', 'live', '1965']],
   ['Joey Bada$$', ['joey', 'badass']],
   ['$uicideboy$ $$$', ['suicideboys', '$$$']],
   ['!!!', ['!!!']],

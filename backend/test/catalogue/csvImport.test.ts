@@ -48,6 +48,13 @@ test('the command fails if standard input has no header', async () => {
   expect(result.stderr).toContain('columns artist and title');
 });
 
+test('the command fails if its file cannot be read', async () => {
+  const result = await runScript(api, 'catalogue:import', ['.']);
+
+  expect(result.exitCode).toBe(1);
+  expect(result.stderr).toContain('EISDIR');
+});
+
 test('a repeated import changes nothing, even with duplicate rows', async () => {
   const lines = [
     'artist,title,genres',

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { finishImport } from '../../src/services/catalogueImport/importPipeline';
@@ -98,3 +99,29 @@ test.each([
     expect(await searchIds(api.guest, query)).toEqual([album.id]);
   },
 );
+
+test('a corrected search with two rare words still requires its common word', async () => {
+  const artistName = 'Quillon Marbrook';
+  const album = await createAlbum(api, { artistName, title: 'Debut' });
+  await createAlbum(api, { artistName, title: 'Farewell' });
+
+  expect(await searchIds(api.guest, 'quillon marbrok debut')).toEqual([
+    album.id,
+  ]);
+});
+
+test('an import promotes a popular artist who started in the last tier', async () => {
+  await sql`select setval('artists_id_seq', 50000)`.execute(api.db);
+  await importCsv(api, ['artist,title,popularity', 'Latecomer,Arrival,900']);
+  expect(await getEntry('artist_search', '50001')).toEqual({
+    tier: 2,
+    weight: 0,
+  });
+
+  await finishImport(api.db);
+
+  expect(await getEntry('artist_search', '50001')).toEqual({
+    tier: -1,
+    weight: 900,
+  });
+});

@@ -11,7 +11,7 @@ import type { ArtistStarsSelector } from '../../redux/artistStars';
 import AppText from '../AppText';
 import Button from '../Button';
 import SectionTitle from '../SectionTitle';
-import DiscographyProgress from './DiscographyProgress';
+import OwnProgress from './OwnProgress';
 
 interface Props {
   artist: ArtistDetails;
@@ -40,10 +40,7 @@ const ArtistHeader = ({ artist, selectStars }: Props): ReactElement => {
     <>
       {heading}
       <View style={styles.summary}>
-        <DiscographyProgress
-          albumCount={artist.albumCount}
-          selectStars={selectStars}
-        />
+        <OwnProgress albumCount={artist.albumCount} selectStars={selectStars} />
         <Button
           label={t('artist.createTierList')}
           icon={Rows3}

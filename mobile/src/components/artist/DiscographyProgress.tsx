@@ -1,28 +1,26 @@
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
-import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { ArtistStarsSelector } from '../../redux/artistStars';
 import { sumBy } from '../../utils/sumBy';
 import AppText from '../AppText';
 import ProgressBar from '../ProgressBar';
 
 interface Props {
   albumCount: number;
-  selectStars: ArtistStarsSelector;
+  starsByAlbumId: Record<string, number>;
 }
 
 const DiscographyProgress = ({
   albumCount,
-  selectStars,
+  starsByAlbumId,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { formatAverage } = useFormatters();
-  const starValues = Object.values(useAppSelector(selectStars));
+  const starValues = Object.values(starsByAlbumId);
   const ratedCount = starValues.length;
   const progressText = t('artist.progress', { ratedCount, albumCount });
   const average = formatAverage(
@@ -57,7 +55,7 @@ const DiscographyProgress = ({
   );
 };
 
-export default DiscographyProgress;
+export default memo(DiscographyProgress);
 
 const styles = StyleSheet.create({
   card: {

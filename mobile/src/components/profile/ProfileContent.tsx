@@ -53,6 +53,7 @@ const ProfileContent = ({ user, refetchUser }: Props): ReactElement => {
       resource={{ ...resource, refetch: refetchAll }}
       items={items}
       keyExtractor={item => item.id}
+      firstFrameItemCount={0}
       numColumns={GRID_COLUMN_COUNT}
       overrideItemLayout={setColumnSpan}
       renderItem={renderItem}
