@@ -46,16 +46,19 @@ const parseValues = (text: string, options: Options): string[] | null => {
   }
 };
 
-const parseLine = (
-  { lineNumber, text, isTooLong }: TextLine,
-  delimiter: string,
-): CsvRecord => {
+const assertLineLength = ({ lineNumber, isTooLong }: TextLine): void => {
   if (isTooLong) {
     throw new AppError(
       'payload_too_large',
       `Line ${lineNumber} exceeds ${LINE_MAX_BYTE_COUNT} bytes`,
     );
   }
+};
+
+const parseLine = (
+  { lineNumber, text }: TextLine,
+  delimiter: string,
+): CsvRecord => {
   // csv-parse cannot combine `rtrim` with `relax_quotes`: it rejects text after a closing quote.
   const values = text.includes('"')
     ? (parseValues(text, { delimiter, rtrim: true }) ??
@@ -82,6 +85,7 @@ async function* readRecords(
     takePendingLines().map(line => parseLine(line, delimiter));
 
   for await (const line of lines) {
+    assertLineLength(line);
     const [firstLine] = pendingLines;
     const isUnpaired = hasUnpairedQuote(line.text);
     if (!firstLine && !isUnpaired) {
@@ -161,6 +165,7 @@ export const readCsvTable = async (
     if (!line) {
       break;
     }
+    assertLineLength(line);
     for (const delimiter of DELIMITERS) {
       const { values } = parseLine(line, delimiter);
       const columnNames = (values ?? []).map(normalizeColumnName);

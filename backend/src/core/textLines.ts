@@ -16,13 +16,13 @@ export interface TextLine {
 
 const decoder = new TextDecoder('utf-8', { fatal: true });
 
-const decodeLine = (parts: Buffer[]): string => {
+const decodeLine = (bytes: Buffer, lineNumber: number): string => {
   try {
-    return decoder.decode(parts.length === 1 ? parts[0] : Buffer.concat(parts));
+    return decoder.decode(bytes);
   } catch (cause) {
     throw new AppError(
       'invalid_file',
-      'The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".',
+      `Line ${lineNumber} is not UTF-8 text. Save a spreadsheet as "CSV UTF-8", and unpack an archive first.`,
       { cause },
     );
   }
@@ -47,22 +47,20 @@ const listLineBreakOffsets = (chunk: Buffer): number[] => {
 export async function* readTextLines(
   chunks: ByteChunks,
 ): AsyncGenerator<TextLine, void> {
-  const parts: Buffer[] = [];
+  const lineBuffer = Buffer.allocUnsafeSlow(LINE_MAX_BYTE_COUNT);
   let byteCount = 0;
   let lineNumber = 0;
   const appendPart = (part: Buffer): void => {
+    // Bytes past the end of `lineBuffer` are only counted.
+    part.copy(lineBuffer, byteCount);
     byteCount += part.length;
-    if (byteCount > LINE_MAX_BYTE_COUNT) {
-      parts.length = 0;
-    } else {
-      parts.push(part);
-    }
   };
   const takeLine = (): TextLine => {
     const isTooLong = byteCount > LINE_MAX_BYTE_COUNT;
+    const bytes = lineBuffer.subarray(0, isTooLong ? 0 : byteCount);
     byteCount = 0;
     lineNumber += 1;
-    return { lineNumber, text: decodeLine(parts.splice(0)), isTooLong };
+    return { lineNumber, text: decodeLine(bytes, lineNumber), isTooLong };
   };
 
   let previousByte: number | undefined;

@@ -47,6 +47,10 @@ test('the command reads release groups from standard input', async () => {
   ]);
 });
 
+test('an empty input is an error', async () => {
+  await expect(importMusicBrainz(api, [])).rejects.toThrow('empty');
+});
+
 test('each line is loaded or skipped with its reason', async () => {
   const outcomes = await importMusicBrainz(api, [
     buildReleaseGroup('One', { 'primary-type': 'Single' }),

@@ -81,3 +81,9 @@ test.each(['latin1', 'utf16le'])('a %s file is refused', async encoding => {
 test('a file without the header gives no table', async () => {
   expect(await readCsvTable([Buffer.from('a,b\n1,2')], isHeader)).toBeNull();
 });
+
+test('an overlong line inside a quoted cell is refused', async () => {
+  const text = `artist,title\nLow,"start\n${'x'.repeat(8_000_001)}\nend"`;
+
+  await expect(readText(text)).rejects.toThrow('Line 3 exceeds');
+});

@@ -1,5 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { type AlbumHistory, selectAlbumHistory } from '../redux/albumHistory';
 import { albumsApi } from '../redux/api/albums';
@@ -13,7 +13,8 @@ import { useHasPainted } from './useHasPainted';
 /** Returns what the device knows at once, and the server's answer when it arrives. A guest's history is empty. */
 export const useAlbumHistory = (albumId: string): AlbumHistory => {
   const isMember = useAppSelector(selectIsMember);
-  const hasPainted = useHasPainted();
+  // Deferred, so that the requests do not delay the Log sheet's animation.
+  const hasPainted = useDeferredValue(useHasPainted());
   const options = {
     skip: !isMember || !hasPainted,
     refetchOnMountOrArgChange: true,

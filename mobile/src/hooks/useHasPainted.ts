@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** Returns false until a frame has been painted with `isReady` set, so that less urgent work can follow that frame. */
 export const useHasPainted = (isReady = true): boolean => {
@@ -6,9 +6,7 @@ export const useHasPainted = (isReady = true): boolean => {
 
   useEffect(() => {
     if (isReady) {
-      const frameId = requestAnimationFrame(() =>
-        startTransition(() => setHasPainted(true)),
-      );
+      const frameId = requestAnimationFrame(() => setHasPainted(true));
       return () => cancelAnimationFrame(frameId);
     }
   }, [isReady]);

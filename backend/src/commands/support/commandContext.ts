@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { configSchema, parseConfig } from '../../core/config';
 import { createLogger } from '../../core/logger';
 import { connectDatabase, type Database } from '../../db/database';
+import { isDatabaseUnavailable } from '../../db/errors';
 import { migrateDatabase } from '../../db/migrate';
 
 /** Runs `callback` on the migrated database at DATABASE_URL, then disconnects. */
@@ -19,7 +20,14 @@ export const runWithDatabase = async (
   const connection = connectDatabase(config.DATABASE_URL, logger);
   try {
     await migrateDatabase(connection, logger);
-    await callback(connection.db);
+    await callback(connection.db).catch((cause: Error) => {
+      throw isDatabaseUnavailable(cause)
+        ? new Error(
+            `The database at DATABASE_URL became unavailable, and the command is safe to repeat: ${cause.message}`,
+            { cause },
+          )
+        : cause;
+    });
   } finally {
     await connection.pool.end();
   }

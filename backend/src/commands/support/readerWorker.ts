@@ -18,10 +18,15 @@ const rows = READERS[format](process.stdin, {
   onWarning: warning => postMessage({ warning }),
 });
 let acknowledgement: Promise<unknown> | undefined;
-for await (const batch of buildSourceBatches(rows)) {
-  // The main thread parses JSON faster than it reads a structured clone.
-  const batchJson = JSON.stringify(batch);
+try {
+  for await (const batch of buildSourceBatches(rows)) {
+    // The main thread parses JSON faster than it reads a structured clone.
+    const batchJson = JSON.stringify(batch);
+    await acknowledgement;
+    acknowledgement = once(parentPort!, 'message');
+    postMessage({ batchJson });
+  }
+} finally {
+  // Otherwise an error could reach the main thread before the last batch.
   await acknowledgement;
-  acknowledgement = once(parentPort!, 'message');
-  postMessage({ batchJson });
 }

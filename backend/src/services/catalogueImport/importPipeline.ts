@@ -42,6 +42,16 @@ export const importBatches = async (
   batches: AsyncIterable<SourceBatch>,
   listener: ImportListener,
 ): Promise<void> => {
+  // A read error is thrown last, because it would abort the batches that precede it.
+  let readError: unknown;
+  async function* readUntilError(): AsyncGenerator<SourceBatch, void> {
+    try {
+      yield* batches;
+    } catch (error) {
+      readError = error;
+    }
+  }
+
   const saveBatchArtists = async ({
     entries,
     skippedRows,
@@ -78,7 +88,7 @@ export const importBatches = async (
   };
 
   await pipeline(
-    Readable.from(batches, { highWaterMark: 1 })
+    Readable.from(readUntilError(), { highWaterMark: 1 })
       .map(saveBatchArtists)
       .map(saveBatchAlbums),
     new PassThrough({ objectMode: true, highWaterMark: INDEXING_BUFFER_SIZE }),
@@ -88,6 +98,9 @@ export const importBatches = async (
       }),
   );
   await indexQueuedEntries(db);
+  if (readError) {
+    throw readError;
+  }
 };
 
 /** Updates planner statistics, search ranks and album counts. Call it once, after the last file. */

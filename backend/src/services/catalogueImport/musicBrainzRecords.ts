@@ -1,6 +1,7 @@
 import { isStorableText } from '@fullspin/contract/text';
 import { z } from 'zod';
 
+import { AppError } from '../../core/errors';
 import {
   type ByteChunks,
   LINE_MAX_BYTE_COUNT,
@@ -187,9 +188,14 @@ const parseLine = ({
 export async function* readMusicBrainzRecords(
   chunks: ByteChunks,
 ): AsyncGenerator<SourceRow, void> {
+  let isEmpty = true;
   for await (const line of readTextLines(chunks)) {
     if (line.isTooLong || line.text.trim()) {
+      isEmpty = false;
       yield catchSkippedRow(line.lineNumber, () => parseLine(line));
     }
+  }
+  if (isEmpty) {
+    throw new AppError('invalid_file', 'The input is empty.');
   }
 }

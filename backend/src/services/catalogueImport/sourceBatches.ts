@@ -65,18 +65,24 @@ export async function* buildSourceBatches(
   rows: AsyncIterable<SourceRow>,
 ): AsyncGenerator<SourceBatch, void> {
   let batch: SourceBatch = { entries: [], skippedRows: [] };
-  for await (const row of rows) {
-    if (isSkippedRow(row)) {
-      batch.skippedRows.push(row);
-    } else {
-      batch.entries.push(buildEntry(row));
+  try {
+    for await (const row of rows) {
+      if (isSkippedRow(row)) {
+        batch.skippedRows.push(row);
+      } else {
+        batch.entries.push(buildEntry(row));
+      }
+      if (
+        Math.max(batch.entries.length, batch.skippedRows.length) === BATCH_SIZE
+      ) {
+        yield batch;
+        batch = { entries: [], skippedRows: [] };
+      }
     }
-    if (
-      Math.max(batch.entries.length, batch.skippedRows.length) === BATCH_SIZE
-    ) {
-      yield batch;
-      batch = { entries: [], skippedRows: [] };
-    }
+  } catch (error) {
+    // The rows that precede a read error are imported.
+    yield batch;
+    throw error;
   }
   yield batch;
 }

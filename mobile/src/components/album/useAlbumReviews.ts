@@ -1,5 +1,5 @@
 import type { Page } from '@fullspin/contract/pages';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalWrites } from '../../hooks/useLocalWrites';
@@ -29,9 +29,7 @@ export const useAlbumReviews = (
     sort,
   });
   const { data } = resource;
-  const localWrites = useDeferredValue(
-    useLocalWrites(resource, canChangeReview),
-  );
+  const localWrites = useLocalWrites(resource, canChangeReview);
   return {
     ...resource,
     data: useMemo(

@@ -1,9 +1,15 @@
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import type { LogSheetRequest } from '../../hooks/useLogSheet';
-import DeferredContent from '../DeferredContent';
 import FlagFields from './FlagFields';
 import ListenDateField from './ListenDateField';
 import LogFormFooter from './LogFormFooter';
@@ -24,6 +30,8 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
     useLogForm(request, onSaved);
   const rejectionReason = useRejectionReason(request.rejection?.write);
   const hasLog = subject.type !== 'review';
+  // The fields below the stars render between the frames of the opening animation.
+  const showsAllFields = useDeferredValue(useHasPainted());
 
   // The keyboard shrinks the scroll view, which would leave the review out of sight.
   const scrollRef = useRef<ScrollView>(null);
@@ -68,45 +76,47 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
             onChange={changeValues}
           />
         )}
-        <DeferredContent>
-          {hasLog && (
-            <ListenDateField
-              value={values.listenedOn}
-              error={errors.listenedOn}
+        {showsAllFields && (
+          <>
+            {hasLog && (
+              <ListenDateField
+                value={values.listenedOn}
+                error={errors.listenedOn}
+                onChange={changeValues}
+                onCalendarLayout={revealCalendar}
+              />
+            )}
+            <View
+              onLayout={event =>
+                (reviewOffset.current = event.nativeEvent.layout.y)
+              }
+              style={styles.review}
+            >
+              <ReviewField
+                value={values.body}
+                error={errors.body}
+                hasDraft={form.hasDraft}
+                onChange={changeValues}
+                onFocusChange={setIsReviewFocused}
+                onDiscard={handleDiscard}
+              />
+            </View>
+            <FlagFields
+              isRelisten={hasLog ? values.isRelisten : undefined}
+              hasSpoilers={values.hasSpoilers}
               onChange={changeValues}
-              onCalendarLayout={revealCalendar}
             />
-          )}
-          <View
-            onLayout={event =>
-              (reviewOffset.current = event.nativeEvent.layout.y)
-            }
-            style={styles.review}
-          >
-            <ReviewField
-              value={values.body}
-              error={errors.body}
-              hasDraft={form.hasDraft}
-              onChange={changeValues}
-              onFocusChange={setIsReviewFocused}
-              onDiscard={handleDiscard}
-            />
-          </View>
-          <FlagFields
-            isRelisten={hasLog ? values.isRelisten : undefined}
-            hasSpoilers={values.hasSpoilers}
-            onChange={changeValues}
-          />
-        </DeferredContent>
+          </>
+        )}
       </ScrollView>
-      <DeferredContent>
+      {showsAllFields && (
         <LogFormFooter
           error={rejectionReason}
           canSave={form.isValid}
           isSaved={form.isSaved}
           onSave={form.submitForm}
         />
-      </DeferredContent>
+      )}
     </>
   );
 };
