@@ -2,10 +2,12 @@ import { randomBytes } from 'node:crypto';
 
 import {
   buildAlbumNameColumns,
+  UNSAVED_ID,
+} from '../../src/services/catalogue/catalogueRows';
+import {
   lockCatalogue,
   saveAlbums,
   saveArtists,
-  UNSAVED_ID,
 } from '../../src/services/catalogue/catalogueWrites';
 import { mapAlbumRow } from '../../src/services/rows/albumRow';
 

@@ -1,17 +1,14 @@
-import { buildSearchText, createNameKey } from '@fullspin/contract/searchText';
-import { type RawBuilder, type Selectable, sql } from 'kysely';
+import { buildSearchText } from '@fullspin/contract/searchText';
+import { type RawBuilder, sql } from 'kysely';
 
 import { acquireLock } from '../../db/advisoryLock';
 import type { Database, DatabaseTransaction } from '../../db/database';
-import type { CatalogueTables } from '../../db/tables/catalogue';
 import { saveSearchEntries, type SearchIndexer } from '../search/searchIndex';
-
-export type StoredArtist = Selectable<CatalogueTables['artists']>;
-export type StoredAlbum = Selectable<CatalogueTables['albums']>;
-export type AlbumNameColumns = Pick<
-  StoredAlbum,
-  'artist_name' | 'title' | 'artist_key' | 'title_key' | 'search_text'
->;
+import {
+  type StoredAlbum,
+  type StoredArtist,
+  UNSAVED_ID,
+} from './catalogueRows';
 
 /** An artist to save, with the other names by which search finds them. */
 export type ArtistWithAliases = StoredArtist & { aliases?: string[] };
@@ -24,20 +21,6 @@ export const lockCatalogue = (
 /** Does the same for artists. A transaction that takes both locks calls `lockCatalogue` first. */
 export const lockArtists = (transaction: DatabaseTransaction): Promise<void> =>
   acquireLock(transaction, 'artists');
-
-export const buildAlbumNameColumns = (
-  artistName: string,
-  title: string,
-): AlbumNameColumns => ({
-  artist_name: artistName,
-  title,
-  artist_key: createNameKey(artistName),
-  title_key: createNameKey(title),
-  search_text: buildSearchText(artistName, title),
-});
-
-/** The `id` of a row that is not saved yet. `saveArtists` and `saveAlbums` replace it in place. */
-export const UNSAVED_ID = '';
 
 const UPDATABLE_COLUMNS = {
   artists: ['name', 'name_key', 'is_member_added'],

@@ -7,13 +7,15 @@ import type { Database, DatabaseTransaction } from '../../db/database';
 import { mapAlbumRow } from '../rows/albumRow';
 import {
   buildAlbumNameColumns,
+  type StoredAlbum,
+  type StoredArtist,
+  UNSAVED_ID,
+} from './catalogueRows';
+import {
   lockArtists,
   lockCatalogue,
   saveAlbums,
   saveArtists,
-  type StoredAlbum,
-  type StoredArtist,
-  UNSAVED_ID,
 } from './catalogueWrites';
 import { getNamesakeKey, selectNamesakeIds, unzipAlbumKeys } from './namesakes';
 

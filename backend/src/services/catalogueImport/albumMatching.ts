@@ -1,6 +1,6 @@
 import { getReleaseYear } from '@fullspin/contract/albums';
 
-import type { StoredAlbum } from '../catalogue/catalogueWrites';
+import type { StoredAlbum } from '../catalogue/catalogueRows';
 import { getNamesakeKey } from '../catalogue/namesakes';
 import {
   type ExternalId,

@@ -1,4 +1,4 @@
-import type { StoredAlbum } from '../catalogue/catalogueWrites';
+import type { StoredAlbum } from '../catalogue/catalogueRows';
 
 /** Keeps `preferredDate` unless `otherDate` is the same date with more precision. */
 const mergeDates = (

@@ -2,11 +2,11 @@ import { createNameKey } from '@fullspin/contract/searchText';
 import { sql } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../db/database';
+import { UNSAVED_ID } from '../catalogue/catalogueRows';
 import {
   type ArtistWithAliases as Artist,
   lockArtists,
   saveArtists,
-  UNSAVED_ID,
 } from '../catalogue/catalogueWrites';
 import { queueSearchEntries } from '../search/searchQueue';
 import {

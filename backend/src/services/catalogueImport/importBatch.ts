@@ -2,11 +2,8 @@ import { sql } from 'kysely';
 
 import { addToGroup, groupBy } from '../../core/collections';
 import type { DatabaseTransaction } from '../../db/database';
-import {
-  lockCatalogue,
-  saveAlbums,
-  type StoredAlbum,
-} from '../catalogue/catalogueWrites';
+import type { StoredAlbum } from '../catalogue/catalogueRows';
+import { lockCatalogue, saveAlbums } from '../catalogue/catalogueWrites';
 import { getNamesakeKey } from '../catalogue/namesakes';
 import { queueSearchEntries } from '../search/searchQueue';
 import { findMatchingAlbum } from './albumMatching';

@@ -4,7 +4,7 @@ import {
   buildAlbumNameColumns,
   type StoredAlbum,
   UNSAVED_ID,
-} from '../catalogue/catalogueWrites';
+} from '../catalogue/catalogueRows';
 import {
   type CatalogueRecord,
   isSkippedRow,
