@@ -11,7 +11,7 @@ export interface ReaderOptions {
   dateOrder?: DateOrder;
 }
 
-export type ReaderMessage = { warning: string } | { batchJson: string };
+export type ReaderMessage = { warning: string } | { batch: SourceBatch };
 
 /** Parses `chunks` in a thread that runs `workerUrl`. The thread stays at most two batches ahead of the caller. */
 export async function* readBatchesInThread(
@@ -29,7 +29,7 @@ export async function* readBatchesInThread(
         onWarning(message.warning);
       } else {
         worker.postMessage('received');
-        yield JSON.parse(message.batchJson) as SourceBatch;
+        yield message.batch;
       }
     }
   } finally {

@@ -20,11 +20,9 @@ const rows = READERS[format](process.stdin, {
 let acknowledgement: Promise<unknown> | undefined;
 try {
   for await (const batch of buildSourceBatches(rows)) {
-    // The main thread parses JSON faster than it reads a structured clone.
-    const batchJson = JSON.stringify(batch);
     await acknowledgement;
     acknowledgement = once(parentPort!, 'message');
-    postMessage({ batchJson });
+    postMessage({ batch });
   }
 } finally {
   // Otherwise an error could reach the main thread before the last batch.
