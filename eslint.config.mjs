@@ -110,7 +110,6 @@ export default [
   },
   {
     files: ['mobile/**/*.{ts,tsx}'],
-    ignores: ['mobile/src/components/TranslationProvider.tsx'],
     rules: {
       // A browser renders a string outside a Text, and a phone does not.
       'react-native/no-raw-text': ['error', { skip: ['AppText'] }],

@@ -1,4 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports
 import { useTranslation } from 'react-i18next';
 
 import { TranslationContext } from '../hooks/useTranslation';

@@ -15,7 +15,7 @@ interface Props {
   details: AlbumDetails | undefined;
 }
 
-/** Everything on the Album screen above the reviews. */
+/** The top of the Album screen, which its first frame shows. */
 const AlbumOverview = ({ album, details }: Props): ReactElement => (
   <>
     <RejectedWrites albumId={album.id} />
