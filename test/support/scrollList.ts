@@ -18,17 +18,17 @@ export const scrollToRow = (list, row) =>
   expect
     .poll(
       async () => {
-        // In one step, because the list may recycle a row that it mounted ahead of the viewport.
-        const isMounted = await row.evaluateAll(([element]) => {
+        const wasMounted = await row.evaluateAll(([element]) => {
           element?.scrollIntoView({ block: 'center' });
           return element !== undefined;
         });
-        if (!isMounted) {
+        if (!wasMounted) {
           await list.evaluate(
             element => (element.scrollTop += element.clientHeight / 2),
           );
         }
-        return isMounted;
+        // The list can recycle the element after `row` resolves, and then another row was centred.
+        return wasMounted && (await row.count()) > 0;
       },
       { intervals: [100], timeout: 60_000 },
     )
