@@ -11,6 +11,7 @@ import readIndexes from './010-read-indexes';
 import searchTiers from './011-search-tiers';
 import integerIds from './012-integer-ids';
 import catalogueWrites from './013-catalogue-writes';
+import importWrites from './014-import-writes';
 
 /** SQL scripts by migration name, applied in name order. A released script is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '011-search-tiers': searchTiers,
   '012-integer-ids': integerIds,
   '013-catalogue-writes': catalogueWrites,
+  '014-import-writes': importWrites,
 };

@@ -22,7 +22,7 @@ export const lockCatalogue = (
 export const lockArtists = (transaction: DatabaseTransaction): Promise<void> =>
   acquireLock(transaction, 'artists');
 
-const UPDATABLE_COLUMNS = {
+const WRITTEN_COLUMNS = {
   artists: ['name', 'name_key', 'is_member_added'],
   albums: [
     'artist_id',
@@ -40,39 +40,45 @@ const UPDATABLE_COLUMNS = {
   ],
 };
 
-type TableName = keyof typeof UPDATABLE_COLUMNS;
+type TableName = keyof typeof WRITTEN_COLUMNS;
 
-const selectJsonRows = (
+const buildInsert = (
   tableName: TableName,
+  columnNames: string[],
   rows: object[],
-): RawBuilder<unknown> =>
-  sql`select * from json_populate_recordset(null::${sql.table(tableName)}, ${JSON.stringify(rows)})`;
+): RawBuilder<unknown> => {
+  const table = sql.table(tableName);
+  const columns = sql.raw(columnNames.join());
+  return sql`
+    insert into ${table} (${columns})
+    select ${columns} from json_populate_recordset(null::${table}, ${JSON.stringify(rows, columnNames)})
+  `;
+};
 
 const saveRows = async (
   db: Database,
   tableName: TableName,
   rows: { id: string }[],
 ): Promise<void> => {
-  const table = sql.table(tableName);
+  const columnNames = WRITTEN_COLUMNS[tableName];
   const savedRows = rows.filter(row => row.id !== UNSAVED_ID);
   const unsavedRows = rows.filter(row => row.id === UNSAVED_ID);
   if (savedRows.length > 0) {
-    const assignments = UPDATABLE_COLUMNS[tableName].map(
+    const assignments = columnNames.map(
       column => `${column} = excluded.${column}`,
     );
     await sql`
-      insert into ${table} ${selectJsonRows(tableName, savedRows)}
+      ${buildInsert(tableName, ['id', ...columnNames], savedRows)}
       on conflict (id) do update set ${sql.raw(assignments.join())}
     `.execute(db);
   }
   if (unsavedRows.length > 0) {
+    // Rows take ascending ids in the order of their insertion.
     const result = await sql<{ id: string }>`
-      select nextval(${`${tableName}_id_seq`}) as id from generate_series(1, ${unsavedRows.length})
+      with inserted as (${buildInsert(tableName, columnNames, unsavedRows)} returning id)
+      select id from inserted order by id
     `.execute(db);
     unsavedRows.forEach((row, index) => Object.assign(row, result.rows[index]));
-    await sql`insert into ${table} ${selectJsonRows(tableName, unsavedRows)}`.execute(
-      db,
-    );
   }
 };
 

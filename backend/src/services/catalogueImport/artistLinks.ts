@@ -8,8 +8,9 @@ import { type ArtistRecord, getExternalIdKey } from './catalogueRecord';
 interface LinkedArtistRow {
   record_index: number;
   id: string;
-  name: string;
-  alias_checksum: string | null;
+  has_other_aliases: boolean;
+  /** Loaded only for a record without aliases. */
+  name: string | null;
 }
 
 export interface LinkedArtist extends LinkedArtistRow {
@@ -17,7 +18,7 @@ export interface LinkedArtist extends LinkedArtistRow {
   record: ArtistRecord;
 }
 
-export const getAliasChecksum = ({ aliases }: ArtistRecord): string | null =>
+const getAliasChecksum = ({ aliases }: ArtistRecord): string | null =>
   aliases.length > 0 ? String(crc32(aliases.join('\n'))) : null;
 
 /** Returns the stored artist of each record whose external id is known. */
@@ -25,14 +26,19 @@ export const findLinkedArtists = async (
   db: Database,
   records: ArtistRecord[],
 ): Promise<LinkedArtist[]> => {
-  const externalIds = records.map(record => record.externalId ?? {});
+  const lookups = records.map(record => ({
+    alias_checksum: getAliasChecksum(record),
+    ...record.externalId,
+  }));
   // `offset 0` keeps the subquery from being flattened, so that each id is one index look-up.
   const { rows } = await sql<LinkedArtistRow>`
     select ordinality::int - 1 as record_index, artist.*
-    from json_populate_recordset(null::artist_external_ids, ${JSON.stringify(externalIds)})
+    from json_populate_recordset(null::artist_external_ids, ${JSON.stringify(lookups)})
       with ordinality as ids,
     lateral (
-      select artist_id as id, (select name from artists where id = link.artist_id), alias_checksum
+      select artist_id as id,
+        link.alias_checksum is distinct from ids.alias_checksum as has_other_aliases,
+        (select name from artists where id = link.artist_id and ids.alias_checksum is null)
       from artist_external_ids as link
       where source = ids.source and external_id = ids.external_id offset 0
     ) as artist

@@ -11,7 +11,6 @@ import {
 import { queueSearchEntries } from '../search/searchQueue';
 import {
   findLinkedArtists,
-  getAliasChecksum,
   type LinkedArtist,
   saveArtistLinks,
 } from './artistLinks';
@@ -116,9 +115,13 @@ const mergeArtistRecords = async (
   return artistIds;
 };
 
-const isOutdated = ({ name, alias_checksum, record }: LinkedArtist): boolean =>
-  isJointCredit(name, record.name) ||
-  (record.aliases.length > 0 && alias_checksum !== getAliasChecksum(record));
+/** Equal aliases show that the record was merged before. A record with none can only correct a joint credit. */
+const isOutdated = ({
+  name,
+  has_other_aliases,
+  record,
+}: LinkedArtist): boolean =>
+  name === null ? has_other_aliases : isJointCredit(name, record.name);
 
 /** Finds or creates the artist of each record. Returns the artist id by record. */
 export const saveArtistRecords = async (

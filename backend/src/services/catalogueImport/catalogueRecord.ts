@@ -92,7 +92,10 @@ export const parseName = (fieldName: string, text: string = ''): string => {
   if (!name) {
     throw new SkippedRowError(`${fieldName} is empty`);
   }
-  if (countCharacters(name) > LIMITS.catalogueNameMaxLength) {
+  if (
+    name.length > LIMITS.catalogueNameMaxLength &&
+    countCharacters(name) > LIMITS.catalogueNameMaxLength
+  ) {
     throw new SkippedRowError(
       `${fieldName} exceeds ${LIMITS.catalogueNameMaxLength} characters`,
     );

@@ -1,5 +1,6 @@
 import { type Genre, GENRES } from '@fullspin/contract/genres';
 import { splitSearchWords } from '@fullspin/contract/searchText';
+import { LRUCache } from 'lru-cache';
 
 import {
   FAMILY_TAG_WEIGHTS,
@@ -52,23 +53,33 @@ const findKeywordGenre = (words: string[]): Genre | undefined => {
   return undefined;
 };
 
-interface ClassifiedTag {
+interface TagClass {
   /** The tag as `splitSearchWords` spells it. */
   text: string;
-  count: number;
   genre: Genre | undefined;
 }
 
-const classifyTag = ({ name, count }: GenreTag): ClassifiedTag => {
-  const words = splitSearchWords(name);
-  const text = words.join(' ');
-  const isConclusive = !INCONCLUSIVE_TAGS.includes(text);
-  return {
-    text,
-    count,
-    genre: isConclusive ? findKeywordGenre(words) : undefined,
-  };
-};
+interface ClassifiedTag extends TagClass {
+  count: number;
+}
+
+// A catalogue repeats a few thousand tags on millions of albums.
+const tagClassesByName = new LRUCache<string, TagClass>({
+  max: 10_000,
+  maxSize: 1_000_000,
+  sizeCalculation: (_tagClass, name) => name.length + 1,
+  memoMethod: name => {
+    const words = splitSearchWords(name);
+    const text = words.join(' ');
+    const isConclusive = !INCONCLUSIVE_TAGS.includes(text);
+    return { text, genre: isConclusive ? findKeywordGenre(words) : undefined };
+  },
+});
+
+const classifyTag = ({ name, count }: GenreTag): ClassifiedTag => ({
+  count,
+  ...tagClassesByName.memo(name),
+});
 
 /** Scores the tags that name `genre`. */
 const scoreOwnTags = (genre: Genre, tags: ClassifiedTag[]): number => {

@@ -14,8 +14,8 @@ import type { BatchEntry, SourceBatch } from './sourceBatches';
 
 /** In batches. It lets albums be saved while indexing merges a GIN pending list. */
 const INDEXING_BUFFER_SIZE = 50;
-/** One connection builds a batch's tokens while the other writes its own. */
-const INDEXING_CONCURRENCY = 2;
+/** One batch's tokens are built while the albums of a second and the artists of a third are written. */
+const INDEXING_CONCURRENCY = 3;
 
 export interface ImportListener {
   onSkippedRow(row: SkippedRow): void;
@@ -103,13 +103,14 @@ export const importBatches = async (
   }
 };
 
-/** Updates planner statistics, search ranks and album counts. Call it once, after the last file. */
-export const finishImport = async (db: Database): Promise<void> => {
+const finishAlbums = async (db: Database): Promise<void> => {
   // Until it is vacuumed, an index-only scan of `albums` also reads each new row.
   await sql`vacuum analyze albums`.execute(db);
-  await sql`
-    analyze artists, artist_aliases, search_words,
-      album_search (id, weight, tier), artist_search (id, weight, tier)
-  `.execute(db);
-  await Promise.all([rankImportedEntries(db), refreshAlbumCounts(db)]);
+  await sql`analyze artists, artist_aliases, search_words`.execute(db);
+  await refreshAlbumCounts(db);
+};
+
+/** Updates planner statistics, search ranks and album counts. Call it once, after the last file. */
+export const finishImport = async (db: Database): Promise<void> => {
+  await Promise.all([finishAlbums(db), rankImportedEntries(db)]);
 };

@@ -1,8 +1,10 @@
 import type { AlbumResult, SearchQuery } from '@fullspin/contract/catalogue';
 import type { Page } from '@fullspin/contract/pages';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import type { Bindable } from '../../db/precompiledQuery';
+import { getReleaseSortKey } from '../albums/releaseDates';
 import { selectNamesakeIds } from '../catalogue/namesakes';
 import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
 import { isAlbumListed } from '../visibility';
@@ -17,6 +19,26 @@ interface AlbumSearchRow extends AlbumRow, AlbumCandidate {
   viewer_stars: number | null;
 }
 
+/** Selects the most popular albums of the artists with `nameKey`, followed by their earliest other albums. */
+const selectAlbumIdsByArtistName = (
+  nameKey: Bindable<string | null>,
+): RawBuilder<unknown> => sql`
+  with artist as (${selectArtistIdsByName(nameKey)})
+  (
+    select album.id from artist, lateral (
+      select id, popularity from albums where artist_id = artist.id and popularity > 0
+      order by popularity desc, id limit ${EXACT_MATCH_LIMIT}
+    ) as album
+    order by popularity desc, album.id
+  )
+  union all
+  select album.id from artist, lateral (
+    select id from albums where artist_id = artist.id and popularity = 0
+    order by ${getReleaseSortKey('asc')}, id limit ${EXACT_MATCH_LIMIT}
+  ) as album
+  limit ${EXACT_MATCH_LIMIT}
+`;
+
 const ALBUM_LOADERS = createRowLoaders<AlbumSearchRow>({
   tableName: 'album_search',
   selectExactIds: values => sql`
@@ -27,13 +49,7 @@ const ALBUM_LOADERS = createRowLoaders<AlbumSearchRow>({
       order by popularity desc, id limit ${EXACT_MATCH_LIMIT}
     )
     union all
-    (
-      select album.id from (${selectArtistIdsByName(values.key)}) as artist, lateral (
-        select id, popularity from albums where artist_id = artist.id
-        order by popularity desc, id limit ${EXACT_MATCH_LIMIT}
-      ) as album
-      order by popularity desc, album.id limit ${EXACT_MATCH_LIMIT}
-    )
+    (${selectAlbumIdsByArtistName(values.key)})
   `,
   selectRows: (candidates, viewerId) => sql`
     select * from (${candidates}) as candidates, lateral (

@@ -55,8 +55,11 @@ export const runIndexTransaction = <Result>(
   });
 
 /** Moves new entries into the GIN indexes proper. Until then, every search scans them sequentially. */
-export const mergePendingLists = async (db: Database): Promise<void> => {
-  const indexNames = SEARCH_TABLE_NAMES.flatMap(tableName =>
+export const mergePendingLists = async (
+  db: Database,
+  tableNames: readonly SearchTableName[] = SEARCH_TABLE_NAMES,
+): Promise<void> => {
+  const indexNames = tableNames.flatMap(tableName =>
     CATALOGUE_TIERS.map(tier => `"${tableName}_tier_${tier}"`),
   );
   await sql`select gin_clean_pending_list(unnest(${indexNames}::regclass[]))`.execute(
@@ -71,11 +74,15 @@ export type SearchIndexer = (
   entries: SearchEntry[],
 ) => Promise<void>;
 
-/** Returns the dictionary words of `entries` that `seenWords` lacks, and adds them to it. */
-const takeUnseenWords = (
+/**
+ * Adds the words of `entries` to the dictionary. A series of calls that ends at its first failure
+ * can share `seenWords`, so that each word is sent once.
+ */
+export const saveDictionaryWords = async (
+  db: Database,
   entries: SearchEntry[],
-  seenWords: Set<string>,
-): string[] => {
+  seenWords: Set<string> = new Set(),
+): Promise<void> => {
   const words: string[] = [];
   for (const { searchText } of entries) {
     for (const word of searchText.split(' ')) {
@@ -85,41 +92,42 @@ const takeUnseenWords = (
       }
     }
   }
-  return words;
+  await lockSearchTable(db, 'search_words');
+  await sql`
+    insert into search_words select string_to_table(${words.join(' ')}, ' ') collate "C" order by 1
+    on conflict do nothing
+  `.execute(db);
 };
 
-/**
- * An entry that is already indexed also keeps its earlier tokens. A series of calls that ends
- * at its first failure can share `seenWords`, so that each word goes to the dictionary once.
- */
-export const saveSearchEntries = async (
-  db: Database,
-  tableName: SearchTableName,
-  entries: SearchEntry[],
-  seenWords: Set<string> = new Set(),
-): Promise<void> => {
-  const rows = entries.map(entry => ({
-    id: entry.id,
-    weight: entry.popularity,
-    tier: entry.isMemberAdded
-      ? MEMBER_ADDED_TIER
-      : getInitialTier(Number(entry.id), entry.popularity),
-    tokens: buildTokenVector(entry.searchText),
-  }));
-  const words = takeUnseenWords(entries, seenWords);
+/** An entry that is already indexed also keeps its earlier tokens. */
+export const saveTokens: SearchIndexer = async (db, tableName, entries) => {
+  const rowsJson = JSON.stringify(
+    entries.map(entry => ({
+      id: entry.id,
+      weight: entry.popularity,
+      tier: entry.isMemberAdded
+        ? MEMBER_ADDED_TIER
+        : getInitialTier(Number(entry.id), entry.popularity),
+      tokens: buildTokenVector(entry.searchText),
+    })),
+  );
   const table = sql.table(tableName);
-  await lockSearchTable(db, 'search_words');
   await lockSearchTable(db, tableName);
   await sql`
-    with added_words as (
-      insert into search_words select string_to_table(${words.join(' ')}, ' ') collate "C" order by 1
-      on conflict do nothing
-    )
     insert into ${table} as entry
-    select * from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})
+    select * from json_populate_recordset(null::${table}, ${rowsJson})
     on conflict (id) do update set
       weight = greatest(entry.weight, excluded.weight),
       tier = least(entry.tier, excluded.tier),
       tokens = entry.tokens || excluded.tokens
   `.execute(db);
+};
+
+export const saveSearchEntries: SearchIndexer = async (
+  db,
+  tableName,
+  entries,
+) => {
+  await saveDictionaryWords(db, entries);
+  await saveTokens(db, tableName, entries);
 };

@@ -4,7 +4,8 @@ import type { Database } from '../../db/database';
 import {
   mergePendingLists,
   runIndexTransaction,
-  saveSearchEntries,
+  saveDictionaryWords,
+  saveTokens,
   type SearchEntry,
   type SearchIndexer,
   type SearchTableName,
@@ -48,12 +49,11 @@ export const createQueueIndexer = (db: Database): (() => Promise<boolean>) => {
       if (seenWords.size > MAX_SEEN_WORD_COUNT) {
         seenWords.clear();
       }
-      await saveSearchEntries(
-        transaction,
-        row.table_name,
-        row.entries,
-        seenWords,
+      // A short transaction of its own releases the dictionary's lock, so that the tables are indexed in parallel.
+      await runIndexTransaction(db, dictionaryTransaction =>
+        saveDictionaryWords(dictionaryTransaction, row.entries, seenWords),
       );
+      await saveTokens(transaction, row.table_name, row.entries);
       return true;
     });
 };

@@ -75,8 +75,8 @@ const refreshTiers = (
 const sumWeights = (weight: RawBuilder<number>): RawBuilder<number> =>
   sql`least(sum(${weight}), ${sql.lit(MAX_WEIGHT)})::int`;
 
-const rankImportedArtists = async (db: Database): Promise<void> => {
-  await updateEntries(
+const raiseArtistWeights = (db: Database): Promise<void> =>
+  updateEntries(
     db,
     'artist_search',
     'weight',
@@ -88,16 +88,22 @@ const rankImportedArtists = async (db: Database): Promise<void> => {
       where totals.weight > artist_search.weight
     `,
   );
-  await refreshTiers(db, 'artist_search');
+
+const rankImportedTable = async (
+  db: Database,
+  tableName: SearchTableName,
+): Promise<void> => {
+  await refreshTiers(db, tableName);
+  await mergePendingLists(db, [tableName]);
+  await sql`analyze ${sql.table(tableName)} (id, weight, tier)`.execute(db);
 };
 
 /** Applies the popularity that an import stored. It reads no ratings, so it only raises weights. */
 export const rankImportedEntries = async (db: Database): Promise<void> => {
   await Promise.all([
-    refreshTiers(db, 'album_search'),
-    rankImportedArtists(db),
+    rankImportedTable(db, 'album_search'),
+    raiseArtistWeights(db).then(() => rankImportedTable(db, 'artist_search')),
   ]);
-  await mergePendingLists(db);
 };
 
 /** Recomputes the weight and tier of every album and artist from popularity and ratings. */

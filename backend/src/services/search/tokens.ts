@@ -6,6 +6,7 @@ const INDEXED_PREFIX_LENGTHS = [1, 2, 3, 4];
 const INDEXED_PREFIX_MAX_LENGTH = Math.max(...INDEXED_PREFIX_LENGTHS);
 const ASCII_WORD = /^[a-z0-9]+$/;
 const TOKEN_MAX_LENGTH = 40;
+const TOKEN_LENGTHS = [...INDEXED_PREFIX_LENGTHS, TOKEN_MAX_LENGTH];
 
 // Scripts that are written without spaces. The capture group makes `split` keep each run.
 const UNSPACED_RUN =
@@ -25,10 +26,10 @@ const splitSegments = (word: string): Segment[] =>
     }))
     .filter(({ characters }) => characters.length > 0);
 
-const listPrefixLengths = (wordLength: number): number[] =>
-  wordLength > INDEXED_PREFIX_MAX_LENGTH
-    ? [...INDEXED_PREFIX_LENGTHS, Math.min(wordLength, TOKEN_MAX_LENGTH)]
-    : INDEXED_PREFIX_LENGTHS.slice(0, wordLength);
+const listTokenLengths = (wordLength: number): number[] =>
+  wordLength < TOKEN_LENGTHS.length
+    ? TOKEN_LENGTHS.slice(0, wordLength)
+    : TOKEN_LENGTHS;
 
 const listBigrams = (characters: string[]): string[] =>
   characters.slice(1).map((character, index) => characters[index] + character);
@@ -39,7 +40,7 @@ const quoteToken = (token: string): string =>
 const buildSegmentVector = ({ characters, isUnspaced }: Segment): string => {
   const tokens = isUnspaced
     ? [...characters, ...listBigrams(characters)]
-    : listPrefixLengths(characters.length).map(length =>
+    : listTokenLengths(characters.length).map(length =>
         characters.slice(0, length).join(''),
       );
   return tokens.map(quoteToken).join(' ');
@@ -51,7 +52,7 @@ export const buildTokenVector = (searchText: string): string => {
   for (const word of new Set(searchText.split(' '))) {
     // An ASCII word needs neither segmenting nor quoting.
     if (ASCII_WORD.test(word)) {
-      for (const length of listPrefixLengths(word.length)) {
+      for (const length of listTokenLengths(word.length)) {
         parts.push(word.slice(0, length));
       }
     } else {
