@@ -1,4 +1,3 @@
-import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -10,6 +9,7 @@ import type { Database } from '../db/database';
 import type { ImportedRow } from '../services/catalogueImport/importBatch';
 import {
   finishImport,
+  IMPORT_SESSION_SETTINGS,
   importBatches,
 } from '../services/catalogueImport/importPipeline';
 import { DATE_ORDERS } from '../services/catalogueImport/releaseDates';
@@ -19,17 +19,14 @@ import { createDiskStorage } from '../storage/diskStorage';
 import {
   parseOptions,
   resolveArgumentPath,
+  runWithConnection,
   runWithDatabase,
 } from './support/commandContext';
-import {
-  type ProgressReport,
-  startProgressReport,
-} from './support/progressReport';
+import { startProgressReport } from './support/progressReport';
 import { readBatchesInThread } from './support/readerThread';
 
 const USAGE =
   'Usage: npm run catalogue:import -- [--format csv|musicbrainz] [--source NAME] [--date-order dmy|mdy] FILE... (- is standard input)';
-const CHUNK_BYTE_COUNT = 256 * 1024;
 // The extension is `.ts` in the source tree and `.js` in the build.
 const READER_WORKER_URL = new URL(
   `./support/readerWorker${path.extname(import.meta.filename)}`,
@@ -44,41 +41,31 @@ const optionsSchema = z.object({
 
 interface InputFile {
   name: string;
+  /** Null for standard input. */
+  filePath: string | null;
   /** The base of relative paths in the `cover` column. */
   directory: string;
   /** 0 if unknown. */
   byteCount: number;
-  openStream(): AsyncIterable<Buffer>;
 }
 
 const describeInput = async (argument: string): Promise<InputFile> => {
   if (argument === '-') {
     return {
       name: 'stdin',
+      filePath: null,
       directory: resolveArgumentPath('.'),
       byteCount: 0,
-      openStream: () => process.stdin,
     };
   }
   const filePath = resolveArgumentPath(argument);
   return {
     name: path.basename(filePath),
+    filePath,
     directory: path.dirname(filePath),
     byteCount: (await stat(filePath)).size,
-    openStream: () =>
-      createReadStream(filePath, { highWaterMark: CHUNK_BYTE_COUNT }),
   };
 };
-
-async function* readChunks(
-  file: InputFile,
-  report: ProgressReport,
-): AsyncGenerator<Buffer, void> {
-  for await (const chunk of file.openStream()) {
-    report.addBytes(chunk.length);
-    yield chunk;
-  }
-}
 
 const listCoverRequests = (
   file: InputFile,
@@ -111,13 +98,13 @@ const importFile = async (
   const excludedCounts = new Map<string, number>();
   const batches = readBatchesInThread(
     READER_WORKER_URL,
-    readChunks(file, report),
     {
+      filePath: file.filePath,
       format: options.format,
       source: options.source ?? file.name,
       dateOrder: options['date-order'],
     },
-    report.printWarning,
+    report,
   );
   try {
     await importBatches(db, batches, {
@@ -168,9 +155,11 @@ await runCommand(async () => {
   const options = parseOptions(optionsSchema, values);
   const files = await Promise.all(positionals.map(describeInput));
   await runWithDatabase(async db => {
-    for (const file of files) {
-      await importFile(db, file, options);
-    }
+    await runWithConnection(async connection => {
+      for (const file of files) {
+        await importFile(connection.db, file, options);
+      }
+    }, IMPORT_SESSION_SETTINGS);
     await finishImport(db);
   });
 });

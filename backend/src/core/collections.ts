@@ -20,3 +20,8 @@ export const groupBy = <Key, Item>(
   items.forEach(item => addToGroup(groups, getKey(item), item));
   return groups;
 };
+
+export const splitArray = <Item>(items: Item[], chunkSize: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / chunkSize) }, (_value, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );

@@ -33,11 +33,12 @@ const SESSION_SETTINGS = [
   // The type parsers require ISO dates in UTC, whatever the server's defaults.
   'set datestyle = iso',
   "set timezone = 'UTC'",
-].join(';');
+];
 
 export const connectDatabase = (
   databaseUrl: string,
   logger: Logger,
+  extraSettings: string[] = [],
 ): DatabaseConnection => {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -45,7 +46,8 @@ export const connectDatabase = (
     ...CONNECTION_OPTIONS,
     max: POOL_SIZE,
     types: TYPE_PARSERS,
-    onConnect: client => client.query(SESSION_SETTINGS),
+    onConnect: client =>
+      client.query([...SESSION_SETTINGS, ...extraSettings].join(';')),
   });
   pool.on('error', error =>
     logger.warn({ err: error }, 'Idle database connection failed'),

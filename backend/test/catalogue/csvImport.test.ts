@@ -100,6 +100,57 @@ test('concurrent imports of several batches add each album once', async () => {
   );
 });
 
+test('rows far apart in a batch both fill gaps of one album', async () => {
+  await importCsv(api, ['artist,title', 'Harmonia,Deluxe']);
+  const otherRows = Array.from(
+    { length: 800 },
+    (_value, index) => `Ensemble,Study ${index},,`,
+  );
+
+  await importCsv(
+    api,
+    [
+      'artist,title,genres,track_count',
+      'Harmonia,Deluxe,Electronic,',
+      ...otherRows,
+      'Harmonia,Deluxe,,6',
+    ],
+    'other.csv',
+  );
+
+  expect(await findDetails('harmonia deluxe')).toMatchObject({
+    genre: 'electronic',
+    trackCount: 6,
+  });
+});
+
+test('each album of a large batch is stored with its own id and artist', async () => {
+  const rows = Array.from(
+    { length: 900 },
+    (_value, index) => `${index},Soloist ${index},Recital ${index}`,
+  );
+
+  await importCsv(api, ['id,artist,title', ...rows], 'recitals.csv');
+
+  const storedRows = await api.db
+    .selectFrom('album_external_ids as link')
+    .innerJoin('albums', 'albums.id', 'link.album_id')
+    .innerJoin('artists', 'artists.id', 'albums.artist_id')
+    .select(['link.external_id', 'artists.name', 'albums.title'])
+    .where('link.source', '=', 'recitals.csv')
+    .orderBy('albums.id')
+    .execute();
+  expect(storedRows.map(row => Object.values(row).join())).toEqual(rows);
+});
+
+test('the database rejects the deletion of an artist', async () => {
+  await importCsv(api, ['artist,title', 'Ashra,Blackouts']);
+
+  await expect(
+    api.db.deleteFrom('artists').where('name', '=', 'Ashra').execute(),
+  ).rejects.toThrow('Rows of artists cannot be deleted');
+});
+
 test('concurrent imports and a member add a shared artist once', async () => {
   await Promise.all([
     importCsv(api, ['artist,title', 'Stereolab,Peng!']),

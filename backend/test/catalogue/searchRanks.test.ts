@@ -52,6 +52,39 @@ test("an import ranks artists by their albums' popularity", async () => {
   expect(artist.name).toBe('Trio Famous');
 });
 
+test.each([
+  ['the most popular album', 'Tortoise', 7, 'TNT'],
+  ['the earliest album if none has popularity', 'Labradford', 0, 'Millions'],
+])(
+  'an artist result shows %s',
+  async (_name, artistName, popularity, expectedTitle) => {
+    await importCsv(api, [
+      'artist,title,release_date,popularity',
+      `${artistName},TNT,1998,${popularity}`,
+      `${artistName},Millions,1996,0`,
+    ]);
+
+    expect(await searchItems(api.guest, artistName, 'artist')).toMatchObject([
+      { topAlbum: { title: expectedTitle } },
+    ]);
+  },
+);
+
+test("an artist's name finds their albums ahead of many heavier matches", async () => {
+  await importCsv(api, [
+    'artist,title,popularity',
+    'Take,Earthtones,1',
+    'Take,Only Mountain,0',
+  ]);
+
+  const albums = await searchItems(api.guest, 'take');
+
+  expect(albums.slice(0, 2)).toMatchObject([
+    { title: 'Earthtones' },
+    { title: 'Only Mountain' },
+  ]);
+});
+
 test('an import stores the album count of a large discography', async () => {
   expect(
     await api.db.selectFrom('large_discographies').selectAll().execute(),

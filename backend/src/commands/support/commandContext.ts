@@ -4,21 +4,42 @@ import type { z } from 'zod';
 
 import { configSchema, parseConfig } from '../../core/config';
 import { createLogger } from '../../core/logger';
-import { connectDatabase, type Database } from '../../db/database';
+import {
+  connectDatabase,
+  type Database,
+  type DatabaseConnection,
+} from '../../db/database';
 import { isDatabaseUnavailable } from '../../db/errors';
 import { migrateDatabase } from '../../db/migrate';
 
-/** Runs `callback` on the migrated database at DATABASE_URL, then disconnects. */
-export const runWithDatabase = async (
-  callback: (db: Database) => Promise<void>,
+const logger = createLogger('warn');
+
+/** Runs `callback` on a new pool for DATABASE_URL, then disconnects. `extraSettings` are SET statements. */
+export const runWithConnection = async (
+  callback: (connection: DatabaseConnection) => Promise<void>,
+  extraSettings?: string[],
 ): Promise<void> => {
   const config = parseConfig(
     configSchema.pick({ DATABASE_URL: true }),
     process.env,
   );
-  const logger = createLogger('warn');
-  const connection = connectDatabase(config.DATABASE_URL, logger);
+  const connection = connectDatabase(
+    config.DATABASE_URL,
+    logger,
+    extraSettings,
+  );
   try {
+    await callback(connection);
+  } finally {
+    await connection.pool.end();
+  }
+};
+
+/** Runs `callback` on the migrated database at DATABASE_URL, then disconnects. */
+export const runWithDatabase = (
+  callback: (db: Database) => Promise<void>,
+): Promise<void> =>
+  runWithConnection(async connection => {
     await migrateDatabase(connection, logger);
     await callback(connection.db).catch((cause: Error) => {
       throw isDatabaseUnavailable(cause)
@@ -28,10 +49,7 @@ export const runWithDatabase = async (
           )
         : cause;
     });
-  } finally {
-    await connection.pool.end();
-  }
-};
+  });
 
 /** npm runs a script in the package root, and passes the caller's working directory as INIT_CWD. */
 export const resolveArgumentPath = (argument: string): string =>

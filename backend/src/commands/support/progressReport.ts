@@ -3,7 +3,7 @@ import { MultiBar } from 'cli-progress';
 import type { CoverListener } from '../../services/covers/storeCovers';
 
 export interface ProgressReport extends CoverListener {
-  addBytes(byteCount: number): void;
+  setByteCount(byteCount: number): void;
   incrementCounter(label: string): void;
   printWarning(message: string): void;
   /** Removes the bar and prints the counters. */
@@ -46,7 +46,7 @@ export const startProgressReport = (
     console.error(`${name}: ${message}`);
   };
   return {
-    addBytes: byteCount => bar.increment(byteCount),
+    setByteCount: byteCount => bar.update(byteCount),
     incrementCounter,
     printWarning,
     onCoverStored: () => incrementCounter('covers stored'),

@@ -4,31 +4,42 @@ import { Worker } from 'node:worker_threads';
 
 import type { DateOrder } from '../../services/catalogueImport/releaseDates';
 import type { SourceBatch } from '../../services/catalogueImport/sourceBatches';
+import type { ProgressReport } from './progressReport';
 
 export interface ReaderOptions {
+  /** Null for standard input. */
+  filePath: string | null;
   format: 'csv' | 'musicbrainz';
   source: string;
   dateOrder?: DateOrder;
 }
 
-export type ReaderMessage = { warning: string } | { batch: SourceBatch };
+export type ReaderMessage =
+  { warning: string } | { batch: SourceBatch; readByteCount: number };
 
-/** Parses `chunks` in a thread that runs `workerUrl`. The thread stays at most two batches ahead of the caller. */
+/** Reads a file in a thread that runs `workerUrl`. The thread stays at most two batches ahead of the caller. */
 export async function* readBatchesInThread(
   workerUrl: URL,
-  chunks: AsyncIterable<Buffer>,
   options: ReaderOptions,
-  onWarning: (message: string) => void,
+  report: ProgressReport,
 ): AsyncGenerator<SourceBatch, void> {
-  const worker = new Worker(workerUrl, { stdin: true, workerData: options });
-  pipeline(chunks, worker.stdin!).catch(error => worker.emit('error', error));
+  const worker = new Worker(workerUrl, {
+    stdin: options.filePath === null,
+    workerData: options,
+  });
+  if (worker.stdin) {
+    pipeline(process.stdin, worker.stdin).catch(error =>
+      worker.emit('error', error),
+    );
+  }
   try {
     for await (const event of on(worker, 'message', { close: ['exit'] })) {
       const [message] = event as [ReaderMessage];
       if ('warning' in message) {
-        onWarning(message.warning);
+        report.printWarning(message.warning);
       } else {
         worker.postMessage('received');
+        report.setByteCount(message.readByteCount);
         yield message.batch;
       }
     }

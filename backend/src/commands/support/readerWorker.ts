@@ -1,5 +1,6 @@
-// The entry point of the thread that `readBatchesInThread` starts. The file arrives on its standard input.
+// The entry point of the thread that `readBatchesInThread` starts.
 import { once } from 'node:events';
+import { createReadStream } from 'node:fs';
 import { parentPort, workerData } from 'node:worker_threads';
 
 import { readCsvRecords } from '../../services/catalogueImport/csvRecords';
@@ -7,13 +8,17 @@ import { readMusicBrainzRecords } from '../../services/catalogueImport/musicBrai
 import { buildSourceBatches } from '../../services/catalogueImport/sourceBatches';
 import type { ReaderMessage, ReaderOptions } from './readerThread';
 
+const CHUNK_BYTE_COUNT = 256 * 1024;
 const READERS = { csv: readCsvRecords, musicbrainz: readMusicBrainzRecords };
 
 const postMessage = (message: ReaderMessage): void =>
   parentPort!.postMessage(message);
 
-const { format, ...options } = workerData as ReaderOptions;
-const rows = READERS[format](process.stdin, {
+const { filePath, format, ...options } = workerData as ReaderOptions;
+const fileStream = filePath
+  ? createReadStream(filePath, { highWaterMark: CHUNK_BYTE_COUNT })
+  : undefined;
+const rows = READERS[format](fileStream ?? process.stdin, {
   ...options,
   onWarning: warning => postMessage({ warning }),
 });
@@ -22,7 +27,7 @@ try {
   for await (const batch of buildSourceBatches(rows)) {
     await acknowledgement;
     acknowledgement = once(parentPort!, 'message');
-    postMessage({ batch });
+    postMessage({ batch, readByteCount: fileStream?.bytesRead ?? 0 });
   }
 } finally {
   // Otherwise an error could reach the main thread before the last batch.

@@ -1,8 +1,10 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import { addToGroup } from '../../core/collections';
+import { addToGroup, splitArray } from '../../core/collections';
 import type { Database } from '../../db/database';
 import { type ExternalId, getExternalIdKey } from './catalogueRecord';
+
+const LOOKUP_CHUNK_SIZE = 350;
 
 /** The stored and new albums, or artists, that one batch of records can refer to. */
 export interface IdentityIndex<Row> {
@@ -27,16 +29,19 @@ interface IdentityQuery<Row> {
   getNameKey(row: Row): string;
 }
 
-export const loadIdentityIndex = async <Row extends { id: string }>(
+type FoundRow<Row> = Row & { weight: number; links: ExternalId[] | null };
+
+const findRows = async <Row>(
   db: Database,
-  { entity, lookups, isNamesake, getNameKey }: IdentityQuery<Row>,
-): Promise<IdentityIndex<Row>> => {
+  { entity, lookups, isNamesake }: IdentityQuery<Row>,
+): Promise<FoundRow<Row>[]> => {
   const table = sql.table(`${entity}s`);
   const linkTable = sql.table(`${entity}_external_ids`);
   const idColumn = sql.ref(`${entity}_id`);
   // Namesakes are left out if the lookup's source has given every one of them an id.
-  const { rows } = await sql<Row & { links: ExternalId[] | null }>`
-    select *, (select json_agg(link) from ${linkTable} as link where ${idColumn} = entity.id) as links
+  const { rows } = await sql<FoundRow<Row>>`
+    select *, (select json_agg(link) from ${linkTable} as link where ${idColumn} = entity.id) as links,
+      coalesce((select weight from ${sql.table(`${entity}_search`)} where id = entity.id), 0) as weight
     from ${table} as entity
     where id = any(array(
       select unnest(array_remove(linked_id || (
@@ -55,14 +60,31 @@ export const loadIdentityIndex = async <Row extends { id: string }>(
         offset 0
       ) as lookup
     ))
-    order by (select weight from ${sql.table(`${entity}_search`)} where id = entity.id) desc, id
   `.execute(db);
+  return rows;
+};
+
+/** Runs chunks of the lookups in parallel, unless `db` is a transaction. Namesakes are listed heaviest first. */
+export const loadIdentityIndex = async <Row extends { id: string }>(
+  db: Database,
+  query: IdentityQuery<Row>,
+): Promise<IdentityIndex<Row>> => {
+  const chunkRows = await Promise.all(
+    splitArray(query.lookups, LOOKUP_CHUNK_SIZE).map(lookups =>
+      findRows(db, { ...query, lookups }),
+    ),
+  );
+  const rowsById = new Map(chunkRows.flat().map(row => [row.id, row]));
+  const rows = [...rowsById.values()].sort(
+    (first, second) =>
+      second.weight - first.weight || Number(first.id) - Number(second.id),
+  );
 
   const rowsByNameKey = new Map<string, Row[]>();
   const rowsByExternalId = new Map<string, Row>();
   const sourcesByRow = new Map<Row, string[]>();
   const addRow = (row: Row): void =>
-    addToGroup(rowsByNameKey, getNameKey(row), row);
+    addToGroup(rowsByNameKey, query.getNameKey(row), row);
   const linkExternalId = (externalId: ExternalId, row: Row): void => {
     rowsByExternalId.set(getExternalIdKey(externalId), row);
     addToGroup(sourcesByRow, row, externalId.source);

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { addToGroup, groupBy } from '../../core/collections';
-import type { DatabaseTransaction } from '../../db/database';
+import type { Database, DatabaseTransaction } from '../../db/database';
 import type { StoredAlbum } from '../catalogue/catalogueRows';
 import { lockCatalogue, saveAlbums } from '../catalogue/catalogueWrites';
 import { getNamesakeKey } from '../catalogue/namesakes';
@@ -51,6 +51,7 @@ const saveRows = async (
 
 /** Adds or merges `entries`, whose drafts have an `artist_id`. Returns one result per entry, in order. */
 export const importBatch = async (
+  db: Database,
   transaction: DatabaseTransaction,
   entries: BatchEntry[],
 ): Promise<(ImportedRow | SkippedRow)[]> => {
@@ -58,7 +59,8 @@ export const importBatch = async (
   const draftsByKey = groupBy(drafts, getNamesakeKey);
 
   await lockCatalogue(transaction);
-  const index = await loadIdentityIndex<StoredAlbum>(transaction, {
+  // While the lock is held, other connections read the same albums as `transaction` would.
+  const index = await loadIdentityIndex<StoredAlbum>(db, {
     entity: 'album',
     lookups: entries.map(({ draft, externalId }) => ({
       artist_key: draft.artist_key,

@@ -12,7 +12,7 @@ import {
   type SourceRow,
 } from './catalogueRecord';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 1000;
 const INDEXED_ALIAS_MAX_COUNT = 12;
 
 export interface BatchEntry extends Pick<
