@@ -13,6 +13,12 @@ import {
 /** An artist to save, with the other names by which search finds them. */
 export type ArtistWithAliases = StoredArtist & { aliases?: string[] };
 
+/** The search text of an album's other titles, and of its artist's names. */
+export interface AlbumAliases {
+  titleText: string;
+  artistText: string;
+}
+
 /** Serializes the transactions that match and create albums, so that no two create the same one. */
 export const lockCatalogue = (
   transaction: DatabaseTransaction,
@@ -109,7 +115,7 @@ export const saveAlbums = async (
   db: Database,
   albums: StoredAlbum[],
   indexEntries: SearchIndexer = saveSearchEntries,
-  aliasTextsByAlbum: Map<StoredAlbum, string[]> = new Map(),
+  aliasesByAlbum: Map<StoredAlbum, AlbumAliases[]> = new Map(),
 ): Promise<void> => {
   if (albums.length === 0) {
     return;
@@ -118,14 +124,18 @@ export const saveAlbums = async (
   await indexEntries(
     db,
     'album_search',
-    albums.map(album => ({
-      id: album.id,
-      searchText: [
-        album.search_text,
-        ...(aliasTextsByAlbum.get(album) ?? []),
-      ].join(' '),
-      popularity: album.popularity,
-      isMemberAdded: album.is_member_added,
-    })),
+    albums.map(album => {
+      const aliases = aliasesByAlbum.get(album) ?? [];
+      return {
+        id: album.id,
+        searchText: [
+          album.search_text,
+          ...aliases.map(({ titleText }) => titleText),
+        ].join(' '),
+        inheritedText: aliases.map(({ artistText }) => artistText).join(' '),
+        popularity: album.popularity,
+        isMemberAdded: album.is_member_added,
+      };
+    }),
   );
 };

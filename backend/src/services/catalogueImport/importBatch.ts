@@ -3,7 +3,11 @@ import { sql } from 'kysely';
 import { addToGroup, groupBy } from '../../core/collections';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import type { StoredAlbum } from '../catalogue/catalogueRows';
-import { lockCatalogue, saveAlbums } from '../catalogue/catalogueWrites';
+import {
+  type AlbumAliases,
+  lockCatalogue,
+  saveAlbums,
+} from '../catalogue/catalogueWrites';
 import { getNamesakeKey } from '../catalogue/namesakes';
 import { queueSearchEntries } from '../search/searchQueue';
 import { findMatchingAlbum } from './albumMatching';
@@ -28,17 +32,17 @@ const saveRows = async (
   transaction: DatabaseTransaction,
   rows: ImportedRow[],
 ): Promise<void> => {
-  const aliasTextsByAlbum = new Map<StoredAlbum, string[]>();
+  const aliasesByAlbum = new Map<StoredAlbum, AlbumAliases[]>();
   for (const { album, entry, outcome } of rows) {
     if (outcome !== 'unchanged') {
-      addToGroup(aliasTextsByAlbum, album, entry.aliasText);
+      addToGroup(aliasesByAlbum, album, entry.aliases);
     }
   }
   await saveAlbums(
     transaction,
-    [...aliasTextsByAlbum.keys()],
+    [...aliasesByAlbum.keys()],
     queueSearchEntries,
-    aliasTextsByAlbum,
+    aliasesByAlbum,
   );
   const links = rows
     .filter(row => row.isNewLink)

@@ -5,6 +5,7 @@ import {
   type StoredAlbum,
   UNSAVED_ID,
 } from '../catalogue/catalogueRows';
+import type { AlbumAliases } from '../catalogue/catalogueWrites';
 import {
   type CatalogueRecord,
   isSkippedRow,
@@ -21,8 +22,7 @@ export interface BatchEntry extends Pick<
 > {
   /** The album that the record adds if it matches none. */
   draft: StoredAlbum;
-  /** The search text of the album's and its artist's other names. */
-  aliasText: string;
+  aliases: AlbumAliases;
 }
 
 export interface SourceBatch {
@@ -30,14 +30,23 @@ export interface SourceBatch {
   skippedRows: SkippedRow[];
 }
 
-const listAlbumAliases = ({
+const buildAliases = ({
   artist,
   artistCredit,
   titleAliases,
-}: CatalogueRecord): string[] =>
-  [...new Set([...titleAliases, artist.name, ...artist.aliases])]
-    .filter(alias => alias !== artistCredit)
+}: CatalogueRecord): AlbumAliases => {
+  const names = [...new Set([...titleAliases, artist.name, ...artist.aliases])]
+    .filter(name => name !== artistCredit)
     .slice(0, INDEXED_ALIAS_MAX_COUNT);
+  return {
+    titleText: buildSearchText(
+      ...names.filter(name => titleAliases.includes(name)),
+    ),
+    artistText: buildSearchText(
+      ...names.filter(name => !titleAliases.includes(name)),
+    ),
+  };
+};
 
 const buildEntry = (record: CatalogueRecord): BatchEntry => ({
   lineNumber: record.lineNumber,
@@ -57,7 +66,7 @@ const buildEntry = (record: CatalogueRecord): BatchEntry => ({
     source: record.source,
     ...buildAlbumNameColumns(record.artistCredit, record.title),
   },
-  aliasText: buildSearchText(...listAlbumAliases(record)),
+  aliases: buildAliases(record),
 });
 
 /** Groups `rows` into batches, and does the part of their import that needs no database. */

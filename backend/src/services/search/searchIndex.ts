@@ -19,6 +19,8 @@ export const DICTIONARY_WORD = /^[\p{L}\p{N}]{2,30}$/u;
 export interface SearchEntry {
   id: string;
   searchText: string;
+  /** Text that adds only tokens, because another entry adds its words to the dictionary. */
+  inheritedText?: string;
   popularity: number;
   isMemberAdded: boolean;
 }
@@ -108,7 +110,9 @@ export const saveTokens: SearchIndexer = async (db, tableName, entries) => {
       tier: entry.isMemberAdded
         ? MEMBER_ADDED_TIER
         : getInitialTier(Number(entry.id), entry.popularity),
-      tokens: buildTokenVector(entry.searchText),
+      tokens: buildTokenVector(
+        `${entry.searchText} ${entry.inheritedText ?? ''}`,
+      ),
     })),
   );
   const table = sql.table(tableName);
