@@ -93,6 +93,23 @@ test('an artist and their album are found by an alias', async () => {
   ]);
 });
 
+test.each([
+  ['artist', 'sakamotto ongaku'],
+  ['title', 'sakamoto ongakku'],
+])('a typo in an alias of the %s is corrected', async (_name, query) => {
+  const credit = buildCredit('坂本龍一', { aliases: [{ name: 'Sakamoto' }] });
+  await importMusicBrainz(api, [
+    buildReleaseGroup('音楽図鑑', {
+      'artist-credit': [credit],
+      aliases: [{ name: 'Ongaku Zukan' }],
+    }),
+  ]);
+
+  const [album] = await searchItems(api.guest, query);
+
+  expect(album.title).toBe('音楽図鑑');
+});
+
 test('an alias in a later dump is indexed', async () => {
   const credit = buildCredit('Кино');
   const releaseGroup = buildReleaseGroup('Ночь', { 'artist-credit': [credit] });

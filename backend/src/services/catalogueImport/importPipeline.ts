@@ -100,14 +100,15 @@ export const importBatches = async (
   }
 };
 
-const finishAlbums = async (db: Database): Promise<void> => {
-  // Until it is vacuumed, an index-only scan of `albums` also reads each new row.
-  await sql`vacuum analyze albums`.execute(db);
-  await sql`analyze artists, artist_aliases, search_words`.execute(db);
-  await refreshAlbumCounts(db);
-};
-
 /** Updates planner statistics, search ranks and album counts. Call it once, after the last file. */
 export const finishImport = async (db: Database): Promise<void> => {
-  await Promise.all([finishAlbums(db), rankImportedEntries(db)]);
+  await Promise.all([
+    // Until it is vacuumed, an index-only scan of `albums` also reads each new row.
+    sql`vacuum analyze albums`.execute(db).then(() => refreshAlbumCounts(db)),
+    sql`
+      analyze artists, artist_aliases, search_words,
+        album_search (id, weight, tier), artist_search (id, weight, tier)
+    `.execute(db),
+    rankImportedEntries(db),
+  ]);
 };

@@ -95,7 +95,6 @@ const rankImportedTable = async (
 ): Promise<void> => {
   await refreshTiers(db, tableName);
   await mergePendingLists(db, [tableName]);
-  await sql`analyze ${sql.table(tableName)} (id, weight, tier)`.execute(db);
 };
 
 /** Applies the popularity that an import stored. It reads no ratings, so it only raises weights. */
