@@ -1,5 +1,6 @@
 import { type Action, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
+import { v7 as createUuidV7 } from 'uuid';
 
 import type { LogFormValues, LogSubject } from '../utils/logForm';
 import { type AlbumHistory, selectAlbumHistory } from './albumHistory';
@@ -14,6 +15,10 @@ import type { Operation } from './outbox/operations';
 import { writeDiscarded, writeQueued } from './outbox/outboxSlice';
 import type { AppThunk } from './types';
 
+/** A version 7 UUID starts with the time, so new logs share a few pages of the database's indexes. */
+const createLogId = (): string =>
+  createUuidV7({ random: getRandomValues(new Uint8Array(16)) });
+
 const buildOperations = (
   history: AlbumHistory,
   subject: LogSubject,
@@ -26,7 +31,7 @@ const buildOperations = (
       const creation = buildCreateLog(
         history,
         album,
-        rejectedLogId ?? randomUUID(),
+        rejectedLogId ?? createLogId(),
         values,
       );
       const isRelistenUnknown =
