@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'react-native',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
