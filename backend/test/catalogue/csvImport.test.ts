@@ -284,6 +284,19 @@ test('an artist first seen in a joint credit takes their own name', async () => 
   ]);
 });
 
+test('a solo album is not filed under a joint credit that ends with its artist', async () => {
+  await importCsv(api, ['artist,title', 'Dolly Parton,Jolene'], 'other.csv');
+
+  await importCsv(api, [
+    'artist_id,artist,title',
+    '4,Porter Wagoner & Dolly Parton,Once More',
+    '4,Dolly Parton,Joshua',
+  ]);
+
+  const { artistId } = await findDetails('jolene');
+  expect(await findDetails('joshua')).toMatchObject({ artistId });
+});
+
 test.each([
   ['the same year', 'Duster', 1998],
   ['no year', 'Bedhead', null],

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { createTestApi } from '../support/testApi';
-import { importMusicBrainz, runScript } from './importSupport';
+import { importCsv, importMusicBrainz, runScript } from './importSupport';
 import { searchIds, searchItems } from './searchClient';
 
 const api = await createTestApi();
@@ -108,6 +108,25 @@ test.each([
   const [album] = await searchItems(api.guest, query);
 
   expect(album.title).toBe('音楽図鑑');
+});
+
+test("an album that was filed under its artist's namesake moves to its artist", async () => {
+  await importCsv(api, ['artist,title', 'Nirvana,Nevermind']);
+
+  await importMusicBrainz(api, [
+    buildReleaseGroup('All of Us', {
+      'artist-credit': [buildCredit('Nirvana')],
+    }),
+    buildReleaseGroup('Nevermind', {
+      'artist-credit': [buildCredit('Nirvana')],
+    }),
+  ]);
+
+  const artists = await searchItems(api.guest, 'nirvana', 'artist');
+  expect(artists.map(artist => artist.topAlbum.title).sort()).toEqual([
+    'All of Us',
+    'Nevermind',
+  ]);
 });
 
 test('an alias in a later dump is indexed', async () => {

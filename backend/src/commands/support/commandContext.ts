@@ -12,7 +12,7 @@ import {
 import { isDatabaseUnavailable } from '../../db/errors';
 import { migrateDatabase } from '../../db/migrate';
 
-const logger = createLogger('warn');
+const logger = createLogger('error');
 
 /** Runs `callback` on a new pool for DATABASE_URL, then disconnects. `extraSettings` are SET statements. */
 export const runWithConnection = async (

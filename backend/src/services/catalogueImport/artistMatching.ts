@@ -17,12 +17,17 @@ import {
 import type { ArtistRecord } from './catalogueRecord';
 import { type IdentityIndex, loadIdentityIndex } from './identityIndex';
 
-const CREDIT_SEPARATOR = /^(,| (&|\/|\+|and|with|feat\.?|featuring)) /i;
+const CREDIT_SEPARATOR = /(?:,| (?:&|\/|\+|and|with|feat\.?|featuring)) /i;
 
-/** A CSV file gives a joint credit the id of its first artist, so the credit may be stored as that artist's name. */
-const isJointCredit = (credit: string, artistName: string): boolean =>
-  credit.startsWith(artistName) &&
-  CREDIT_SEPARATOR.test(credit.slice(artistName.length));
+/** A CSV file gives a joint credit the id of one of its artists, so the credit may be stored as that artist's name. */
+const isJointCredit = (credit: string, artistName: string): boolean => {
+  const creditParts = credit.split(CREDIT_SEPARATOR);
+  const nameParts = artistName.split(CREDIT_SEPARATOR);
+  return (
+    nameParts.length < creditParts.length &&
+    nameParts.every(part => creditParts.includes(part))
+  );
+};
 
 const resolveArtist = (
   index: IdentityIndex<Artist>,

@@ -15,6 +15,7 @@ import { mergeAlbum } from './albumMerging';
 import {
   catchSkippedRow,
   isSkippedRow,
+  MUSICBRAINZ_SOURCE,
   type SkippedRow,
 } from './catalogueRecord';
 import { loadIdentityIndex } from './identityIndex';
@@ -101,8 +102,12 @@ export const importBatch = async (
       index.addRow(album);
       return { entry, album, isNewLink, outcome: 'added' };
     }
+    // Another source's album was given its artist by name, which can be a namesake.
+    const isArtistIdentified =
+      isNewLink && entry.artist.externalId?.source === MUSICBRAINZ_SOURCE;
     if (
       album.is_member_added ||
+      isArtistIdentified ||
       (overwrite && album.artist_key !== draft.artist_key)
     ) {
       album.artist_id = draft.artist_id;
