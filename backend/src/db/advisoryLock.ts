@@ -1,13 +1,24 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from './database';
+
+const getLockKey = (name: string): RawBuilder<number> =>
+  sql`hashtext(${`fullspin_${name}`})`;
 
 /** Waits for the lock `name`, and holds it until the transaction `db` ends. */
 export const acquireLock = async (
   db: Database,
   name: string,
 ): Promise<void> => {
-  await sql`select pg_advisory_xact_lock(hashtext(${`fullspin_${name}`}))`.execute(
+  await sql`select pg_advisory_xact_lock(${getLockKey(name)})`.execute(db);
+};
+
+/** Like `acquireLock`, but it conflicts only with that function, and not with itself. */
+export const acquireSharedLock = async (
+  db: Database,
+  name: string,
+): Promise<void> => {
+  await sql`select pg_advisory_xact_lock_shared(${getLockKey(name)})`.execute(
     db,
   );
 };

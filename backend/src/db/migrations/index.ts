@@ -12,6 +12,7 @@ import searchTiers from './011-search-tiers';
 import integerIds from './012-integer-ids';
 import catalogueWrites from './013-catalogue-writes';
 import importWrites from './014-import-writes';
+import hashedKeys from './015-hashed-keys';
 
 /** SQL scripts by migration name, applied in name order. A released script is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -29,4 +30,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '012-integer-ids': integerIds,
   '013-catalogue-writes': catalogueWrites,
   '014-import-writes': importWrites,
+  '015-hashed-keys': hashedKeys,
 };

@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import type { Bindables } from '../../db/precompiledQuery';
+import type { Bindable, Bindables } from '../../db/precompiledQuery';
 
 export interface AlbumKeys {
   artist_key: string;
@@ -22,6 +22,21 @@ export const unzipAlbumKeys = (keys: AlbumKeys[]): AlbumKeyArrays => ({
   titleKeys: keys.map(key => key.title_key),
 });
 
+/** Compares a name key column of `albums` with `key`, in the form that the indexes on its hash need. */
+export const hasNameKey = (
+  columnName: keyof AlbumKeys,
+  key: Bindable<string | null>,
+): RawBuilder<boolean> => {
+  const column = sql.ref(columnName);
+  return sql`(hashtext(${column}) = hashtext(${key}) and ${column} = ${key})`;
+};
+
+/** True if the row of `albums` has the `artist_key` and `title_key` of the row `alias`. */
+export const isNamesakeOf = (alias: string): RawBuilder<boolean> => sql`
+  ${hasNameKey('title_key', sql.ref(`${alias}.title_key`))}
+  and ${hasNameKey('artist_key', sql.ref(`${alias}.artist_key`))}
+`;
+
 /** Selects the `id` of every album that has one of `keys`. An appended `order by` can use `popularity`. */
 export const selectNamesakeIds = (
   keys: Bindables<AlbumKeyArrays>,
@@ -34,7 +49,6 @@ export const selectNamesakeIds = (
       (select ${keys.titleKeys}::text[])
     ) as keys (artist_key, title_key),
     lateral (
-      select id, popularity from albums
-      where artist_key = keys.artist_key and title_key = keys.title_key offset 0
+      select id, popularity from albums where ${isNamesakeOf('keys')} offset 0
     ) as namesake
   `;

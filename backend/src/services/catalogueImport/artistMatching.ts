@@ -1,6 +1,7 @@
 import { createNameKey } from '@fullspin/contract/searchText';
 import { sql } from 'kysely';
 
+import { groupBy } from '../../core/collections';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { UNSAVED_ID } from '../catalogue/catalogueRows';
 import {
@@ -15,7 +16,8 @@ import {
   saveArtistLinks,
 } from './artistLinks';
 import type { ArtistRecord } from './catalogueRecord';
-import { type IdentityIndex, loadIdentityIndex } from './identityIndex';
+import { createIdentityIndex, type IdentityIndex } from './identityIndex';
+import { findArtistRows } from './identityLookups';
 
 const CREDIT_SEPARATOR = /(?:,| (?:&|\/|\+|and|with|feat\.?|featuring)) /i;
 
@@ -76,21 +78,33 @@ const saveAliases = async (
   return new Set(rows.map(row => row.artist_id));
 };
 
+const loadArtistIndex = async (
+  db: Database,
+  records: ArtistRecord[],
+  nameKeys: string[],
+): Promise<IdentityIndex<Artist>> => {
+  const equalKeys = groupBy(nameKeys, nameKey => nameKey);
+  const artistRows = await findArtistRows(
+    db,
+    nameKeys.map((nameKey, recordIndex) => ({
+      name_key: nameKey,
+      // Each record takes at most one namesake.
+      max_namesake_count: equalKeys.get(nameKey)!.length,
+      ...records[recordIndex]!.externalId,
+    })),
+  );
+  return createIdentityIndex<Artist>(artistRows, artist => artist.name_key);
+};
+
 /** Matches each record by external id or name, and stores what it adds. Returns the artist ids, in order. */
 const mergeArtistRecords = async (
   db: Database,
+  transaction: DatabaseTransaction,
   records: ArtistRecord[],
 ): Promise<string[]> => {
   const nameKeys = records.map(record => createNameKey(record.name));
-  const index = await loadIdentityIndex<Artist>(db, {
-    entity: 'artist',
-    lookups: records.map(({ externalId }, recordIndex) => ({
-      artist_key: nameKeys[recordIndex]!,
-      ...externalId,
-    })),
-    isNamesake: sql`namesake.name_key = lookup.artist_key`,
-    getNameKey: artist => artist.name_key,
-  });
+  // While the lock is held, other connections read the same artists as `transaction` would.
+  const index = await loadArtistIndex(db, records, nameKeys);
   const changedArtists = new Set<Artist>();
   const artists = records.map((record, recordIndex) => {
     const artist = resolveArtist(
@@ -105,13 +119,13 @@ const mergeArtistRecords = async (
     return artist;
   });
 
-  await saveArtists(db, [...changedArtists], queueSearchEntries);
+  await saveArtists(transaction, [...changedArtists], queueSearchEntries);
   const artistIds = artists.map(artist => artist.id);
-  await saveArtistLinks(db, records, artistIds);
+  await saveArtistLinks(transaction, records, artistIds);
   const distinctArtists = [...new Set(artists)];
-  const idsWithNewAlias = await saveAliases(db, distinctArtists);
+  const idsWithNewAlias = await saveAliases(transaction, distinctArtists);
   await saveArtists(
-    db,
+    transaction,
     distinctArtists.filter(
       artist => idsWithNewAlias.has(artist.id) && !changedArtists.has(artist),
     ),
@@ -130,6 +144,7 @@ const isOutdated = ({
 
 /** Finds or creates the artist of each record. Returns the artist id by record. */
 export const saveArtistRecords = async (
+  db: Database,
   transaction: DatabaseTransaction,
   records: ArtistRecord[],
 ): Promise<Map<ArtistRecord, string>> => {
@@ -146,7 +161,7 @@ export const saveArtistRecords = async (
       .map(artist => [artist.record, artist.id]),
   );
   const otherRecords = records.filter(record => !idsByRecord.has(record));
-  const otherIds = await mergeArtistRecords(transaction, otherRecords);
+  const otherIds = await mergeArtistRecords(db, transaction, otherRecords);
   otherRecords.forEach((record, index) =>
     idsByRecord.set(record, otherIds[index]!),
   );

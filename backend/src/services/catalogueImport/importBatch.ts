@@ -18,7 +18,8 @@ import {
   MUSICBRAINZ_SOURCE,
   type SkippedRow,
 } from './catalogueRecord';
-import { loadIdentityIndex } from './identityIndex';
+import { createIdentityIndex } from './identityIndex';
+import { findAlbumRows } from './identityLookups';
 import type { BatchEntry } from './sourceBatches';
 
 export interface ImportedRow {
@@ -65,18 +66,15 @@ export const importBatch = async (
 
   await lockCatalogue(transaction);
   // While the lock is held, other connections read the same albums as `transaction` would.
-  const index = await loadIdentityIndex<StoredAlbum>(db, {
-    entity: 'album',
-    lookups: entries.map(({ draft, externalId }) => ({
+  const albumRows = await findAlbumRows(
+    db,
+    entries.map(({ draft, externalId }) => ({
       artist_key: draft.artist_key,
       title_key: draft.title_key,
       ...externalId,
     })),
-    isNamesake: sql`
-      linked_id is null and namesake.artist_key = lookup.artist_key and namesake.title_key = lookup.title_key
-    `,
-    getNameKey: getNamesakeKey,
-  });
+  );
+  const index = createIdentityIndex<StoredAlbum>(albumRows, getNamesakeKey);
   const writtenAlbums = new Set<StoredAlbum>();
 
   const applyEntry = (entry: BatchEntry): ImportedRow => {

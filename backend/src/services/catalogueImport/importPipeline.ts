@@ -56,6 +56,7 @@ export const importBatches = async (
     skippedRows.forEach(listener.onSkippedRow);
     const artistIds = await db.transaction().execute(transaction =>
       saveArtistRecords(
+        db,
         transaction,
         entries.map(entry => entry.artist),
       ),

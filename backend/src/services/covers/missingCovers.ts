@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { forEachRowBatch } from '../../db/rowBatches';
+import { isNamesakeOf } from '../catalogue/namesakes';
 import { MUSICBRAINZ_SOURCE } from '../catalogueImport/catalogueRecord';
 import { ALBUM_WEIGHT } from '../search/searchRanks';
 import type { CoverlessAlbum, CoverLocator } from './coverLocators';
@@ -25,8 +26,7 @@ export const storeMissingCovers = (
       (select external_id from album_external_ids where album_id = albums.id and source = ${MUSICBRAINZ_SOURCE}) as musicbrainz_id,
       exists (
         select from albums as other
-        where (other.artist_key, other.title_key) = (albums.artist_key, albums.title_key)
-          and other.id <> albums.id and not other.is_member_added
+        where ${isNamesakeOf('albums')} and other.id <> albums.id and not other.is_member_added
       ) as has_namesake
     from albums left join album_totals on album_totals.album_id = albums.id
     where cover_key is null and not is_member_added

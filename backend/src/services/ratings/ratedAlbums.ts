@@ -74,8 +74,7 @@ const ORDERINGS: Record<RatingSort, Ordering> = {
   artist: {
     direction: 'asc',
     columns: [
-      // With the bare column, the planner may walk the whole catalogue in index order.
-      sql`albums.artist_key || ''`,
+      sql`albums.artist_key`,
       getReleaseSortKey('asc'),
       sql`ratings.album_id`,
     ],

@@ -5,7 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Bindable } from '../../db/precompiledQuery';
 import { getReleaseSortKey } from '../albums/releaseDates';
-import { selectNamesakeIds } from '../catalogue/namesakes';
+import { hasNameKey, selectNamesakeIds } from '../catalogue/namesakes';
 import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
 import { isAlbumListed } from '../visibility';
 import { selectArtistIdsByName } from './artistSearch';
@@ -18,6 +18,22 @@ import { ALBUM_WEIGHT } from './searchRanks';
 interface AlbumSearchRow extends AlbumRow, AlbumCandidate {
   viewer_stars: number | null;
 }
+
+/** Selects the most popular albums with `titleKey`, followed by others in the order of their index. */
+const selectAlbumIdsByTitle = (
+  titleKey: Bindable<string | null>,
+): RawBuilder<unknown> => sql`
+  (
+    select id from albums where ${hasNameKey('title_key', titleKey)} and popularity > 0
+    order by popularity desc, id
+  )
+  union all
+  (
+    select id from albums where ${hasNameKey('title_key', titleKey)} and popularity = 0
+    order by hashtext(artist_key)
+  )
+  limit ${EXACT_MATCH_LIMIT}
+`;
 
 /** Selects the most popular albums of the artists with `nameKey`, followed by their earliest other albums. */
 const selectAlbumIdsByArtistName = (
@@ -44,10 +60,7 @@ const ALBUM_LOADERS = createRowLoaders<AlbumSearchRow>({
   selectExactIds: values => sql`
     (${selectNamesakeIds(values)} order by popularity desc, id limit ${EXACT_MATCH_LIMIT})
     union all
-    (
-      select id from albums where hashtext(title_key) = hashtext(${values.key}) and title_key = ${values.key}
-      order by popularity desc, id limit ${EXACT_MATCH_LIMIT}
-    )
+    (${selectAlbumIdsByTitle(values.key)})
     union all
     (${selectAlbumIdsByArtistName(values.key)})
   `,

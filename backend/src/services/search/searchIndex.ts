@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { acquireLock } from '../../db/advisoryLock';
+import { acquireLock, acquireSharedLock } from '../../db/advisoryLock';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { buildTokenVector } from './tokens';
 
@@ -35,12 +35,6 @@ export const getInitialTier = (id: number, weight: number): number => {
   return tier > POPULAR_MAX_TIER && weight === 0 ? LAST_TIER : tier;
 };
 
-/** Serializes the writers of a table, which would otherwise deadlock on shared rows. Lock `search_words` first. */
-export const lockSearchTable = (
-  db: Database,
-  tableName: SearchTableName | 'search_words',
-): Promise<void> => acquireLock(db, tableName);
-
 /** Runs a bulk write to the search tables. A crash can lose its commit, so a later run must redo the work. */
 export const runIndexTransaction = <Result>(
   db: Database,
@@ -64,8 +58,10 @@ export const mergePendingLists = async (
   const indexNames = tableNames.flatMap(tableName =>
     CATALOGUE_TIERS.map(tier => `"${tableName}_tier_${tier}"`),
   );
-  await sql`select gin_clean_pending_list(unnest(${indexNames}::regclass[]))`.execute(
-    db,
+  await Promise.all(
+    indexNames.map(indexName =>
+      sql`select gin_clean_pending_list(${indexName})`.execute(db),
+    ),
   );
 };
 
@@ -94,7 +90,8 @@ export const saveDictionaryWords = async (
       }
     }
   }
-  await lockSearchTable(db, 'search_words');
+  // A transaction can add words twice, so sorting them does not prevent a deadlock.
+  await acquireLock(db, 'search_words');
   await sql`
     insert into search_words select string_to_table(${words.join(' ')}, ' ') collate "C" order by 1
     on conflict do nothing
@@ -116,10 +113,11 @@ export const saveTokens: SearchIndexer = async (db, tableName, entries) => {
     })),
   );
   const table = sql.table(tableName);
-  await lockSearchTable(db, tableName);
+  // Writers that lock rows in id order cannot deadlock, so one can insert while another merges a pending list.
+  await acquireSharedLock(db, tableName);
   await sql`
     insert into ${table} as entry
-    select * from json_populate_recordset(null::${table}, ${rowsJson})
+    select * from json_populate_recordset(null::${table}, ${rowsJson}) order by id
     on conflict (id) do update set
       weight = greatest(entry.weight, excluded.weight),
       tier = least(entry.tier, excluded.tier),

@@ -1,11 +1,11 @@
 import { type RawBuilder, sql } from 'kysely';
 
+import { acquireLock } from '../../db/advisoryLock';
 import type { Database } from '../../db/database';
 import { forEachRowBatch } from '../../db/rowBatches';
 import {
   CATALOGUE_TIERS,
   LAST_TIER,
-  lockSearchTable,
   mergePendingLists,
   runIndexTransaction,
   type SearchTableName,
@@ -36,7 +36,8 @@ const updateEntries = (
     UPDATE_BATCH_SIZE,
     changes =>
       runIndexTransaction(db, async transaction => {
-        await lockSearchTable(transaction, tableName);
+        // An update locks its rows in any order, so it excludes the table's other writers.
+        await acquireLock(transaction, tableName);
         await sql`
           update ${table} as entry set ${column} = changes.${column}
           from json_populate_recordset(null::${table}, ${JSON.stringify(changes)}) as changes

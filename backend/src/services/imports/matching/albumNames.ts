@@ -4,7 +4,7 @@ import type { AlbumReference } from '../types';
 
 const NAME_SUFFIX =
   /^(?<base>.*\S)\s*(?:\((?<round>[^()]+)\)|\[(?<square>[^[\]]+)\]|\s[-–—]\s(?<dashed>[^()[\]]+))$/;
-/** A PostgreSQL regular expression that matches every title that `NAME_SUFFIX` does. */
+/** A PostgreSQL regular expression that matches every title that `NAME_SUFFIX` does. It is the predicate of the index `suffixed_albums`. */
 export const SUFFIXED_TITLE_PATTERN = '[])]$| [-–—] ';
 
 const EDITION_WORD =

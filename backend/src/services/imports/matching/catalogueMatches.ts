@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { groupBy } from '../../../core/collections';
 import type { Database } from '../../../db/database';
+import { hasNameKey } from '../../catalogue/namesakes';
 import type { AlbumReference } from '../types';
 import {
   getArtistKeys,
@@ -29,7 +30,7 @@ const selectCandidates = async (
   db: Database,
   lookups: Lookup[],
 ): Promise<CandidateRow[]> => {
-  // `offset 0` keeps the subquery from being flattened, so that each key is one index range scan.
+  // `offset 0` keeps the subquery from being flattened, so that each key is looked up by index.
   const { rows } = await sql<CandidateRow>`
     select distinct lookup.reference_index, candidate.*
     from json_to_recordset(${JSON.stringify(lookups)}) as lookup (
@@ -42,12 +43,16 @@ const selectCandidates = async (
       from artist_aliases as alias where alias.name_key = lookup.artist_key
     ) as artist,
     lateral (
-      select id, title, release_date from albums
-      where artist_key = artist.name_key
-        and title_key between lookup.title_key and lookup.title_key || chr(1114111)
-        and (title_key = lookup.title_key or title ~ ${SUFFIXED_TITLE_PATTERN})
-        and (artist.id is null or artist_id = artist.id)
-        and not is_member_added
+      select id, title, release_date from (
+        select * from albums
+        where ${hasNameKey('title_key', sql.ref('lookup.title_key'))}
+          and ${hasNameKey('artist_key', sql.ref('artist.name_key'))}
+        union all
+        select * from albums
+        where title ~ ${sql.lit(SUFFIXED_TITLE_PATTERN)} and artist_key = artist.name_key
+          and title_key between lookup.title_key and lookup.title_key || chr(1114111)
+      ) as album
+      where (artist.id is null or artist_id = artist.id) and not is_member_added
       offset 0
     ) as candidate
   `.execute(db);
