@@ -151,6 +151,17 @@ test('the database rejects the deletion of an artist', async () => {
   ).rejects.toThrow('Rows of artists cannot be deleted');
 });
 
+test("the database rejects a second album with a source's id", async () => {
+  await importCsv(api, ['id,artist,title', 'a1,Harmonia,Deluxe']);
+
+  await expect(
+    api.db
+      .insertInto('album_external_ids')
+      .values({ source: 'albums.csv', external_id: 'a1', album_id: '0' })
+      .execute(),
+  ).rejects.toThrow('album_external_ids_are_unique');
+});
+
 test('concurrent imports and a member add a shared artist once', async () => {
   await Promise.all([
     importCsv(api, ['artist,title', 'Stereolab,Peng!']),
@@ -270,6 +281,19 @@ test('namesake albums and artists with different ids stay apart', async () => {
 
   expect(await searchIds(api.guest, 'kaleidoscope')).toHaveLength(2);
   expect(await searchIds(api.guest, 'kaleidoscope', 'artist')).toHaveLength(2);
+});
+
+test("a second source's namesake artists each match a stored one", async () => {
+  const header = 'artist_id,artist,title';
+  await importCsv(api, [header, '8,Skid Row,34 Hours', '9,Skid Row,Thickskin']);
+
+  await importCsv(
+    api,
+    [header, '8,Skid Row,Skid', '9,Skid Row,Subhuman Race'],
+    'other.csv',
+  );
+
+  expect(await searchIds(api.guest, 'skid row', 'artist')).toHaveLength(2);
 });
 
 test('an artist first seen in a joint credit takes their own name', async () => {

@@ -85,6 +85,14 @@ test("an artist's name finds their albums ahead of many heavier matches", async 
   ]);
 });
 
+test('a title finds an album with no popularity despite many heavier matches', async () => {
+  const album = await createLastTierAlbum({ title: 'Comb' });
+
+  const [firstId] = await searchIds(api.guest, 'comb');
+
+  expect(firstId).toBe(album.id);
+});
+
 test('an import stores the album count of a large discography', async () => {
   expect(
     await api.db.selectFrom('large_discographies').selectAll().execute(),
@@ -141,6 +149,31 @@ test('a corrected search with two rare words still requires its common word', as
   expect(await searchIds(api.guest, 'quillon marbrok debut')).toEqual([
     album.id,
   ]);
+});
+
+test('a typo among three rare words excludes an album that has only the other two', async () => {
+  const artistName = 'Virginia Astley';
+  const album = await createAlbum(api, { artistName, title: 'Gardens' });
+  await createAlbum(api, { artistName, title: 'Darkened Heart' });
+
+  expect(await searchIds(api.guest, 'virginia astley gradens')).toEqual([
+    album.id,
+  ]);
+});
+
+test('a mistyped title is found if its artist has more albums than are ranked', async () => {
+  await importCsv(api, [
+    'artist,title,popularity',
+    ...Array.from(
+      { length: 40 },
+      (_value, index) => `Conrad Schnitzler,Work ${index},1`,
+    ),
+    'Conrad Schnitzler,Consequenz,0',
+  ]);
+
+  expect(
+    await searchItems(api.guest, 'conrad schnitzler consequnez'),
+  ).toMatchObject([{ title: 'Consequenz' }]);
 });
 
 test('an import promotes a popular artist who started in the last tier', async () => {

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import { SUFFIXED_TITLE_PATTERN } from '../../src/services/imports/matching/albumNames';
 import { createAlbum } from '../support/albumFactory';
 import { createMember } from '../support/factories';
 import { importHistory, listRatings } from '../support/importClient';
@@ -115,4 +117,13 @@ test('one name in consecutive years of a file is two albums', async () => {
   ]);
 
   expect(result).toMatchObject({ ratingCount: 2, unmatchedAlbumCount: 1 });
+});
+
+test('the index of suffixed titles has the pattern that matching uses', async () => {
+  const { rows } =
+    await sql`select indexdef from pg_indexes where indexname = 'suffixed_albums'`.execute(
+      api.db,
+    );
+
+  expect(rows[0].indexdef).toContain(`'${SUFFIXED_TITLE_PATTERN}'`);
 });

@@ -90,6 +90,12 @@ test('an import resumes the catalogue of release 1.0.0', async () => {
   expect(await searchIds(reader, 'ca', 'artist')).toEqual(['1']);
 });
 
+test('an import finds an album of release 1.0.0 by its id', async () => {
+  await importCsv(api, ['id,artist,title', '5,Can,Soundtracks']);
+
+  expect(await searchIds(reader, 'can soundtracks')).toEqual(['5']);
+});
+
 test('a new log replaces a rating of release 1.0.0', async () => {
   await postLog(author, { id: '1' }, { stars: 2 });
 

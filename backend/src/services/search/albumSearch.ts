@@ -79,6 +79,7 @@ const ALBUM_LOADERS = createRowLoaders<AlbumSearchRow>({
 const ALBUM_TARGET: SearchTarget<AlbumSearchRow, AlbumResult> = {
   ...ALBUM_LOADERS,
   scoreRow: scoreAlbum,
+  getSearchText: row => row.search_text,
   mapRow: row => ({ ...mapAlbumRow(row), viewerStars: row.viewer_stars }),
 };
 

@@ -60,6 +60,7 @@ const ARTIST_TARGET: SearchTarget<ArtistSearchRow, ArtistResult> = {
   ...ARTIST_LOADERS,
   scoreRow: (query, row) =>
     scoreNames(query, row, [row.name_key], buildSearchText(row.name)),
+  getSearchText: row => buildSearchText(row.name),
   mapRow: row => ({ id: row.id, name: row.name, topAlbum: mapAlbumRow(row) }),
 };
 

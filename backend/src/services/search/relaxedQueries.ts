@@ -23,6 +23,13 @@ const isBroadQuery = (usages: WordUsage[], optionalCount: number): boolean =>
   usages.filter(usage => usage.is_common).length >=
   Math.max(BROAD_QUERY_MIN_WORD_COUNT, usages.length - optionalCount);
 
+const isRare = (usage: WordUsage): boolean =>
+  !usage.is_common && !isLikelyCommon(usage.word);
+
+/** True if two rare words remain, whichever word is left out. */
+export const isSelectiveWithoutAnyWord = (usages: WordUsage[]): boolean =>
+  usages.filter(isRare).length > 2;
+
 /** Each correction is a list of words that together replace `word`. */
 const listCorrections = (word: string): string[][] => [
   ...listEdits(word).map(edit => [edit]),
@@ -81,9 +88,7 @@ export const buildCorrectedSearch = async (
   return createTokenSearch(
     alternatives.map(({ word, corrections }) => ({
       word,
-      isRare:
-        !isLikelyCommon(word) &&
-        usages.some(usage => usage.word === word && !usage.is_common),
+      isRare: usages.some(usage => usage.word === word && isRare(usage)),
       tokenQuery: joinWithOr([
         buildWordQuery(word, 'prefix'),
         ...corrections
@@ -100,6 +105,13 @@ export const buildCorrectedSearch = async (
   );
 };
 
+const buildAllButOneQuery = (words: string[]): string => {
+  const wordQueries = words.map(word => buildWordQuery(word, 'whole'));
+  return joinWithOr(
+    words.map((_word, index) => joinWithAnd(wordQueries.toSpliced(index, 1))),
+  );
+};
+
 /** Builds a search that requires all words but one, or null if the query has too few words. */
 export const buildPartialSearch = (
   { words }: ParsedQuery,
@@ -110,14 +122,13 @@ export const buildPartialSearch = (
   if (words.length < PARTIAL_MATCH_MIN_WORD_COUNT || longerWordCount < 2) {
     return null;
   }
-  const wordQueries = words.map(word => buildWordQuery(word, 'whole'));
-  const tokenQuery = joinWithOr(
-    words.map((_word, index) => joinWithAnd(wordQueries.toSpliced(index, 1))),
-  );
+  const indexedWords = isSelectiveWithoutAnyWord(usages)
+    ? usages.filter(isRare).map(usage => usage.word)
+    : words;
   return {
-    tokenQuery,
-    leadQuery: joinWithOr(wordQueries.slice(0, 2)),
-    otherQuery: tokenQuery,
+    tokenQuery: buildAllButOneQuery(words),
+    leadQuery: buildAllButOneQuery(indexedWords.slice(0, 2)),
+    otherQuery: buildAllButOneQuery(indexedWords),
     readsLastTier: !isBroadQuery(usages, 1),
   };
 };

@@ -56,3 +56,16 @@ export const isWithinOneEdit = (first: string, second: string): boolean => {
     (isTransposed && hasEqualTails(2, 2))
   );
 };
+
+/** True if each of `words` starts a word of `searchText`, or is within one edit of one. */
+export const hasSimilarWords = (
+  searchText: string,
+  words: string[],
+): boolean => {
+  const textWords = searchText.split(' ');
+  return words.every(word =>
+    textWords.some(
+      textWord => textWord.startsWith(word) || isWithinOneEdit(word, textWord),
+    ),
+  );
+};
