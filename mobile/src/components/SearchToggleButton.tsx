@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useCloseOnBack } from '../hooks/useCloseOnBack';
 import { useTranslation } from '../hooks/useTranslation';
@@ -30,4 +30,4 @@ const SearchToggleButton = ({
   );
 };
 
-export default SearchToggleButton;
+export default memo(SearchToggleButton);

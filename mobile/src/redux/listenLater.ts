@@ -1,6 +1,7 @@
 import type { ListenLaterItem } from '@fullspin/contract/listenLater';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import { isDeepEqual } from '../utils/isDeepEqual';
 import { sortItems } from '../utils/listenLaterView';
 import { getListenLater, LISTEN_LATER_QUERY_KEY } from './api/listenLater';
 import { createWritesSelector } from './outbox/localWrites';
@@ -60,8 +61,9 @@ export const selectIsBookmarked = (
   albumId: string,
 ): boolean => selectItemsByAlbumId(state).has(albumId);
 
-/** Returns the whole list with the user's unsent changes, newest first. */
+/** Returns the whole list with the user's unsent changes, newest first. It keeps its identity while its items are equal. */
 export const selectListenLaterItems = createSelector(
   [selectItemsByAlbumId],
   itemsByAlbumId => sortItems([...itemsByAlbumId.values()], 'newest'),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isDeepEqual } },
 );

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import DiaryTabs, { type DiaryTab } from '../components/diary/DiaryTabs';
 import GuestPrompt from '../components/GuestPrompt';
@@ -21,10 +21,10 @@ const DiaryScreen = ({
   const [tab, setTab] = useState<DiaryTab>('listens');
   const [isSearching, setIsSearching] = useState(false);
 
-  const toggleSearch = (): void => {
+  const toggleSearch = useCallback(() => {
     setTab('listens');
-    setIsSearching(!isSearching);
-  };
+    setIsSearching(wasSearching => !wasSearching);
+  }, []);
   const changeTab = (nextTab: DiaryTab): void => {
     setTab(nextTab);
     setIsSearching(false);

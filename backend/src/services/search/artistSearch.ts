@@ -8,8 +8,9 @@ import type { Bindable } from '../../db/precompiledQuery';
 import { getReleaseSortKey } from '../albums/releaseDates';
 import { ALBUM_COLUMNS, type AlbumRow, mapAlbumRow } from '../rows/albumRow';
 import { isAlbumListed } from '../visibility';
+import type { SearchTarget } from './bestMatches';
 import { EXACT_MATCH_LIMIT } from './candidates';
-import { searchRanked, type SearchTarget } from './rankedSearch';
+import { searchRanked } from './rankedSearch';
 import { createRowLoaders } from './rowLoaders';
 import { type Candidate, scoreNames } from './scoring';
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { useTranslation } from '../../hooks/useTranslation';
 import { INITIAL_RATING_FILTER } from '../../redux/api/diary';
@@ -25,7 +25,10 @@ const DiaryTabs = ({ tab, onChangeTab, isSearching }: Props): ReactElement => {
   const totals = useDiaryTotals();
   const [year, setYear] = useState<number | null>(null);
   const [ratingFilter, setRatingFilter] = useState(INITIAL_RATING_FILTER);
-  const years = totals.data?.years.map(yearTotals => yearTotals.year) ?? [];
+  const years = useMemo(
+    () => totals.data?.years.map(yearTotals => yearTotals.year) ?? [],
+    [totals.data],
+  );
 
   return (
     <>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -41,7 +41,7 @@ const YearChips = ({ years, value, onChange }: Props): ReactElement | null => {
   );
 };
 
-export default YearChips;
+export default memo(YearChips);
 
 const styles = StyleSheet.create({
   group: { paddingTop: SPACING.xs },

@@ -113,7 +113,6 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
         <LogFormFooter
           error={rejectionReason}
           canSave={form.isValid}
-          isSaved={form.isSaved}
           onSave={form.submitForm}
         />
       )}

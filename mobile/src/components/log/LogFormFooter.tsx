@@ -11,16 +11,10 @@ import ErrorText from '../ErrorText';
 interface Props {
   error: string | undefined;
   canSave: boolean;
-  isSaved: boolean;
   onSave: () => void;
 }
 
-const LogFormFooter = ({
-  error,
-  canSave,
-  isSaved,
-  onSave,
-}: Props): ReactElement => {
+const LogFormFooter = ({ error, canSave, onSave }: Props): ReactElement => {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
@@ -29,11 +23,7 @@ const LogFormFooter = ({
   return (
     <View style={[styles.footer, { paddingBottom }]}>
       <ErrorText message={error} />
-      <Button
-        label={t(isSaved ? 'common.saved' : 'common.save')}
-        isDisabled={!canSave}
-        onPress={onSave}
-      />
+      <Button label={t('common.save')} isDisabled={!canSave} onPress={onSave} />
     </View>
   );
 };

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireMember } from '../../hooks/useRequireMember';
@@ -19,4 +19,4 @@ const LogPickerButton = (): ReactElement => {
   );
 };
 
-export default LogPickerButton;
+export default memo(LogPickerButton);

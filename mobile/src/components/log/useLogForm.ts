@@ -1,5 +1,11 @@
 import { type FormikErrors, useFormik } from 'formik';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
 import { useAlbumHistory } from '../../hooks/useAlbumHistory';
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
@@ -28,7 +34,6 @@ interface LogForm {
   values: LogFormValues;
   errors: FormikErrors<LogFormValues>;
   isValid: boolean;
-  isSaved: boolean;
   hasDraft: boolean;
   changeValues(changes: Draft): void;
   discardDraft(): void;
@@ -77,11 +82,12 @@ export const useLogForm = (
     [requestedSubject, history],
   );
   const draftKey = getDraftKey(subject);
-  const hasDraft = useAppSelector(state => draftKey in state.drafts);
+  const hasDraft = useDeferredValue(
+    useAppSelector(state => draftKey in state.drafts),
+  );
   const [openedOn] = useState(getToday);
   // Set synchronously, so that a second tap on Save or a late keystroke does nothing.
   const savedValues = useRef<LogFormValues>(null);
-  const [isSaved, setIsSaved] = useState(false);
 
   const initialValues = useMemo(
     () =>
@@ -96,7 +102,6 @@ export const useLogForm = (
   const saveValues = (submittedValues: LogFormValues): void => {
     if (!savedValues.current) {
       savedValues.current = submittedValues;
-      setIsSaved(true);
       onSaved(
         dispatch(saveLogForm(subject, submittedValues, rejection?.write.id)),
       );
@@ -138,7 +143,6 @@ export const useLogForm = (
     values,
     errors,
     isValid,
-    isSaved,
     hasDraft,
     changeValues,
     discardDraft: useCallback(

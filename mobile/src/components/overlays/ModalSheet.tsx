@@ -15,7 +15,7 @@ import {
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Easing, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -25,8 +25,15 @@ import { COLORS, RADII, SPACING } from '../../constants/theme';
 import DialogProvider from './DialogProvider';
 import DoubleTapGuard from './DoubleTapGuard';
 
-// The default easing starts so slowly that the sheet seems to lag behind the tap.
-const ANIMATION = { duration: 200, easing: Easing.out(Easing.cubic) };
+/** The share of its distance that the sheet covers in an animation's first frame, which would otherwise show no change. */
+const FIRST_FRAME_PROGRESS = 0.25;
+
+const easeOut = (time: number): number => {
+  'worklet';
+  return 1 - (1 - FIRST_FRAME_PROGRESS) * (1 - time) ** 3;
+};
+
+const ANIMATION = { duration: 200, easing: easeOut };
 
 const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
   <View aria-hidden style={StyleSheet.absoluteFill}>

@@ -1,6 +1,6 @@
 import type { Album } from '@fullspin/contract/albums';
 import { LIMITS } from '@fullspin/contract/limits';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -32,7 +32,7 @@ const PinnedAlbums = ({ albums }: Props): ReactElement | null => {
   );
 };
 
-export default PinnedAlbums;
+export default memo(PinnedAlbums);
 
 const styles = StyleSheet.create({
   covers: {

@@ -1,5 +1,5 @@
 import type { UserProfile } from '@fullspin/contract/users';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -67,7 +67,7 @@ const ProfileActions = ({ user, isOwnProfile }: Props): ReactElement => {
   );
 };
 
-export default ProfileActions;
+export default memo(ProfileActions);
 
 const styles = StyleSheet.create({
   actions: {

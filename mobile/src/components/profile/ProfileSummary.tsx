@@ -1,6 +1,6 @@
 import type { FollowDirection } from '@fullspin/contract/follows';
 import type { UserProfile } from '@fullspin/contract/users';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -83,7 +83,7 @@ const ProfileSummary = ({ user }: Props): ReactElement => {
   );
 };
 
-export default ProfileSummary;
+export default memo(ProfileSummary);
 
 const styles = StyleSheet.create({
   summary: {

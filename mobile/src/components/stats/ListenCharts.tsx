@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
+import DeferredContent from '../DeferredContent';
 import ChartCard from './ChartCard';
 import ColumnChart from './ColumnChart';
 import RelistenChart from './RelistenChart';
@@ -37,12 +38,14 @@ const ListenCharts = ({ stats }: Props): ReactElement => {
       <ChartCard title={t('diary.stats.listensByMonth')}>
         <ColumnChart columns={monthColumns} countField="listenCount" />
       </ChartCard>
-      <ChartCard title={t('diary.stats.firstListensAndRelistens')}>
-        <RelistenChart
-          firstListenCount={stats.firstListenCount}
-          relistenCount={stats.relistenCount}
-        />
-      </ChartCard>
+      <DeferredContent>
+        <ChartCard title={t('diary.stats.firstListensAndRelistens')}>
+          <RelistenChart
+            firstListenCount={stats.firstListenCount}
+            relistenCount={stats.relistenCount}
+          />
+        </ChartCard>
+      </DeferredContent>
     </>
   );
 };

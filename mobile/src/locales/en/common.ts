@@ -5,7 +5,6 @@ export default {
   close: 'Close',
   closeSearch: 'Close search',
   save: 'Save',
-  saved: 'Saved',
   edit: 'Edit',
   delete: 'Delete',
   remove: 'Remove',

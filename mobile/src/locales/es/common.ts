@@ -7,7 +7,6 @@ export default {
   close: 'Cerrar',
   closeSearch: 'Cerrar la búsqueda',
   save: 'Guardar',
-  saved: 'Guardado',
   edit: 'Editar',
   delete: 'Eliminar',
   remove: 'Quitar',
