@@ -60,6 +60,7 @@ const ArtistScreen = ({
         resource={{ ...albums, refetch }}
         items={albums.data}
         keyExtractor={album => album.id}
+        firstFrameItemCount={2}
         renderItem={({ item: album }) => (
           <ArtistAlbumRow
             album={album}

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import DeferredContent from '../DeferredContent';
 import RejectedWrites from '../log/RejectedWrites';
 import AlbumActions from './AlbumActions';
 import AlbumHeading from './AlbumHeading';
@@ -15,7 +16,7 @@ interface Props {
   details: AlbumDetails | undefined;
 }
 
-/** The top of the Album screen, which its first frame shows. */
+/** The top of the Album screen. The album and its controls show in the first frame. */
 const AlbumOverview = ({ album, details }: Props): ReactElement => (
   <>
     <RejectedWrites albumId={album.id} />
@@ -23,7 +24,9 @@ const AlbumOverview = ({ album, details }: Props): ReactElement => (
       <AlbumHeading album={album} trackCount={details?.trackCount} />
       <AlbumActions album={album} />
       <OwnRatingCard album={album} />
-      {details && <RatingSummary album={details} />}
+      <DeferredContent>
+        {details && <RatingSummary album={details} />}
+      </DeferredContent>
     </View>
   </>
 );

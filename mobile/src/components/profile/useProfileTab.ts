@@ -12,6 +12,7 @@ import {
 } from '../../hooks/usePagedResource';
 import { listsApi } from '../../redux/api/lists';
 import { usersApi } from '../../redux/api/users';
+import { isLogOperation } from '../../redux/outbox/operations';
 import { projectLogs } from '../../redux/outbox/projections';
 
 export const PROFILE_TABS = ['logs', 'tierlist', 'ranking'] as const;
@@ -39,7 +40,7 @@ export const useProfileTab = (
   );
 
   const { data, hasNextPage } = logs;
-  const localWrites = useLocalWrites(logs);
+  const localWrites = useLocalWrites(logs, isLogOperation);
   const projectedLogs = useMemo(
     () =>
       projectLogs(data ?? [], isOwnProfile ? localWrites : [], { hasNextPage }),
