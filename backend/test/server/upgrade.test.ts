@@ -36,8 +36,9 @@ const ROWS_OF_1_0_0 = `
 
   insert into logs (id, user_id, album_id, listened_on, stars, stars_given_at, is_relisten)
   values ('${logId}', '${authorId}', 1, '2026-06-15', 4, now(), false);
-  insert into reviews (log_id, user_id, album_id, body, search_text, has_spoilers)
-  values ('${logId}', '${authorId}', 1, 'Side two.', 'side two', false);
+  insert into reviews (log_id, user_id, album_id, body, search_text, has_spoilers, like_count)
+  values ('${logId}', '${authorId}', 1, 'Side two.', 'side two', false, 1);
+  insert into review_likes select id, '${readerId}' from reviews;
   insert into ratings values ('${authorId}', 1, 4, now(), '${logId}');
   insert into album_totals values (1, 0, 0, 0, 1, 0);
   insert into activities (actor_id, log_id) values ('${authorId}', '${logId}');
@@ -72,6 +73,7 @@ test.each([
   ['/listen-later', author, { items: [{ note: 'For the train' }] }],
   ['/catalogue/artists/1', author, { albumCount: 1000, viewerStars: { 1: 4 } }],
   ['/catalogue/albums/1/followed-ratings', reader, { items: [{ stars: 4 }] }],
+  ['/catalogue/albums/1/reviews', reader, { items: [{ isLiked: true }] }],
   [
     '/catalogue/search?q=can+tape+1000&limit=1',
     reader,

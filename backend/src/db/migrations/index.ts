@@ -13,6 +13,7 @@ import integerIds from './012-integer-ids';
 import catalogueWrites from './013-catalogue-writes';
 import importWrites from './014-import-writes';
 import hashedKeys from './015-hashed-keys';
+import likesByUser from './016-likes-by-user';
 
 /** SQL scripts by migration name, applied in name order. A released script is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -31,4 +32,5 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '013-catalogue-writes': catalogueWrites,
   '014-import-writes': importWrites,
   '015-hashed-keys': hashedKeys,
+  '016-likes-by-user': likesByUser,
 };
