@@ -161,6 +161,14 @@ test('a typo among three rare words excludes an album that has only the other tw
   ]);
 });
 
+test('a typo among three rare words still lets the last be unfinished', async () => {
+  const artistName = 'Alice Cooper';
+  await createAlbum(api, { artistName, title: 'School Days' });
+  const album = await createAlbum(api, { artistName, title: "School's Out" });
+
+  expect(await searchIds(api.guest, 'alice coper school')).toContain(album.id);
+});
+
 test('a mistyped title is found if its artist has more albums than are ranked', async () => {
   await importCsv(api, [
     'artist,title,popularity',

@@ -103,15 +103,13 @@ export const findBestMatches = async <Row extends Candidate>(
 
   // Checking the few matches of the other words is faster than looking up a word's corrections.
   if (partialSearch && isSelectiveWithoutAnyWord(usages)) {
-    const { matches } = await runSearch(partialSearch, true);
-    const mistypedMatches = matches.filter(({ row }) =>
+    const partial = await runSearch(partialSearch, true);
+    const hasOnlyTypos = partial.matches.every(({ row }) =>
       hasSimilarWords(target.getSearchText(row), query.words),
     );
-    if (mistypedMatches.length > 0 && matches.length < RANKED_MATCH_COUNT) {
-      return mergeResults(literal, {
-        matches: mistypedMatches,
-        search: partialSearch,
-      });
+    const matchCount = partial.matches.length;
+    if (hasOnlyTypos && matchCount > 0 && matchCount < RANKED_MATCH_COUNT) {
+      return mergeResults(literal, partial);
     }
   }
 

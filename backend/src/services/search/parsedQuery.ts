@@ -54,6 +54,13 @@ const isMostlyInitials = (words: string[]): boolean =>
   words.every(isLikelyCommon) &&
   words.filter(word => INITIAL.test(word)).length > INITIAL_MAX_COUNT;
 
+/** Builds the tsquery literal of one of `typedWords`, of which the last may be unfinished. */
+export const buildTypedWordQuery = (
+  word: string,
+  typedWords: string[],
+): string =>
+  buildWordQuery(word, word === typedWords.at(-1) ? 'prefix' : 'whole');
+
 /** Builds the search that requires every word as typed, the last as a prefix. */
 export const buildLiteralSearch = ({
   words,
@@ -62,10 +69,7 @@ export const buildLiteralSearch = ({
   createTokenSearch(
     words.map(word => ({
       word,
-      tokenQuery: buildWordQuery(
-        word,
-        word === typedWords.at(-1) ? 'prefix' : 'whole',
-      ),
+      tokenQuery: buildTypedWordQuery(word, typedWords),
     })),
     !isMostlyInitials(words),
   );

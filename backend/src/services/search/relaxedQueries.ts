@@ -2,10 +2,15 @@ import { STOP_WORDS } from '@fullspin/contract/searchText';
 
 import type { Database } from '../../db/database';
 import { findKnownWords, type WordUsage } from './dictionary';
-import type { ParsedQuery } from './parsedQuery';
+import { buildTypedWordQuery, type ParsedQuery } from './parsedQuery';
 import { DICTIONARY_WORD } from './searchIndex';
 import { isWithinOneEdit, listEdits, listSplits } from './spelling';
-import { buildWordQuery, joinWithAnd, joinWithOr } from './tokens';
+import {
+  buildWordQuery,
+  joinWithAnd,
+  joinWithOr,
+  removePrefixScans,
+} from './tokens';
 import {
   createTokenSearch,
   isLikelyCommon,
@@ -105,8 +110,8 @@ export const buildCorrectedSearch = async (
   );
 };
 
-const buildAllButOneQuery = (words: string[]): string => {
-  const wordQueries = words.map(word => buildWordQuery(word, 'whole'));
+const buildAllButOneQuery = (words: string[], typedWords: string[]): string => {
+  const wordQueries = words.map(word => buildTypedWordQuery(word, typedWords));
   return joinWithOr(
     words.map((_word, index) => joinWithAnd(wordQueries.toSpliced(index, 1))),
   );
@@ -114,7 +119,7 @@ const buildAllButOneQuery = (words: string[]): string => {
 
 /** Builds a search that requires all words but one, or null if the query has too few words. */
 export const buildPartialSearch = (
-  { words }: ParsedQuery,
+  { words, typedWords }: ParsedQuery,
   usages: WordUsage[],
 ): TokenSearch | null => {
   // Single letters match much of the catalogue, so every alternative needs a longer word.
@@ -125,10 +130,15 @@ export const buildPartialSearch = (
   const indexedWords = isSelectiveWithoutAnyWord(usages)
     ? usages.filter(isRare).map(usage => usage.word)
     : words;
+  const leadWords = indexedWords
+    .filter(word => word !== typedWords.at(-1))
+    .slice(0, 2);
   return {
-    tokenQuery: buildAllButOneQuery(words),
-    leadQuery: buildAllButOneQuery(indexedWords.slice(0, 2)),
-    otherQuery: buildAllButOneQuery(indexedWords),
+    tokenQuery: buildAllButOneQuery(words, typedWords),
+    leadQuery: buildAllButOneQuery(leadWords, typedWords),
+    otherQuery: removePrefixScans(
+      buildAllButOneQuery(indexedWords, typedWords),
+    ),
     readsLastTier: !isBroadQuery(usages, 1),
   };
 };
