@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
+import { groupBy } from '../../src/core/collections';
 import { createTestApi } from '../support/testApi';
 import { importCsv, importMusicBrainz, runScript } from './importSupport';
 import { searchIds, searchItems } from './searchClient';
@@ -126,6 +127,35 @@ test("an album that was filed under its artist's namesake moves to its artist", 
   expect(artists.map(artist => artist.topAlbum.title).sort()).toEqual([
     'All of Us',
     'Nevermind',
+  ]);
+});
+
+test('an album that MusicBrainz does not list goes to the namesake with the nearest release year', async () => {
+  await importCsv(api, [
+    'artist,title,release_date',
+    'Skid Row,34 Hours,1971',
+    'Skid Row,Slave to the Grind,1991',
+    'Skid Row,Subhuman Race,1995',
+  ]);
+
+  await importMusicBrainz(api, [
+    buildReleaseGroup('Skid', {
+      'artist-credit': [buildCredit('Skid Row')],
+      'first-release-date': '1970',
+    }),
+    buildReleaseGroup('Slave to the Grind', {
+      'artist-credit': [buildCredit('Skid Row')],
+      'first-release-date': '1991',
+    }),
+  ]);
+
+  const albums = await searchItems(api.guest, 'skid row');
+  const titlesByArtist = [
+    ...groupBy(albums, album => album.artistId).values(),
+  ].map(group => group.map(album => album.title).sort());
+  expect(titlesByArtist.sort()).toEqual([
+    ['34 Hours', 'Skid'],
+    ['Slave to the Grind', 'Subhuman Race'],
   ]);
 });
 

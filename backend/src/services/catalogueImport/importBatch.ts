@@ -12,6 +12,7 @@ import { getNamesakeKey } from '../catalogue/namesakes';
 import { queueSearchEntries } from '../search/searchQueue';
 import { findMatchingAlbum } from './albumMatching';
 import { mergeAlbum } from './albumMerging';
+import { type ArtistCorrection, moveRelatedAlbums } from './artistCorrections';
 import {
   catchSkippedRow,
   isSkippedRow,
@@ -76,6 +77,7 @@ export const importBatch = async (
   );
   const index = createIdentityIndex<StoredAlbum>(albumRows, getNamesakeKey);
   const writtenAlbums = new Set<StoredAlbum>();
+  const artistCorrections: ArtistCorrection[] = [];
 
   const applyEntry = (entry: BatchEntry): ImportedRow => {
     const { draft, externalId, isEdition } = entry;
@@ -104,6 +106,13 @@ export const importBatch = async (
     const isArtistIdentified =
       isNewLink && entry.artist.externalId?.source === MUSICBRAINZ_SOURCE;
     if (
+      isArtistIdentified &&
+      !album.is_member_added &&
+      album.artist_id !== draft.artist_id
+    ) {
+      artistCorrections.push({ album, oldArtistId: album.artist_id });
+    }
+    if (
       album.is_member_added ||
       isArtistIdentified ||
       (overwrite && album.artist_key !== draft.artist_key)
@@ -126,5 +135,8 @@ export const importBatch = async (
     transaction,
     results.filter((row): row is ImportedRow => !isSkippedRow(row)),
   );
+  for (const correction of artistCorrections) {
+    await moveRelatedAlbums(transaction, correction);
+  }
   return results;
 };
