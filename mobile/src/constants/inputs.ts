@@ -21,3 +21,5 @@ export const CODE_INPUT = {
   autoComplete: 'one-time-code',
   inputMode: 'numeric',
 } as const satisfies TextInputProps;
+
+export const DOUBLE_TAP_TIMEOUT_MS = 300;

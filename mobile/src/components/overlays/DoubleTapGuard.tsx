@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../constants/inputs';
 
 /** Covers its parent briefly after mounting, so that the second tap of a double tap reaches nothing that the first one opened. */
 const DoubleTapGuard = (): ReactElement | null => {

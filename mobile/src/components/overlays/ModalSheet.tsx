@@ -21,6 +21,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../constants/inputs';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import DialogProvider from './DialogProvider';
 import DoubleTapGuard from './DoubleTapGuard';
@@ -103,7 +104,8 @@ const ModalSheet = ({
     Keyboard.dismiss();
     sheetRef.current?.forceClose();
     // The sheet does not call `onClose` if it is closed before its first layout.
-    const timer = setTimeout(dismissModal, ANIMATION.duration);
+    // The modal outlasts the animation, so that the second tap of a double tap reaches nothing under it.
+    const timer = setTimeout(dismissModal, DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [isOpen]);
 

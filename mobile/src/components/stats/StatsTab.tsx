@@ -70,7 +70,11 @@ const StatsTab = ({ year }: Props): ReactElement => {
       emptyState={
         <DiaryEmptyState
           icon={ChartColumn}
-          title={t('diary.stats.emptyTitle')}
+          title={
+            year === null
+              ? t('diary.stats.emptyTitle')
+              : t('diary.emptyYearTitle', { year })
+          }
           message={t('diary.stats.emptyMessage')}
         />
       }
