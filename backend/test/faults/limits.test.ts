@@ -3,11 +3,13 @@ import { once } from 'node:events';
 import { json } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 
+import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 
 import { buildSendFrame, connectMember } from '../support/chat';
 import { createMember, createUniqueEmail } from '../support/factories';
 import { createClientAddress } from '../support/isolatedApi';
+import { zipWithDeclaredSize } from '../support/zipFiles';
 import { POLL_OPTIONS } from './support/connections';
 import { createDeployment } from './support/deployment';
 import {
@@ -41,6 +43,38 @@ test.each([
     const [response] = await once(upload, 'response');
     expect(response.statusCode).toBe(413);
     expect((await json(response)).error.message).toContain(expectedLimit);
+  },
+);
+
+test.each([
+  [
+    '/media',
+    '50 megapixels',
+    () =>
+      sharp({
+        create: { width: 7100, height: 7100, channels: 3, background: 'red' },
+      })
+        .jpeg()
+        .toBuffer(),
+  ],
+  ['/imports', '200000 rows', () => `Artist,Album\n${'a,b\n'.repeat(200_001)}`],
+  [
+    '/imports',
+    '200 MB unpacked',
+    () => zipWithDeclaredSize('{}', 200 * MEGABYTE + 1),
+  ],
+])(
+  '%s refuses a file of over %s',
+  async (path, expectedLimit, buildContent) => {
+    const member = await createMember(api);
+
+    const { status, body } = await member.post(
+      path,
+      buildFileForm(await buildContent()),
+    );
+
+    expect(status).toBe(413);
+    expect(body.error.message).toContain(expectedLimit);
   },
 );
 

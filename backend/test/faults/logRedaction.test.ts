@@ -18,7 +18,44 @@ import { createDeployment } from './support/deployment';
 const PASSWORD = 'confidential-password';
 const TEXT = 'confidential-text';
 
-test('no log line holds a token, code, password, address or message, even when writes fail', async () => {
+/** Omits the process id and the host name, which could equal a code by chance. */
+const readLog = api =>
+  api.logLines.join('\n').replaceAll(/"pid":\d+,"hostname":"[^"]*"/g, '');
+
+test('no log line holds a token, code, password or message when requests succeed', async () => {
+  const deployment = await createDeployment();
+  onTestFinished(deployment.dispose);
+  const api = await deployment.startInstance();
+  const { sender, threadId } = await createConversation(api);
+  const { email } = sender;
+  const connection = await connectMember(api.url, sender);
+  await api.guest.post('/auth/code', { email });
+  const code = deployment.getLatestCode(email);
+
+  connection.sendFrame(buildSendFrame(threadId, TEXT));
+  await connection.takeFrame('message.new');
+  await sender.put('/auth/password', { code, newPassword: PASSWORD });
+  const { body: session } = await api.guest.post('/auth/verify', {
+    email,
+    password: PASSWORD,
+  });
+  const { status, body: newSession } = await api.guest.post('/auth/refresh', {
+    refreshToken: session.refreshToken,
+  });
+  await api.stop();
+
+  const log = readLog(api);
+  const tokens = [session, newSession].flatMap(
+    ({ accessToken, refreshToken }) => [accessToken, refreshToken],
+  );
+  expect(status).toBe(200);
+  expect(log).not.toMatch(new RegExp(`\\b${code}\\b`));
+  expect(
+    [...tokens, PASSWORD, TEXT].filter(secret => log.includes(secret)),
+  ).toEqual([]);
+});
+
+test('no log line holds a token, code, password, address or message when writes fail', async () => {
   const deployment = await createDeployment();
   onTestFinished(deployment.dispose);
   const api = await deployment.startInstance();
@@ -51,10 +88,7 @@ test('no log line holds a token, code, password, address or message, even when w
     .toContain('Failed task');
   await api.stop();
 
-  // A process id or a host name could equal the code by chance.
-  const log = api.logLines
-    .join('\n')
-    .replaceAll(/"pid":\d+,"hostname":"[^"]*"/g, '');
+  const log = readLog(api);
   expect(log.match(/Request failed|Frame failed/g)).toHaveLength(4);
   expect(log).not.toMatch(new RegExp(`\\b${code}\\b`));
   expect(

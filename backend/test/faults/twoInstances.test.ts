@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import {
   buildSendFrame,
@@ -99,23 +99,23 @@ test('a message reaches a socket on the other instance', async () => {
   );
 });
 
-test('the remaining instances finish the import of one that shuts down', async () => {
-  const third = await deployment.startInstance();
-  const member = await createMember(third);
-  const releaseLocks = await holdLocks(
-    deployment.db,
-    sql`lock logs in share mode`,
-  );
+test('another instance finishes the import of one that shuts down', async () => {
+  const { db, startInstance, dispose } = await createDeployment();
+  onTestFinished(dispose);
+  const oldInstance = await startInstance();
+  const member = await createMember(oldInstance);
+  const releaseLocks = await holdLocks(db, sql`lock logs in share mode`);
   const { id } = await startImport(member, buildSpreadsheet(600));
-  await waitForBlockedQueries(deployment.db, 1);
+  await waitForBlockedQueries(db, 1);
+  const newInstance = await startInstance();
 
-  await Promise.all([third.stop(), releaseLocks()]);
+  await Promise.all([oldInstance.stop(), releaseLocks()]);
 
   await expect
     .poll(
-      () => first.createClient(member.accessToken).get(`/imports/${id}`),
+      () => newInstance.createClient(member.accessToken).get(`/imports/${id}`),
       POLL_OPTIONS,
     )
     .toMatchObject({ body: { result: { logCount: 600, ratingCount: 600 } } });
-  expect(await findTotalsMismatches(deployment.db)).toEqual([]);
+  expect(await findTotalsMismatches(db)).toEqual([]);
 });

@@ -1,27 +1,15 @@
 import { LIMITS } from '@fullspin/contract/limits';
-import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
 import { createMember } from '../support/factories';
 import { buildSpreadsheet, uploadHistory } from '../support/importClient';
 import { createTestApi } from '../support/testApi';
+import { zipFile, zipWithDeclaredSize } from '../support/zipFiles';
 
-const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
-const UNCOMPRESSED_SIZE_OFFSET = 24;
 const EXPORT_START = '{"format":"fullspin","version":1,"logs":[';
 
 const api = await createTestApi();
 const member = await createMember(api);
-
-const zipFile = (text, fileName = 'fullspin.json') =>
-  Buffer.from(zipSync({ [fileName]: strToU8(text) }));
-
-const zipWithDeclaredSize = (text, declaredSize) => {
-  const zip = zipFile(text);
-  const headerOffset = zip.lastIndexOf(CENTRAL_HEADER_SIGNATURE);
-  zip.writeUInt32LE(declaredSize, headerOffset + UNCOMPRESSED_SIZE_OFFSET);
-  return zip;
-};
 
 test.each([
   [
