@@ -28,17 +28,24 @@ const ListenCharts = ({ stats }: Props): ReactElement => {
     return { name, label: name.charAt(0).toUpperCase(), value: count };
   });
 
+  const hasSeveralYears = yearColumns.length > 1;
+  const monthChart = (
+    <ChartCard title={t('diary.stats.listensByMonth')}>
+      <ColumnChart columns={monthColumns} countField="listenCount" />
+    </ChartCard>
+  );
+
   return (
     <>
-      {yearColumns.length > 1 && (
+      {hasSeveralYears ? (
         <ChartCard title={t('diary.stats.listensByYear')}>
           <ColumnChart columns={yearColumns} countField="listenCount" />
         </ChartCard>
+      ) : (
+        monthChart
       )}
-      <ChartCard title={t('diary.stats.listensByMonth')}>
-        <ColumnChart columns={monthColumns} countField="listenCount" />
-      </ChartCard>
       <DeferredContent>
+        {hasSeveralYears && monthChart}
         <ChartCard title={t('diary.stats.firstListensAndRelistens')}>
           <RelistenChart
             firstListenCount={stats.firstListenCount}
