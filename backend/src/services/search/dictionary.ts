@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import { type Bindables, precompileQuery } from '../../db/precompiledQuery';
 import { CATALOGUE_TIERS } from './searchIndex';
 import { buildWordQuery } from './tokens';
 
@@ -14,12 +15,14 @@ export interface WordUsage {
   is_common: boolean;
 }
 
-export const loadWordUsages = async (
-  db: Database,
-  words: string[],
-): Promise<WordUsage[]> => {
-  const wordQueries = words.map(word => buildWordQuery(word, 'prefix'));
-  const { rows } = await sql<WordUsage>`
+const selectWordUsages = precompileQuery(
+  (
+    _db,
+    {
+      words,
+      wordQueries,
+    }: Bindables<{ words: string[]; wordQueries: string[] }>,
+  ) => sql<WordUsage>`
     select word,
       (select true from search_words where word = input.word) is not null as is_known,
       exists (
@@ -27,9 +30,17 @@ export const loadWordUsages = async (
         offset ${sql.lit(COMMON_MATCH_COUNT - 1)}
       ) as is_common
     from unnest(${words}::text[], ${wordQueries}::tsquery[]) as input (word, word_query)
-  `.execute(db);
-  return rows;
-};
+  `,
+);
+
+export const loadWordUsages = (
+  db: Database,
+  words: string[],
+): Promise<WordUsage[]> =>
+  selectWordUsages(db, {
+    words,
+    wordQueries: words.map(word => buildWordQuery(word, 'prefix')),
+  });
 
 export const findKnownWords = async (
   db: Database,
