@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/database';
 import type { StoredAlbum } from '../catalogue/catalogueRows';
 import { MUSICBRAINZ_SOURCE } from './catalogueRecord';
+import { isUnlinked } from './identityLookups';
 
 /** MusicBrainz credits `album` to another artist than `oldArtistId`. */
 export interface ArtistCorrection {
@@ -12,11 +13,6 @@ export interface ArtistCorrection {
 
 const getYear = (alias: string): RawBuilder<number | null> =>
   sql`left(${sql.ref(`${alias}.release_date`)}, 4)::int`;
-
-const hasMusicBrainzId = (alias: string): RawBuilder<boolean> => sql`(
-  select true from album_external_ids as link
-  where link.album_id = ${sql.ref(`${alias}.id`)} and link.source = ${MUSICBRAINZ_SOURCE}
-) is not null`;
 
 /**
  * If an album moved to a namesake of its artist, its source's other albums may belong there too.
@@ -29,7 +25,8 @@ export const moveRelatedAlbums = async (
   await sql`
     with credited_years as materialized (
       select distinct ${getYear('albums')} as year from albums
-      where artist_id = ${oldArtistId} and release_date is not null and ${hasMusicBrainzId('albums')}
+      where artist_id = ${oldArtistId} and release_date is not null
+        and not ${isUnlinked('album', 'albums', MUSICBRAINZ_SOURCE)}
     )
     update albums as related set artist_id = moved.artist_id
     from albums as moved
@@ -37,7 +34,7 @@ export const moveRelatedAlbums = async (
       and (select name_key from artists where id = moved.artist_id)
         = (select name_key from artists where id = ${oldArtistId})
       and related.artist_id = ${oldArtistId} and related.source = moved.source
-      and not ${hasMusicBrainzId('related')}
+      and ${isUnlinked('album', 'related', MUSICBRAINZ_SOURCE)}
       and abs(${getYear('related')} - ${getYear('moved')})
         < all (select abs(${getYear('related')} - year) from credited_years)
   `.execute(transaction);

@@ -2,12 +2,14 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { splitArray } from '../../core/collections';
 import type { Database } from '../../db/database';
+import type { Bindable } from '../../db/precompiledQuery';
 import type { StoredAlbum, StoredArtist } from '../catalogue/catalogueRows';
 import { type AlbumKeys, isNamesakeOf } from '../catalogue/namesakes';
 import type { ExternalId } from './catalogueRecord';
 import type { FoundRow } from './identityIndex';
 
 const LOOKUP_CHUNK_SIZE = 250;
+const LOOKUP_SOURCE = sql.ref<string>('lookup.source');
 
 type Entity = 'album' | 'artist';
 
@@ -21,11 +23,15 @@ const selectWeight = (entity: Entity): RawBuilder<number> =>
     `coalesce((select weight from ${entity}_search where id = ${entity}s.id), 0)`,
   );
 
-/** True if `lookup.source` has given the row no id. */
-const isUnlinked = (entity: Entity): RawBuilder<boolean> =>
-  sql.raw(`(
-    select true from ${entity}_external_ids where ${entity}_id = ${entity}s.id and source = lookup.source
-  ) is null`);
+/** True if `source` has given the row `alias` no id. */
+export const isUnlinked = (
+  entity: Entity,
+  alias: string,
+  source: Bindable<string>,
+): RawBuilder<boolean> => sql`((
+  select true from ${sql.table(`${entity}_external_ids`)}
+  where ${sql.ref(`${entity}_id`)} = ${sql.ref(`${alias}.id`)} and source = ${source}
+) is null)`;
 
 /** Loads the rows that `selectIds` selects for each chunk of `lookups`. The chunks run in parallel. */
 const findRows = async <Row>(
@@ -63,7 +69,7 @@ export const findAlbumRows = (
           select array[album_id] from album_external_ids
           where array[source, external_id] = array[lookup.source, lookup.external_id]
         ),
-        (select array_agg(id) from albums where ${isNamesakeOf('lookup')} having bool_or(${isUnlinked('album')}))
+        (select array_agg(id) from albums where ${isNamesakeOf('lookup')} having bool_or(${isUnlinked('album', 'albums', LOOKUP_SOURCE)}))
       ))
       from json_to_recordset(${lookupsJson}) as lookup (
         source text, external_id text, artist_key text, title_key text
@@ -90,7 +96,7 @@ export const findArtistRows = (
         where source = lookup.source and external_id = lookup.external_id
         union all
         (
-          select id from artists where name_key = lookup.name_key and ${isUnlinked('artist')}
+          select id from artists where name_key = lookup.name_key and ${isUnlinked('artist', 'artists', LOOKUP_SOURCE)}
           order by ${selectWeight('artist')} desc, id limit lookup.max_namesake_count
         )
       ) as artist

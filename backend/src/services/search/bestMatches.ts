@@ -102,8 +102,11 @@ export const findBestMatches = async <Row extends Candidate>(
   const partialSearch = buildPartialSearch(query, usages);
 
   // Checking the few matches of the other words is faster than looking up a word's corrections.
-  if (partialSearch && isSelectiveWithoutAnyWord(usages)) {
-    const partial = await runSearch(partialSearch, true);
+  const partial =
+    partialSearch && isSelectiveWithoutAnyWord(usages)
+      ? await runSearch(partialSearch, true)
+      : undefined;
+  if (partial) {
     const hasOnlyTypos = partial.matches.every(({ row }) =>
       hasSimilarWords(target.getSearchText(row), query.words),
     );
@@ -118,6 +121,6 @@ export const findBestMatches = async <Row extends Candidate>(
     await runSearch(await buildCorrectedSearch(db, query, usages), true),
   );
   return corrected.matches.length === 0 && partialSearch
-    ? runSearch(partialSearch, true)
+    ? (partial ?? runSearch(partialSearch, true))
     : corrected;
 };
