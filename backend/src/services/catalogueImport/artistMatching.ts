@@ -1,7 +1,6 @@
 import { createNameKey } from '@fullspin/contract/searchText';
 import { sql } from 'kysely';
 
-import { groupBy } from '../../core/collections';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { UNSAVED_ID } from '../catalogue/catalogueRows';
 import {
@@ -18,6 +17,7 @@ import {
 import type { ArtistRecord } from './catalogueRecord';
 import { createIdentityIndex, type IdentityIndex } from './identityIndex';
 import { findArtistRows } from './identityLookups';
+import type { NamesakeCache } from './namesakeCache';
 
 const CREDIT_SEPARATOR = /(?:,| (?:&|\/|\+|and|with|feat\.?|featuring)) /i;
 
@@ -78,40 +78,33 @@ const saveAliases = async (
   return new Set(rows.map(row => row.artist_id));
 };
 
-const loadArtistIndex = async (
-  db: Database,
-  records: ArtistRecord[],
-  nameKeys: string[],
-): Promise<IdentityIndex<Artist>> => {
-  const equalKeys = groupBy(nameKeys, nameKey => nameKey);
-  const artistRows = await findArtistRows(
-    db,
-    nameKeys.map((nameKey, recordIndex) => ({
-      name_key: nameKey,
-      // Each record takes at most one namesake.
-      max_namesake_count: equalKeys.get(nameKey)!.length,
-      ...records[recordIndex]!.externalId,
-    })),
-  );
-  return createIdentityIndex<Artist>(artistRows, artist => artist.name_key);
-};
-
-/** Matches each record by external id or name, and stores what it adds. Returns the artist ids, in order. */
+/**
+ * Matches each record to one of `linkedIds` by external id, or else by name, and stores what it adds.
+ * Returns the artist ids, in order.
+ */
 const mergeArtistRecords = async (
-  db: Database,
   transaction: DatabaseTransaction,
+  namesakeCache: NamesakeCache,
   records: ArtistRecord[],
+  linkedIds: Set<string>,
 ): Promise<string[]> => {
-  const nameKeys = records.map(record => createNameKey(record.name));
+  const lookups = records.map(({ name, externalId }) => ({
+    name_key: createNameKey(name),
+    source: externalId?.source ?? null,
+  }));
   // While the lock is held, other connections read the same artists as `transaction` would.
-  const index = await loadArtistIndex(db, records, nameKeys);
+  const candidateIds = await namesakeCache.findCandidateIds(lookups);
+  const index = createIdentityIndex<Artist>(
+    await findArtistRows(transaction, [...linkedIds, ...candidateIds]),
+    artist => artist.name_key,
+  );
   const changedArtists = new Set<Artist>();
   const artists = records.map((record, recordIndex) => {
     const artist = resolveArtist(
       index,
       changedArtists,
       record,
-      nameKeys[recordIndex]!,
+      lookups[recordIndex]!.name_key,
     );
     const names = new Set([...(artist.aliases ?? []), ...record.aliases]);
     names.delete(artist.name);
@@ -122,6 +115,7 @@ const mergeArtistRecords = async (
   await saveArtists(transaction, [...changedArtists], queueSearchEntries);
   const artistIds = artists.map(artist => artist.id);
   await saveArtistLinks(transaction, records, artistIds);
+  namesakeCache.recordMatches(lookups, artistIds);
   const distinctArtists = [...new Set(artists)];
   const idsWithNewAlias = await saveAliases(transaction, distinctArtists);
   await saveArtists(
@@ -144,8 +138,8 @@ const isOutdated = ({
 
 /** Finds or creates the artist of each record. Returns the artist id by record. */
 export const saveArtistRecords = async (
-  db: Database,
   transaction: DatabaseTransaction,
+  namesakeCache: NamesakeCache,
   records: ArtistRecord[],
 ): Promise<Map<ArtistRecord, string>> => {
   await lockArtists(transaction);
@@ -161,7 +155,12 @@ export const saveArtistRecords = async (
       .map(artist => [artist.record, artist.id]),
   );
   const otherRecords = records.filter(record => !idsByRecord.has(record));
-  const otherIds = await mergeArtistRecords(db, transaction, otherRecords);
+  const otherIds = await mergeArtistRecords(
+    transaction,
+    namesakeCache,
+    otherRecords,
+    outdatedIds,
+  );
   otherRecords.forEach((record, index) =>
     idsByRecord.set(record, otherIds[index]!),
   );

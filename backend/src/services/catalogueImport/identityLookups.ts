@@ -5,6 +5,7 @@ import type { Database } from '../../db/database';
 import type { Bindable } from '../../db/precompiledQuery';
 import type { StoredAlbum, StoredArtist } from '../catalogue/catalogueRows';
 import { type AlbumKeys, isNamesakeOf } from '../catalogue/namesakes';
+import { ALBUM_WEIGHT } from '../search/searchRanks';
 import type { ExternalId } from './catalogueRecord';
 import type { FoundRow } from './identityIndex';
 
@@ -13,15 +14,10 @@ const LOOKUP_SOURCE = sql.ref<string>('lookup.source');
 
 type Entity = 'album' | 'artist';
 
-interface ArtistLookup extends Partial<ExternalId> {
-  name_key: string;
-  max_namesake_count: number;
-}
-
-const selectWeight = (entity: Entity): RawBuilder<number> =>
-  sql.raw(
-    `coalesce((select weight from ${entity}_search where id = ${entity}s.id), 0)`,
-  );
+const WEIGHTS: Record<Entity, RawBuilder<number>> = {
+  album: sql`coalesce((select ${ALBUM_WEIGHT} from album_totals where album_id = albums.id), popularity)`,
+  artist: sql`coalesce((select weight from artist_search where id = artists.id), 0)`,
+};
 
 /** True if `source` has given the row `alias` no id. */
 export const isUnlinked = (
@@ -33,25 +29,31 @@ export const isUnlinked = (
   where ${sql.ref(`${entity}_id`)} = ${sql.ref(`${alias}.id`)} and source = ${source}
 ) is null)`;
 
-/** Loads the rows that `selectIds` selects for each chunk of `lookups`. The chunks run in parallel. */
-const findRows = async <Row>(
+/** Runs one query for each chunk of `lookups`, in parallel, and concatenates their rows. */
+const runLookups = async <Row>(
   db: Database,
-  entity: Entity,
-  lookups: object[],
-  selectIds: (lookupsJson: string) => RawBuilder<unknown>,
-): Promise<FoundRow<Row>[]> => {
-  const links = sql.raw(
-    `(select json_agg(link) from ${entity}_external_ids as link where ${entity}_id = ${entity}s.id)`,
-  );
+  lookups: unknown[],
+  buildQuery: (lookupsJson: string) => RawBuilder<Row>,
+): Promise<Row[]> => {
   const results = await Promise.all(
     splitArray(lookups, LOOKUP_CHUNK_SIZE).map(chunk =>
-      sql<FoundRow<Row>>`
-        select *, ${links} as links, ${selectWeight(entity)} as weight
-        from ${sql.table(`${entity}s`)} where id = any(array(${selectIds(JSON.stringify(chunk))}))
-      `.execute(db),
+      buildQuery(JSON.stringify(chunk)).execute(db),
     ),
   );
   return results.flatMap(result => result.rows);
+};
+
+const selectRows = <Row>(
+  entity: Entity,
+  idsQuery: RawBuilder<unknown>,
+): RawBuilder<FoundRow<Row>> => {
+  const links = sql.raw(
+    `(select json_agg(link) from ${entity}_external_ids as link where ${entity}_id = ${entity}s.id)`,
+  );
+  return sql`
+    select *, ${links} as links, ${WEIGHTS[entity]} as weight
+    from ${sql.table(`${entity}s`)} where id = any(array(${idsQuery}))
+  `;
 };
 
 /** Finds the album with each external id, or else all its namesakes, unless the source has given each of them an id. */
@@ -59,46 +61,65 @@ export const findAlbumRows = (
   db: Database,
   lookups: (AlbumKeys & Partial<ExternalId>)[],
 ): Promise<FoundRow<StoredAlbum>[]> =>
-  findRows(
-    db,
-    'album',
-    lookups,
-    lookupsJson => sql`
-      select unnest(coalesce(
-        (
-          select array[album_id] from album_external_ids
-          where array[source, external_id] = array[lookup.source, lookup.external_id]
-        ),
-        (select array_agg(id) from albums where ${isNamesakeOf('lookup')} having bool_or(${isUnlinked('album', 'albums', LOOKUP_SOURCE)}))
-      ))
-      from json_to_recordset(${lookupsJson}) as lookup (
-        source text, external_id text, artist_key text, title_key text
-      )
-    `,
+  runLookups(db, lookups, lookupsJson =>
+    selectRows(
+      'album',
+      sql`
+        select unnest(coalesce(
+          (
+            select array[album_id] from album_external_ids
+            where array[source, external_id] = array[lookup.source, lookup.external_id]
+          ),
+          (select array_agg(id) from albums where ${isNamesakeOf('lookup')} having bool_or(${isUnlinked('album', 'albums', LOOKUP_SOURCE)}))
+        ))
+        from json_to_recordset(${lookupsJson}) as lookup (
+          source text, external_id text, artist_key text, title_key text
+        )
+      `,
+    ),
   );
 
-/** Finds the artist with each external id, and the heaviest namesakes to which the source has given no id. */
-export const findArtistRows = (
+export const findArtistRows = async (
+  db: Database,
+  ids: string[],
+): Promise<FoundRow<StoredArtist>[]> => {
+  const idsQuery = sql`select unnest(${ids}::bigint[])`;
+  const { rows } = await selectRows<StoredArtist>('artist', idsQuery).execute(
+    db,
+  );
+  return rows;
+};
+
+export interface ArtistLookup {
+  name_key: string;
+  /** The source of the artist's external id, if there is one. */
+  source: string | null;
+}
+
+export interface ArtistNamesakes extends ArtistLookup {
+  /** The number of artists with `name_key`. */
+  artist_count: number;
+  /** Those of them to which `source` has given no id, heaviest first. */
+  unlinked_ids: string[];
+}
+
+/** Returns one row for each of `lookups` whose name an artist has. */
+export const findArtistNamesakes = (
   db: Database,
   lookups: ArtistLookup[],
-): Promise<FoundRow<StoredArtist>[]> =>
-  findRows(
+): Promise<ArtistNamesakes[]> =>
+  runLookups(
     db,
-    'artist',
     lookups,
     lookupsJson => sql`
-      select artist.id
-      from json_to_recordset(${lookupsJson}) as lookup (
-        source text, external_id text, name_key text, max_namesake_count int
-      ),
+      select * from json_to_recordset(${lookupsJson}) as lookup (name_key text, source text),
       lateral (
-        select artist_id as id from artist_external_ids
-        where source = lookup.source and external_id = lookup.external_id
-        union all
-        (
-          select id from artists where name_key = lookup.name_key and ${isUnlinked('artist', 'artists', LOOKUP_SOURCE)}
-          order by ${selectWeight('artist')} desc, id limit lookup.max_namesake_count
-        )
-      ) as artist
+        select count(*)::int as artist_count, coalesce(
+          array_agg(id order by ${WEIGHTS.artist} desc, id)
+            filter (where ${isUnlinked('artist', 'artists', LOOKUP_SOURCE)}),
+          '{}'
+        ) as unlinked_ids
+        from artists where name_key = lookup.name_key having count(*) > 0
+      ) as namesakes
     `,
   );

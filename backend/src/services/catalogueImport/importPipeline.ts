@@ -10,6 +10,7 @@ import { rankImportedEntries } from '../search/searchRanks';
 import { saveArtistRecords } from './artistMatching';
 import { isSkippedRow, type SkippedRow } from './catalogueRecord';
 import { importBatch, type ImportedRow } from './importBatch';
+import { createNamesakeCache } from './namesakeCache';
 import type { BatchEntry, SourceBatch } from './sourceBatches';
 
 /** In batches. It lets albums be saved while indexing merges a GIN pending list. */
@@ -49,6 +50,7 @@ export const importBatches = async (
     }
   }
 
+  const namesakeCache = createNamesakeCache(db);
   const saveBatchArtists = async ({
     entries,
     skippedRows,
@@ -56,8 +58,8 @@ export const importBatches = async (
     skippedRows.forEach(listener.onSkippedRow);
     const artistIds = await db.transaction().execute(transaction =>
       saveArtistRecords(
-        db,
         transaction,
+        namesakeCache,
         entries.map(entry => entry.artist),
       ),
     );

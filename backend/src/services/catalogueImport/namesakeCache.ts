@@ -1,0 +1,80 @@
+import { LRUCache } from 'lru-cache';
+
+import { groupBy } from '../../core/collections';
+import type { Database } from '../../db/database';
+import {
+  type ArtistLookup,
+  type ArtistNamesakes,
+  findArtistNamesakes,
+} from './identityLookups';
+
+const MIN_CACHED_ARTIST_COUNT = 5;
+const MAX_CACHE_SIZE = 100_000;
+
+const getLookupKey = ({ name_key, source }: ArtistLookup): string =>
+  `${name_key} ${source ?? ''}`;
+
+/** Keeps an import from reading all artists of a common name again for each further one. */
+export interface NamesakeCache {
+  /** Returns the ids of the artists that `lookups` can match: the heaviest namesakes, at most one per lookup. */
+  findCandidateIds(lookups: ArtistLookup[]): Promise<string[]>;
+  /** Records that each of `lookups` resolved to the artist id at the same index. */
+  recordMatches(lookups: ArtistLookup[], artistIds: string[]): void;
+}
+
+export const createNamesakeCache = (db: Database): NamesakeCache => {
+  const namesakesByNameKey = new LRUCache<string, ArtistNamesakes>({
+    maxSize: MAX_CACHE_SIZE,
+    sizeCalculation: namesakes => namesakes.artist_count,
+  });
+
+  const getCachedNamesakes = (
+    lookup: ArtistLookup,
+  ): ArtistNamesakes | undefined => {
+    const namesakes = namesakesByNameKey.get(lookup.name_key);
+    return namesakes?.source === lookup.source ? namesakes : undefined;
+  };
+
+  const findNamesakes = async (
+    lookups: ArtistLookup[],
+  ): Promise<ArtistNamesakes[]> => {
+    const cachedRows = lookups.flatMap(
+      lookup => getCachedNamesakes(lookup) ?? [],
+    );
+    const loadedRows = await findArtistNamesakes(
+      db,
+      lookups.filter(lookup => !getCachedNamesakes(lookup)),
+    );
+    for (const row of loadedRows) {
+      if (row.artist_count >= MIN_CACHED_ARTIST_COUNT) {
+        namesakesByNameKey.set(row.name_key, row);
+      }
+    }
+    return [...cachedRows, ...loadedRows];
+  };
+
+  return {
+    findCandidateIds: async lookups => {
+      const lookupsByKey = groupBy(lookups, getLookupKey);
+      const rows = await findNamesakes(
+        Array.from(lookupsByKey.values(), equalLookups => equalLookups[0]!),
+      );
+      return rows.flatMap(row =>
+        row.unlinked_ids.slice(0, lookupsByKey.get(getLookupKey(row))!.length),
+      );
+    },
+    recordMatches: (lookups, artistIds) => {
+      for (const [index, lookup] of lookups.entries()) {
+        const namesakes = getCachedNamesakes(lookup);
+        if (!namesakes) {
+          // The artist may be new, and so missing from another source's entry.
+          namesakesByNameKey.delete(lookup.name_key);
+        } else if (lookup.source !== null) {
+          namesakes.unlinked_ids = namesakes.unlinked_ids.filter(
+            id => id !== artistIds[index],
+          );
+        }
+      }
+    },
+  };
+};

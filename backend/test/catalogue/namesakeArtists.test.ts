@@ -1,0 +1,81 @@
+import { expect, test } from 'vitest';
+
+import { finishImport } from '../../src/services/catalogueImport/importPipeline';
+import { createTestApi } from '../support/testApi';
+import { importCsv } from './importSupport';
+import { searchIds, searchItems } from './searchClient';
+
+const HEADER = 'artist_id,artist,title,popularity,type';
+// Skipped rows count towards a batch's size, so the next row is in another batch.
+const BATCH_BOUNDARY = Array(1000).fill(',Filler,Filler,0,Single');
+
+const api = await createTestApi();
+
+/** Imports five artists named `artistName`. The album `Volume N` has the popularity N. */
+const importNamesakes = async artistName => {
+  await importCsv(api, [
+    HEADER,
+    ...[1, 2, 3, 4, 5].map(
+      number =>
+        `${artistName} ${number},${artistName},Volume ${number},${number}`,
+    ),
+  ]);
+  await finishImport(api.db);
+};
+
+const importInSeparateBatches = rows =>
+  importCsv(
+    api,
+    [HEADER, ...rows.flatMap(row => [row, ...BATCH_BOUNDARY])],
+    'other.csv',
+  );
+
+const findArtistId = async query =>
+  (await searchItems(api.guest, query))[0].artistId;
+
+test("a later batch's artist matches the heaviest namesake that is still unlinked", async () => {
+  await importNamesakes('Eclipse');
+
+  await importInSeparateBatches(['1,Eclipse,Sunrise', '2,Eclipse,Sunset']);
+
+  expect(await findArtistId('eclipse sunset')).toBe(
+    await findArtistId('eclipse volume 4'),
+  );
+});
+
+test('an artist with no id matches the heaviest namesake in every batch', async () => {
+  await importNamesakes('Phoenix');
+
+  await importInSeparateBatches([',Phoenix,Sunrise', ',Phoenix,Sunset']);
+
+  expect(await findArtistId('phoenix sunset')).toBe(
+    await findArtistId('phoenix volume 5'),
+  );
+});
+
+test('an artist is added once their source has linked every namesake', async () => {
+  await importNamesakes('Exodus');
+
+  await importInSeparateBatches(
+    [11, 12, 13, 14, 15, 16].map(id => `${id},Exodus,Session ${id}`),
+  );
+
+  expect(await searchIds(api.guest, 'exodus', 'artist')).toHaveLength(6);
+});
+
+test("an artist matches a namesake that another source's row added in an earlier batch", async () => {
+  await importNamesakes('Mirage');
+
+  await importCsv(api, [
+    HEADER,
+    'Mirage 6,Mirage,Volume 6',
+    ...BATCH_BOUNDARY,
+    ...[1, 2, 3, 4, 5, 6, 7].map(id => `discogs-${id},Mirage,Session ${id}`),
+    ...BATCH_BOUNDARY,
+    'Mirage 7,Mirage,Volume 7',
+  ]);
+
+  expect(await findArtistId('mirage volume 7')).toBe(
+    await findArtistId('mirage session 7'),
+  );
+});
