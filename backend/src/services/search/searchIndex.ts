@@ -122,6 +122,8 @@ export const saveTokens: SearchIndexer = async (db, tableName, entries) => {
       weight = greatest(entry.weight, excluded.weight),
       tier = least(entry.tier, excluded.tier),
       tokens = entry.tokens || excluded.tokens
+    where excluded.weight > entry.weight or excluded.tier < entry.tier
+      or length(entry.tokens || excluded.tokens) > length(entry.tokens)
   `.execute(db);
 };
 
