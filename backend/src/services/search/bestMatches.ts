@@ -6,7 +6,7 @@ import { buildLiteralSearch, type ParsedQuery } from './parsedQuery';
 import {
   buildCorrectedSearch,
   buildPartialSearch,
-  isSelectiveWithoutAnyWord,
+  isPartialSearchFaster,
 } from './relaxedQueries';
 import type { RowLoaders } from './rowLoaders';
 import type { Candidate } from './scoring';
@@ -101,9 +101,8 @@ export const findBestMatches = async <Row extends Candidate>(
   const usages = await loadWordUsages(db, query.words);
   const partialSearch = buildPartialSearch(query, usages);
 
-  // Checking the few matches of the other words is faster than looking up a word's corrections.
   const partial =
-    partialSearch && isSelectiveWithoutAnyWord(usages)
+    partialSearch && isPartialSearchFaster(usages)
       ? await runSearch(partialSearch, true)
       : undefined;
   if (partial) {

@@ -11,11 +11,7 @@ import {
   joinWithOr,
   removePrefixScans,
 } from './tokens';
-import {
-  createTokenSearch,
-  isLikelyCommon,
-  type TokenSearch,
-} from './tokenSearch';
+import { createTokenSearch, isRare, type TokenSearch } from './tokenSearch';
 
 const YEAR = /^(19|20)\d\d$/;
 const CORRECTABLE_MIN_LENGTH = 3;
@@ -28,12 +24,21 @@ const isBroadQuery = (usages: WordUsage[], optionalCount: number): boolean =>
   usages.filter(usage => usage.is_common).length >=
   Math.max(BROAD_QUERY_MIN_WORD_COUNT, usages.length - optionalCount);
 
-const isRare = (usage: WordUsage): boolean =>
-  !usage.is_common && !isLikelyCommon(usage.word);
-
 /** True if two rare words remain, whichever word is left out. */
-export const isSelectiveWithoutAnyWord = (usages: WordUsage[]): boolean =>
+const isSelectiveWithoutAnyWord = (usages: WordUsage[]): boolean =>
   usages.filter(isRare).length > 2;
+
+const isCorrectable = (word: string): boolean =>
+  word.length >= CORRECTABLE_MIN_LENGTH && DICTIONARY_WORD.test(word);
+
+/**
+ * True if checking the few matches of all words but one is faster than looking up corrections. A word
+ * that the dictionary lacks is not counted: it is quick to correct, and two others may be just an artist's name.
+ */
+export const isPartialSearchFaster = (usages: WordUsage[]): boolean =>
+  isSelectiveWithoutAnyWord(
+    usages.filter(usage => usage.is_known || !isCorrectable(usage.word)),
+  );
 
 /** Each correction is a list of words that together replace `word`. */
 const listCorrections = (word: string): string[][] => [
@@ -70,9 +75,7 @@ export const buildCorrectedSearch = async (
   );
   const words = requiredWords.length > 0 ? requiredWords : query.words;
 
-  const correctableWords = query.words.filter(
-    word => word.length >= CORRECTABLE_MIN_LENGTH && DICTIONARY_WORD.test(word),
-  );
+  const correctableWords = query.words.filter(isCorrectable);
   const unknownWords = correctableWords.filter(word => !knownWords.has(word));
   const correctedWords = (
     unknownWords.length > 0 ? unknownWords : correctableWords
@@ -93,7 +96,7 @@ export const buildCorrectedSearch = async (
   return createTokenSearch(
     alternatives.map(({ word, corrections }) => ({
       word,
-      isRare: usages.some(usage => usage.word === word && isRare(usage)),
+      usage: usages.find(usage => usage.word === word),
       tokenQuery: joinWithOr([
         buildWordQuery(word, 'prefix'),
         ...corrections
@@ -127,12 +130,12 @@ export const buildPartialSearch = (
   if (words.length < PARTIAL_MATCH_MIN_WORD_COUNT || longerWordCount < 2) {
     return null;
   }
-  const indexedWords = isSelectiveWithoutAnyWord(usages)
-    ? usages.filter(isRare).map(usage => usage.word)
-    : words;
-  const leadWords = indexedWords
-    .filter(word => word !== typedWords.at(-1))
-    .slice(0, 2);
+  const rareWords = usages.filter(isRare).map(usage => usage.word);
+  const indexedWords = isSelectiveWithoutAnyWord(usages) ? rareWords : words;
+  const leadWords =
+    rareWords.length === 2
+      ? rareWords
+      : indexedWords.filter(word => word !== typedWords.at(-1)).slice(0, 2);
   return {
     tokenQuery: buildAllButOneQuery(words, typedWords),
     leadQuery: buildAllButOneQuery(leadWords, typedWords),

@@ -1,3 +1,4 @@
+import type { WordUsage } from './dictionary';
 import { joinWithAnd, removePrefixScans } from './tokens';
 
 // Long words that are nevertheless on every compilation.
@@ -9,8 +10,8 @@ const SHORT_WORD = /^[a-z0-9]{1,4}$/;
 export interface WordQuery {
   word: string;
   tokenQuery: string;
-  /** True if few albums are known to have the word. */
-  isRare?: boolean;
+  /** Absent in the literal search, which runs before it is loaded. */
+  usage?: WordUsage;
 }
 
 /**
@@ -29,6 +30,9 @@ export interface TokenSearch {
 export const isLikelyCommon = (word: string): boolean =>
   SHORT_WORD.test(word) || COMPILATION_WORDS.includes(word);
 
+export const isRare = (usage: WordUsage): boolean =>
+  !usage.is_common && !isLikelyCommon(usage.word);
+
 const estimateRarity = (word: string): number =>
   COMPILATION_WORDS.includes(word) ? 0 : word.length;
 
@@ -38,7 +42,7 @@ export const createTokenSearch = (
   readsLastTier: boolean,
 ): TokenSearch => {
   // Two rare words leave so few rows that filtering them is faster than reading the other words' index entries.
-  const rareQueries = wordQueries.filter(wordQuery => wordQuery.isRare);
+  const rareQueries = wordQueries.filter(({ usage }) => usage && isRare(usage));
   const indexedQueries = rareQueries.length >= 2 ? rareQueries : wordQueries;
   const [leadQuery = '', ...otherQueries] = indexedQueries
     .toSorted(
@@ -46,8 +50,10 @@ export const createTokenSearch = (
         estimateRarity(second.word) - estimateRarity(first.word),
     )
     // GIN reads all matches of a prefix scan, however rare the other words are.
-    .map(({ tokenQuery, isRare }, index) =>
-      index === 0 || isRare ? tokenQuery : removePrefixScans(tokenQuery),
+    .map(({ tokenQuery, usage }, index) =>
+      (usage ? isRare(usage) : index === 0)
+        ? tokenQuery
+        : removePrefixScans(tokenQuery),
     );
   return {
     tokenQuery: joinWithAnd(wordQueries.map(wordQuery => wordQuery.tokenQuery)),
