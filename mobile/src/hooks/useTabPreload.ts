@@ -1,16 +1,17 @@
-import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
 import { selectIsMember } from '../redux/session';
 import type { TabParamList } from '../types/navigation';
 import { useAppSelector } from './useAppStore';
 
-const PRELOAD_INTERVAL_MS = 1500;
+const PRELOAD_INTERVAL_MS = 500;
 
-/** While a member stays on the calling tab, mounts the core tabs one at a time, so that a first visit shows at once. */
-export const useTabPreload = (): void => {
-  const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
+/** While no screen covers the tabs, mounts a member's core tabs one at a time, so that a first visit shows at once. */
+export const useTabPreload = (
+  navigation: BottomTabBarProps['navigation'],
+): void => {
   const isMember = useAppSelector(selectIsMember);
   const pendingNames = useRef<(keyof TabParamList)[]>(['Diary', 'ListenLater']);
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TAB_LIST_ROLE } from '../constants/roles';
 import { COLORS, RADII, SIZES, SPACING } from '../constants/theme';
+import { useTabPreload } from '../hooks/useTabPreload';
 import type { TabParamList } from '../types/navigation';
 import TabButton from './TabButton';
 
@@ -11,22 +12,25 @@ const TabBar = ({
   state,
   navigation,
   insets,
-}: BottomTabBarProps): ReactElement => (
-  <View
-    {...TAB_LIST_ROLE}
-    style={[styles.bar, { bottom: insets.bottom + SPACING.md }]}
-  >
-    {state.routes.map(({ key, name }, index) => (
-      <TabButton
-        key={key}
-        navigation={navigation}
-        routeKey={key}
-        name={name as keyof TabParamList}
-        isSelected={index === state.index}
-      />
-    ))}
-  </View>
-);
+}: BottomTabBarProps): ReactElement => {
+  useTabPreload(navigation);
+  return (
+    <View
+      {...TAB_LIST_ROLE}
+      style={[styles.bar, { bottom: insets.bottom + SPACING.md }]}
+    >
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          navigation={navigation}
+          routeKey={key}
+          name={name as keyof TabParamList}
+          isSelected={index === state.index}
+        />
+      ))}
+    </View>
+  );
+};
 
 export default TabBar;
 

@@ -8,7 +8,6 @@ import LogPickerButton from '../components/log/LogPickerButton';
 import Screen from '../components/Screen';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useOwnProfilePrefetch } from '../hooks/useOwnProfilePrefetch';
-import { useTabPreload } from '../hooks/useTabPreload';
 import { useTranslation } from '../hooks/useTranslation';
 import { selectIsMember } from '../redux/session';
 
@@ -16,7 +15,6 @@ const FeedScreen = (): ReactElement => {
   const { t } = useTranslation();
   const isMember = useAppSelector(selectIsMember);
   useOwnProfilePrefetch();
-  useTabPreload();
 
   return (
     <Screen
