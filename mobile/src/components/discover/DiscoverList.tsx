@@ -44,6 +44,7 @@ const DiscoverList = ({ header }: Props): ReactElement => {
       resource={resource}
       items={items}
       keyExtractor={({ album }) => album.id}
+      firstFrameItemCount={0}
       ListHeaderComponent={
         <>
           {header}

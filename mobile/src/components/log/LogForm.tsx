@@ -24,7 +24,7 @@ interface Props {
   onDiscarded: () => void;
 }
 
-/** The fields are memoized, because Formik renders several times for each change. */
+/** The fields are memoized, so that a change renders only its own. */
 const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
   const { subject, values, errors, changeValues, discardDraft, ...form } =
     useLogForm(request, onSaved);

@@ -107,16 +107,18 @@ export const useLogForm = (
       );
     }
   };
-  const { values, errors, isValid, setValues } = useFormik({
+  const { values, setValues } = useFormik({
     initialValues,
     enableReinitialize: true,
-    validateOnMount: true,
-    validate: useFormValidator(logFormSchema),
+    validateOnChange: false,
     onSubmit: saveValues,
   });
-  // Formik's own `submitForm` is asynchronous, and renders the form four times before the next frame.
+  // Formik's own validation and `submitForm` are asynchronous, and render the form several times before the next frame.
+  const validate = useFormValidator(logFormSchema);
+  const errors = useMemo(() => validate(values), [validate, values]);
+  const isValid = Object.keys(errors).length === 0;
   const submitForm = useStableCallback(() => {
-    if (logFormSchema.safeParse(values).success) {
+    if (isValid) {
       saveValues(values);
     }
   });

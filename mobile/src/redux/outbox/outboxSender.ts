@@ -92,6 +92,8 @@ const flushOutbox = async (listener: Listener): Promise<void> => {
   // Unsubscribing keeps a second instance of this loop from starting.
   listener.unsubscribe();
   try {
+    // The control that queued the write responds first.
+    await listener.delay(0);
     for (
       let write = selectNextWrite(getState());
       write;
