@@ -159,6 +159,34 @@ test('an album that MusicBrainz does not list goes to the namesake with the near
   ]);
 });
 
+test('an unlisted album follows the nearer of two albums that move to different namesakes', async () => {
+  await importCsv(api, [
+    'artist,title,release_date',
+    'Ghost,Lama Rabi Rabi,1996',
+    'Ghost,Meliora,2015',
+    'Ghost,Prequelle,2018',
+  ]);
+
+  await importMusicBrainz(
+    api,
+    [
+      ["When You're Dead", '1970'],
+      ['Lama Rabi Rabi', '1996'],
+      ['Meliora', '2015'],
+    ].map(([title, year]) =>
+      buildReleaseGroup(title, {
+        'artist-credit': [buildCredit('Ghost')],
+        'first-release-date': year,
+      }),
+    ),
+  );
+
+  const [{ artistId }] = await searchItems(api.guest, 'meliora');
+  expect(await searchItems(api.guest, 'prequelle')).toMatchObject([
+    { artistId },
+  ]);
+});
+
 test('an alias in a later dump is indexed', async () => {
   const credit = buildCredit('Кино');
   const releaseGroup = buildReleaseGroup('Ночь', { 'artist-credit': [credit] });

@@ -5,19 +5,19 @@ import { createTestApi } from '../support/testApi';
 import { importCsv } from './importSupport';
 import { searchIds, searchItems } from './searchClient';
 
-const HEADER = 'artist_id,artist,title,popularity,type';
+const HEADER = 'artist_id,artist,title,popularity,type,release_date';
 // Skipped rows count towards a batch's size, so the next row is in another batch.
 const BATCH_BOUNDARY = Array(1000).fill(',Filler,Filler,0,Single');
 
 const api = await createTestApi();
 
-/** Imports five artists named `artistName`. The album `Volume N` has the popularity N. */
+/** Imports five artists named `artistName`. The album `Volume N` is from 1990, and has the popularity N. */
 const importNamesakes = async artistName => {
   await importCsv(api, [
     HEADER,
     ...[1, 2, 3, 4, 5].map(
       number =>
-        `${artistName} ${number},${artistName},Volume ${number},${number}`,
+        `${artistName} ${number},${artistName},Volume ${number},${number},Album,1990`,
     ),
   ]);
   await finishImport(api.db);
@@ -32,6 +32,31 @@ const importInSeparateBatches = rows =>
 
 const findArtistId = async query =>
   (await searchItems(api.guest, query))[0].artistId;
+
+test('an artist matches the namesake who has their album, not the heaviest', async () => {
+  await importNamesakes('Nirvana');
+  const expectedArtistId = await findArtistId('nirvana volume 2');
+
+  await importInSeparateBatches([
+    '21,Nirvana,Volume 2,0,Album,1990',
+    '21,Nirvana,Sunrise',
+  ]);
+
+  expect(await findArtistId('nirvana sunrise')).toBe(expectedArtistId);
+});
+
+test('an album with the same title and another year does not identify its artist', async () => {
+  await importNamesakes('Spirit');
+
+  await importInSeparateBatches([
+    '22,Spirit,Volume 2,0,Album,2005',
+    '22,Spirit,Sunrise',
+  ]);
+
+  expect(await findArtistId('spirit sunrise')).toBe(
+    await findArtistId('spirit volume 5'),
+  );
+});
 
 test("a later batch's artist matches the heaviest namesake that is still unlinked", async () => {
   await importNamesakes('Eclipse');

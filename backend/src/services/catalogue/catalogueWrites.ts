@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { acquireLock } from '../../db/advisoryLock';
 import type { Database, DatabaseTransaction } from '../../db/database';
-import { saveSearchEntries, type SearchIndexer } from '../search/searchIndex';
+import { saveSearchEntries, type SearchEntry } from '../search/searchIndex';
 import {
   type StoredAlbum,
   type StoredArtist,
@@ -61,7 +61,8 @@ const buildInsert = (
   `;
 };
 
-const saveRows = async (
+/** Inserts or updates `rows`, but not their search entries. An existing album keeps its cover. */
+export const saveCatalogueRows = async (
   db: Database,
   tableName: TableName,
   rows: { id: string }[],
@@ -88,54 +89,56 @@ const saveRows = async (
   }
 };
 
+export const buildArtistEntry = ({
+  id,
+  name,
+  aliases = [],
+  is_member_added,
+}: ArtistWithAliases): SearchEntry => ({
+  id,
+  searchText: buildSearchText(name, ...aliases),
+  popularity: 0,
+  isMemberAdded: is_member_added,
+});
+
+export const buildAlbumEntry = (
+  album: StoredAlbum,
+  aliases: AlbumAliases[],
+): SearchEntry => ({
+  id: album.id,
+  searchText: [
+    album.search_text,
+    ...aliases.map(({ titleText }) => titleText),
+  ].join(' '),
+  inheritedText: aliases.map(({ artistText }) => artistText).join(' '),
+  popularity: album.popularity,
+  isMemberAdded: album.is_member_added,
+});
+
 /** Inserts or updates `artists` and their search entries. */
 export const saveArtists = async (
   db: Database,
   artists: ArtistWithAliases[],
-  indexEntries: SearchIndexer = saveSearchEntries,
 ): Promise<void> => {
   if (artists.length === 0) {
     return;
   }
-  await saveRows(db, 'artists', artists);
-  await indexEntries(
-    db,
-    'artist_search',
-    artists.map(({ id, name, aliases = [], is_member_added }) => ({
-      id,
-      searchText: buildSearchText(name, ...aliases),
-      popularity: 0,
-      isMemberAdded: is_member_added,
-    })),
-  );
+  await saveCatalogueRows(db, 'artists', artists);
+  await saveSearchEntries(db, 'artist_search', artists.map(buildArtistEntry));
 };
 
-/** Inserts or updates `albums` and their search entries. An existing album keeps its cover. */
+/** Inserts or updates `albums` and their search entries. */
 export const saveAlbums = async (
   db: Database,
   albums: StoredAlbum[],
-  indexEntries: SearchIndexer = saveSearchEntries,
-  aliasesByAlbum: Map<StoredAlbum, AlbumAliases[]> = new Map(),
 ): Promise<void> => {
   if (albums.length === 0) {
     return;
   }
-  await saveRows(db, 'albums', albums);
-  await indexEntries(
+  await saveCatalogueRows(db, 'albums', albums);
+  await saveSearchEntries(
     db,
     'album_search',
-    albums.map(album => {
-      const aliases = aliasesByAlbum.get(album) ?? [];
-      return {
-        id: album.id,
-        searchText: [
-          album.search_text,
-          ...aliases.map(({ titleText }) => titleText),
-        ].join(' '),
-        inheritedText: aliases.map(({ artistText }) => artistText).join(' '),
-        popularity: album.popularity,
-        isMemberAdded: album.is_member_added,
-      };
-    }),
+    albums.map(album => buildAlbumEntry(album, [])),
   );
 };

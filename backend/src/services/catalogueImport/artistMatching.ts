@@ -5,8 +5,9 @@ import type { Database, DatabaseTransaction } from '../../db/database';
 import { UNSAVED_ID } from '../catalogue/catalogueRows';
 import {
   type ArtistWithAliases as Artist,
+  buildArtistEntry,
   lockArtists,
-  saveArtists,
+  saveCatalogueRows,
 } from '../catalogue/catalogueWrites';
 import { queueSearchEntries } from '../search/searchQueue';
 import {
@@ -14,10 +15,12 @@ import {
   type LinkedArtist,
   saveArtistLinks,
 } from './artistLinks';
+import { findAlbumArtistIds } from './artistLookups';
 import type { ArtistRecord } from './catalogueRecord';
 import { createIdentityIndex, type IdentityIndex } from './identityIndex';
 import { findArtistRows } from './identityLookups';
 import type { NamesakeCache } from './namesakeCache';
+import type { BatchEntry } from './sourceBatches';
 
 const CREDIT_SEPARATOR = /(?:,| (?:&|\/|\+|and|with|feat\.?|featuring)) /i;
 
@@ -36,6 +39,7 @@ const resolveArtist = (
   changedArtists: Set<Artist>,
   { externalId, name }: ArtistRecord,
   nameKey: string,
+  albumArtistId: string | undefined,
 ): Artist => {
   const linkedArtist = index.findByExternalId(externalId);
   if (linkedArtist && !isJointCredit(linkedArtist.name, name)) {
@@ -46,7 +50,9 @@ const resolveArtist = (
     name_key: nameKey,
     is_member_added: false,
   };
-  const [namesake] = index.listNamesakes(columns.name_key, externalId);
+  const namesakes = index.listNamesakes(nameKey, externalId);
+  const namesake =
+    namesakes.find(({ id }) => id === albumArtistId) ?? namesakes[0];
   const artist = namesake ?? linkedArtist ?? { ...columns, id: UNSAVED_ID };
   if (!namesake || namesake.is_member_added) {
     changedArtists.add(Object.assign(artist, columns));
@@ -79,23 +85,35 @@ const saveAliases = async (
 };
 
 /**
- * Matches each record to one of `linkedIds` by external id, or else by name, and stores what it adds.
- * Returns the artist ids, in order.
+ * Matches each entry's artist to one of `linkedIds` by external id, or else by name, and stores what it adds.
+ * Of namesakes, the one who has the entry's album precedes the heaviest. Returns the artist ids, in order.
  */
 const mergeArtistRecords = async (
   transaction: DatabaseTransaction,
   namesakeCache: NamesakeCache,
-  records: ArtistRecord[],
+  entries: BatchEntry[],
   linkedIds: Set<string>,
 ): Promise<string[]> => {
+  const records = entries.map(entry => entry.artist);
   const lookups = records.map(({ name, externalId }) => ({
     name_key: createNameKey(name),
     source: externalId?.source ?? null,
   }));
+  const albumArtistIds = await findAlbumArtistIds(
+    transaction,
+    lookups,
+    entries.map(entry => entry.draft),
+  );
   // While the lock is held, other connections read the same artists as `transaction` would.
-  const candidateIds = await namesakeCache.findCandidateIds(lookups);
+  const candidateIds = await namesakeCache.findCandidateIds(
+    lookups.filter((_lookup, recordIndex) => !albumArtistIds.has(recordIndex)),
+  );
   const index = createIdentityIndex<Artist>(
-    await findArtistRows(transaction, [...linkedIds, ...candidateIds]),
+    await findArtistRows(transaction, [
+      ...linkedIds,
+      ...albumArtistIds.values(),
+      ...candidateIds,
+    ]),
     artist => artist.name_key,
   );
   const changedArtists = new Set<Artist>();
@@ -105,6 +123,7 @@ const mergeArtistRecords = async (
       changedArtists,
       record,
       lookups[recordIndex]!.name_key,
+      albumArtistIds.get(recordIndex),
     );
     const names = new Set([...(artist.aliases ?? []), ...record.aliases]);
     names.delete(artist.name);
@@ -112,18 +131,20 @@ const mergeArtistRecords = async (
     return artist;
   });
 
-  await saveArtists(transaction, [...changedArtists], queueSearchEntries);
+  await saveCatalogueRows(transaction, 'artists', [...changedArtists]);
   const artistIds = artists.map(artist => artist.id);
   await saveArtistLinks(transaction, records, artistIds);
   namesakeCache.recordMatches(lookups, artistIds);
   const distinctArtists = [...new Set(artists)];
   const idsWithNewAlias = await saveAliases(transaction, distinctArtists);
-  await saveArtists(
+  await queueSearchEntries(
     transaction,
-    distinctArtists.filter(
-      artist => idsWithNewAlias.has(artist.id) && !changedArtists.has(artist),
-    ),
-    queueSearchEntries,
+    'artist_search',
+    distinctArtists
+      .filter(
+        artist => changedArtists.has(artist) || idsWithNewAlias.has(artist.id),
+      )
+      .map(buildArtistEntry),
   );
   return artistIds;
 };
@@ -136,16 +157,19 @@ const isOutdated = ({
 }: LinkedArtist): boolean =>
   name === null ? has_other_aliases : isJointCredit(name, record.name);
 
-/** Finds or creates the artist of each record. Returns the artist id by record. */
+/** Finds or creates the artist of each entry. Returns the artist id by artist record. */
 export const saveArtistRecords = async (
   transaction: DatabaseTransaction,
   namesakeCache: NamesakeCache,
-  records: ArtistRecord[],
+  entries: BatchEntry[],
 ): Promise<Map<ArtistRecord, string>> => {
   await lockArtists(transaction);
   // A source repeats an artist on each of their albums, so most records need no merging.
   // If one does, it can move the artist's external id, so the artist's other records follow it.
-  const linkedArtists = await findLinkedArtists(transaction, records);
+  const linkedArtists = await findLinkedArtists(
+    transaction,
+    entries.map(entry => entry.artist),
+  );
   const outdatedIds = new Set(
     linkedArtists.filter(isOutdated).map(artist => artist.id),
   );
@@ -154,15 +178,15 @@ export const saveArtistRecords = async (
       .filter(artist => !outdatedIds.has(artist.id))
       .map(artist => [artist.record, artist.id]),
   );
-  const otherRecords = records.filter(record => !idsByRecord.has(record));
+  const otherEntries = entries.filter(entry => !idsByRecord.has(entry.artist));
   const otherIds = await mergeArtistRecords(
     transaction,
     namesakeCache,
-    otherRecords,
+    otherEntries,
     outdatedIds,
   );
-  otherRecords.forEach((record, index) =>
-    idsByRecord.set(record, otherIds[index]!),
+  otherEntries.forEach((entry, index) =>
+    idsByRecord.set(entry.artist, otherIds[index]!),
   );
   return idsByRecord;
 };

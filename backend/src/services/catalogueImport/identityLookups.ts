@@ -10,11 +10,11 @@ import type { ExternalId } from './catalogueRecord';
 import type { FoundRow } from './identityIndex';
 
 const LOOKUP_CHUNK_SIZE = 250;
-const LOOKUP_SOURCE = sql.ref<string>('lookup.source');
+export const LOOKUP_SOURCE = sql.ref<string>('lookup.source');
 
 type Entity = 'album' | 'artist';
 
-const WEIGHTS: Record<Entity, RawBuilder<number>> = {
+export const WEIGHTS: Record<Entity, RawBuilder<number>> = {
   album: sql`coalesce((select ${ALBUM_WEIGHT} from album_totals where album_id = albums.id), popularity)`,
   artist: sql`coalesce((select weight from artist_search where id = artists.id), 0)`,
 };
@@ -30,7 +30,7 @@ export const isUnlinked = (
 ) is null)`;
 
 /** Runs one query for each chunk of `lookups`, in parallel, and concatenates their rows. */
-const runLookups = async <Row>(
+export const runLookups = async <Row>(
   db: Database,
   lookups: unknown[],
   buildQuery: (lookupsJson: string) => RawBuilder<Row>,
@@ -89,37 +89,3 @@ export const findArtistRows = async (
   );
   return rows;
 };
-
-export interface ArtistLookup {
-  name_key: string;
-  /** The source of the artist's external id, if there is one. */
-  source: string | null;
-}
-
-export interface ArtistNamesakes extends ArtistLookup {
-  /** The number of artists with `name_key`. */
-  artist_count: number;
-  /** Those of them to which `source` has given no id, heaviest first. */
-  unlinked_ids: string[];
-}
-
-/** Returns one row for each of `lookups` whose name an artist has. */
-export const findArtistNamesakes = (
-  db: Database,
-  lookups: ArtistLookup[],
-): Promise<ArtistNamesakes[]> =>
-  runLookups(
-    db,
-    lookups,
-    lookupsJson => sql`
-      select * from json_to_recordset(${lookupsJson}) as lookup (name_key text, source text),
-      lateral (
-        select count(*)::int as artist_count, coalesce(
-          array_agg(id order by ${WEIGHTS.artist} desc, id)
-            filter (where ${isUnlinked('artist', 'artists', LOOKUP_SOURCE)}),
-          '{}'
-        ) as unlinked_ids
-        from artists where name_key = lookup.name_key having count(*) > 0
-      ) as namesakes
-    `,
-  );

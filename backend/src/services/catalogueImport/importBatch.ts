@@ -5,8 +5,9 @@ import type { Database, DatabaseTransaction } from '../../db/database';
 import type { StoredAlbum } from '../catalogue/catalogueRows';
 import {
   type AlbumAliases,
+  buildAlbumEntry,
   lockCatalogue,
-  saveAlbums,
+  saveCatalogueRows,
 } from '../catalogue/catalogueWrites';
 import { getNamesakeKey } from '../catalogue/namesakes';
 import { queueSearchEntries } from '../search/searchQueue';
@@ -34,18 +35,21 @@ export interface ImportedRow {
 const saveRows = async (
   transaction: DatabaseTransaction,
   rows: ImportedRow[],
+  changedAlbums: Set<StoredAlbum>,
 ): Promise<void> => {
+  await saveCatalogueRows(transaction, 'albums', [...changedAlbums]);
   const aliasesByAlbum = new Map<StoredAlbum, AlbumAliases[]>();
   for (const { album, entry, outcome } of rows) {
     if (outcome !== 'unchanged') {
       addToGroup(aliasesByAlbum, album, entry.aliases);
     }
   }
-  await saveAlbums(
+  await queueSearchEntries(
     transaction,
-    [...aliasesByAlbum.keys()],
-    queueSearchEntries,
-    aliasesByAlbum,
+    'album_search',
+    Array.from(aliasesByAlbum, ([album, aliases]) =>
+      buildAlbumEntry(album, aliases),
+    ),
   );
   const links = rows
     .filter(row => row.isNewLink)
@@ -77,6 +81,7 @@ export const importBatch = async (
   );
   const index = createIdentityIndex<StoredAlbum>(albumRows, getNamesakeKey);
   const writtenAlbums = new Set<StoredAlbum>();
+  const changedAlbums = new Set<StoredAlbum>();
   const artistCorrections: ArtistCorrection[] = [];
 
   const applyEntry = (entry: BatchEntry): ImportedRow => {
@@ -100,17 +105,19 @@ export const importBatch = async (
     }
     if (album === draft) {
       index.addRow(album);
+      changedAlbums.add(album);
       return { entry, album, isNewLink, outcome: 'added' };
     }
     // Another source's album was given its artist by name, which can be a namesake.
     const isArtistIdentified =
       isNewLink && entry.artist.externalId?.source === MUSICBRAINZ_SOURCE;
+    const oldArtistId = album.artist_id;
     if (
       isArtistIdentified &&
       !album.is_member_added &&
-      album.artist_id !== draft.artist_id
+      oldArtistId !== draft.artist_id
     ) {
-      artistCorrections.push({ album, oldArtistId: album.artist_id });
+      artistCorrections.push({ album, oldArtistId });
     }
     if (
       album.is_member_added ||
@@ -120,6 +127,9 @@ export const importBatch = async (
       album.artist_id = draft.artist_id;
     }
     const isChanged = mergeAlbum(album, draft, { overwrite, isEdition });
+    if (isChanged || album.artist_id !== oldArtistId) {
+      changedAlbums.add(album);
+    }
     return {
       entry,
       album,
@@ -134,9 +144,8 @@ export const importBatch = async (
   await saveRows(
     transaction,
     results.filter((row): row is ImportedRow => !isSkippedRow(row)),
+    changedAlbums,
   );
-  for (const correction of artistCorrections) {
-    await moveRelatedAlbums(transaction, correction);
-  }
+  await moveRelatedAlbums(transaction, artistCorrections);
   return results;
 };

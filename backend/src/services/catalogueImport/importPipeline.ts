@@ -56,13 +56,11 @@ export const importBatches = async (
     skippedRows,
   }: SourceBatch): Promise<BatchEntry[]> => {
     skippedRows.forEach(listener.onSkippedRow);
-    const artistIds = await db.transaction().execute(transaction =>
-      saveArtistRecords(
-        transaction,
-        namesakeCache,
-        entries.map(entry => entry.artist),
-      ),
-    );
+    const artistIds = await db
+      .transaction()
+      .execute(transaction =>
+        saveArtistRecords(transaction, namesakeCache, entries),
+      );
     for (const { draft, artist } of entries) {
       draft.artist_id = artistIds.get(artist)!;
     }

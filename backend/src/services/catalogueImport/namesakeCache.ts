@@ -6,7 +6,7 @@ import {
   type ArtistLookup,
   type ArtistNamesakes,
   findArtistNamesakes,
-} from './identityLookups';
+} from './artistLookups';
 
 const MIN_CACHED_ARTIST_COUNT = 5;
 const MAX_CACHE_SIZE = 100_000;

@@ -65,13 +65,6 @@ export const mergePendingLists = async (
   );
 };
 
-/** `entries` must have distinct ids. */
-export type SearchIndexer = (
-  db: Database,
-  tableName: SearchTableName,
-  entries: SearchEntry[],
-) => Promise<void>;
-
 /**
  * Adds the words of `entries` to the dictionary. A series of calls that ends at its first failure
  * can share `seenWords`, so that each word is sent once.
@@ -98,8 +91,12 @@ export const saveDictionaryWords = async (
   `.execute(db);
 };
 
-/** An entry that is already indexed also keeps its earlier tokens. */
-export const saveTokens: SearchIndexer = async (db, tableName, entries) => {
+/** `entries` must have distinct ids. An entry that is already indexed also keeps its earlier tokens. */
+export const saveTokens = async (
+  db: Database,
+  tableName: SearchTableName,
+  entries: SearchEntry[],
+): Promise<void> => {
   const rowsJson = JSON.stringify(
     entries.map(entry => ({
       id: entry.id,
@@ -127,11 +124,11 @@ export const saveTokens: SearchIndexer = async (db, tableName, entries) => {
   `.execute(db);
 };
 
-export const saveSearchEntries: SearchIndexer = async (
-  db,
-  tableName,
-  entries,
-) => {
+export const saveSearchEntries = async (
+  db: Database,
+  tableName: SearchTableName,
+  entries: SearchEntry[],
+): Promise<void> => {
   await saveDictionaryWords(db, entries);
   await saveTokens(db, tableName, entries);
 };

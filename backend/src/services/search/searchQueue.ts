@@ -7,18 +7,20 @@ import {
   saveDictionaryWords,
   saveTokens,
   type SearchEntry,
-  type SearchIndexer,
   type SearchTableName,
 } from './searchIndex';
 
 const MAX_SEEN_WORD_COUNT = 250_000;
 
 /** Queues `entries` in the transaction `db`, so that an import can index them on another connection. */
-export const queueSearchEntries: SearchIndexer = async (
-  db,
-  tableName,
-  entries,
-) => {
+export const queueSearchEntries = async (
+  db: Database,
+  tableName: SearchTableName,
+  entries: SearchEntry[],
+): Promise<void> => {
+  if (entries.length === 0) {
+    return;
+  }
   await sql`
     insert into search_queue (table_name, entries) values (${tableName}, ${JSON.stringify(entries)})
   `.execute(db);
