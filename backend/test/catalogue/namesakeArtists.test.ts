@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from 'vitest';
 
 import { finishImport } from '../../src/services/catalogueImport/importPipeline';
@@ -23,11 +25,11 @@ const importNamesakes = async artistName => {
   await finishImport(api.db);
 };
 
-const importInSeparateBatches = rows =>
+const importInSeparateBatches = (rows, source = 'other.csv') =>
   importCsv(
     api,
     [HEADER, ...rows.flatMap(row => [row, ...BATCH_BOUNDARY])],
-    'other.csv',
+    source,
   );
 
 const findArtistId = async query =>
@@ -55,6 +57,48 @@ test('an album with the same title and another year does not identify its artist
 
   expect(await findArtistId('spirit sunrise')).toBe(
     await findArtistId('spirit volume 5'),
+  );
+});
+
+test('an artist is identified by any of their albums in the batch', async () => {
+  await importNamesakes('Charlatans');
+  const expectedArtistId = await findArtistId('charlatans volume 2');
+
+  await importCsv(
+    api,
+    [HEADER, '23,Charlatans,Sunrise', '23,Charlatans,Volume 2,0,Album,1990'],
+    'other.csv',
+  );
+
+  expect(await findArtistId('charlatans sunrise')).toBe(expectedArtistId);
+});
+
+test('an album that was filed by name alone does not identify its artist', async () => {
+  await importCsv(api, [HEADER, 'Embrace 1,Embrace,Volume 1']);
+  await importCsv(api, [HEADER, ',Embrace,Sunrise,0,Album,1998'], 'names.csv');
+  await importNamesakes('Embrace');
+
+  await importInSeparateBatches(['24,Embrace,Sunrise,0,Album,1998']);
+
+  expect(await findArtistId('embrace sunrise')).toBe(
+    await findArtistId('embrace volume 5'),
+  );
+});
+
+test('a later batch skips a namesake who was renamed', async () => {
+  await importNamesakes('Alpha & Beta');
+
+  await importInSeparateBatches(
+    [
+      ',Alpha & Beta,Sunrise',
+      'Alpha & Beta 5,Alpha,Solo',
+      ',Alpha & Beta,Sunset',
+    ],
+    'albums.csv',
+  );
+
+  expect(await findArtistId('alpha sunset')).toBe(
+    await findArtistId('alpha volume 4'),
   );
 });
 
@@ -102,5 +146,25 @@ test("an artist matches a namesake that another source's row added in an earlier
 
   expect(await findArtistId('mirage volume 7')).toBe(
     await findArtistId('mirage session 7'),
+  );
+});
+
+test('two albums that exchange artists in one batch are not moved back', async () => {
+  await importNamesakes('Kaleidoscope');
+  const [firstId, secondId] = [randomUUID(), randomUUID()];
+
+  await importCsv(
+    api,
+    [
+      'id,artist_id,artist,title',
+      `1,${firstId},Kaleidoscope,Sunrise`,
+      `2,${firstId},Kaleidoscope,Volume 4`,
+      `3,${secondId},Kaleidoscope,Volume 5`,
+    ],
+    'other.csv',
+  );
+
+  expect(await findArtistId('kaleidoscope volume 4')).toBe(
+    await findArtistId('kaleidoscope sunrise'),
   );
 });

@@ -49,7 +49,7 @@ export const moveRelatedAlbums = async (
         ) as credited,
         lateral (
           select * from albums as related
-          where artist_id = old_artist_id and source = moved.source
+          where artist_id = old_artist_id and source = moved.source and id <> all(${albumIds})
             and ${isUnlinked('album', 'related', MUSICBRAINZ_SOURCE)}
             and ${yearDistance} < all (select abs(${getYear('related')} - unnest(credited.years)))
           offset 0

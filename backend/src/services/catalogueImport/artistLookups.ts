@@ -1,14 +1,15 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
-import type { StoredAlbum } from '../catalogue/catalogueRows';
 import { isNamesakeOf } from '../catalogue/namesakes';
+import { type ExternalId, getExternalIdKey } from './catalogueRecord';
 import {
   isUnlinked,
   LOOKUP_SOURCE,
   runLookups,
   WEIGHTS,
 } from './identityLookups';
+import type { BatchEntry } from './sourceBatches';
 
 export interface ArtistLookup {
   name_key: string;
@@ -45,38 +46,42 @@ export const findArtistNamesakes = (
   );
 
 /**
- * Finds, for each of `lookups` that has a source, the unlinked namesake who has the album at the
- * same index of `drafts`, in the same year. Returns the artist ids by index.
+ * Returns, for each of `entries` and its lookup, the id of an unlinked namesake who has one of the artist's albums
+ * in `entries`. A stored album counts only if its own source gave its artist an id, and so did not guess by name.
  */
 export const findAlbumArtistIds = async (
   db: Database,
+  entries: BatchEntry[],
   lookups: ArtistLookup[],
-  drafts: StoredAlbum[],
-): Promise<Map<number, string>> => {
-  const albumLookups = drafts.map(
-    ({ artist_key, title_key, release_date }, index) => ({
-      index,
-      artist_key,
-      title_key,
-      release_date,
-      ...lookups[index],
-    }),
-  );
-  const { rows } = await sql<{ index: number; artist_id: string }>`
-    select index, artist_id
+): Promise<(string | undefined)[]> => {
+  const albumLookups = entries.map(({ artist, draft }, index) => ({
+    artist_key: draft.artist_key,
+    title_key: draft.title_key,
+    release_date: draft.release_date,
+    name_key: lookups[index]!.name_key,
+    ...artist.externalId,
+  }));
+  const { rows } = await sql<ExternalId & { artist_id: string }>`
+    select source, external_id, artist_id
     from json_to_recordset(${JSON.stringify(albumLookups)}) as lookup (
-      index int, artist_key text, title_key text, release_date text, name_key text, source text
+      artist_key text, title_key text, release_date text, name_key text, source text, external_id text
     ),
     lateral (
       select min(id) as artist_id from (
-        select artist_id as id from albums
+        select artist_id as id, source as album_source from albums
         where ${isNamesakeOf('lookup')} and left(release_date, 4) = left(lookup.release_date, 4)
         offset 0
       ) as artist
-      where (select name_key from artists where id = artist.id) = lookup.name_key
-        and ${isUnlinked('artist', 'artist', LOOKUP_SOURCE)}
+      where ${isUnlinked('artist', 'artist', LOOKUP_SOURCE)}
+        and not ${isUnlinked('artist', 'artist', sql.ref('album_source'))}
+        and (select name_key from artists where id = artist.id) = lookup.name_key
     ) as namesake
     where source is not null and artist_id is not null
   `.execute(db);
-  return new Map(rows.map(row => [row.index, row.artist_id]));
+  const idsByKey = new Map(
+    rows.map(row => [getExternalIdKey(row), row.artist_id]),
+  );
+  return entries.map(({ artist: { externalId } }) =>
+    externalId ? idsByKey.get(getExternalIdKey(externalId)) : undefined,
+  );
 };

@@ -86,7 +86,7 @@ const saveAliases = async (
 
 /**
  * Matches each entry's artist to one of `linkedIds` by external id, or else by name, and stores what it adds.
- * Of namesakes, the one who has the entry's album precedes the heaviest. Returns the artist ids, in order.
+ * Of namesakes, one who has an album of theirs precedes the heaviest. Returns the artist ids, in order.
  */
 const mergeArtistRecords = async (
   transaction: DatabaseTransaction,
@@ -101,19 +101,21 @@ const mergeArtistRecords = async (
   }));
   const albumArtistIds = await findAlbumArtistIds(
     transaction,
+    entries,
     lookups,
-    entries.map(entry => entry.draft),
   );
-  // While the lock is held, other connections read the same artists as `transaction` would.
-  const candidateIds = await namesakeCache.findCandidateIds(
-    lookups.filter((_lookup, recordIndex) => !albumArtistIds.has(recordIndex)),
-  );
-  const index = createIdentityIndex<Artist>(
-    await findArtistRows(transaction, [
+  const artistRows = await Promise.all([
+    findArtistRows(transaction, [
       ...linkedIds,
-      ...albumArtistIds.values(),
-      ...candidateIds,
+      ...albumArtistIds.filter(id => id !== undefined),
     ]),
+    // While the lock is held, other connections read the same artists as `transaction` would.
+    namesakeCache.findCandidates(
+      lookups.filter((_lookup, recordIndex) => !albumArtistIds[recordIndex]),
+    ),
+  ]);
+  const index = createIdentityIndex<Artist>(
+    artistRows.flat(),
     artist => artist.name_key,
   );
   const changedArtists = new Set<Artist>();
@@ -123,7 +125,7 @@ const mergeArtistRecords = async (
       changedArtists,
       record,
       lookups[recordIndex]!.name_key,
-      albumArtistIds.get(recordIndex),
+      albumArtistIds[recordIndex],
     );
     const names = new Set([...(artist.aliases ?? []), ...record.aliases]);
     names.delete(artist.name);

@@ -2,22 +2,32 @@ import { LRUCache } from 'lru-cache';
 
 import { groupBy } from '../../core/collections';
 import type { Database } from '../../db/database';
+import type { StoredArtist } from '../catalogue/catalogueRows';
 import {
   type ArtistLookup,
   type ArtistNamesakes,
   findArtistNamesakes,
 } from './artistLookups';
+import type { FoundRow } from './identityIndex';
+import { findArtistRows } from './identityLookups';
 
 const MIN_CACHED_ARTIST_COUNT = 5;
 const MAX_CACHE_SIZE = 100_000;
 
+type Candidate = FoundRow<StoredArtist>;
+
 const getLookupKey = ({ name_key, source }: ArtistLookup): string =>
   `${name_key} ${source ?? ''}`;
 
-/** Keeps an import from reading all artists of a common name again for each further one. */
+/** True if, since `namesakes` was loaded, `artist` was renamed or another import linked them. */
+const isStale = (namesakes: ArtistNamesakes, artist: Candidate): boolean =>
+  artist.name_key !== namesakes.name_key ||
+  (artist.links ?? []).some(link => link.source === namesakes.source);
+
+/** Keeps an import from reading all artists of a common name again for each further one. Its caller holds `lockArtists`. */
 export interface NamesakeCache {
-  /** Returns the ids of the artists that `lookups` can match: the heaviest namesakes, at most one per lookup. */
-  findCandidateIds(lookups: ArtistLookup[]): Promise<string[]>;
+  /** Returns the artists that `lookups` can match: the heaviest unlinked namesakes, at most one per lookup. */
+  findCandidates(lookups: ArtistLookup[]): Promise<Candidate[]>;
   /** Records that each of `lookups` resolved to the artist id at the same index. */
   recordMatches(lookups: ArtistLookup[], artistIds: string[]): void;
 }
@@ -53,16 +63,29 @@ export const createNamesakeCache = (db: Database): NamesakeCache => {
     return [...cachedRows, ...loadedRows];
   };
 
+  const findCandidates = async (
+    lookups: ArtistLookup[],
+  ): Promise<Candidate[]> => {
+    const lookupsByKey = groupBy(lookups, getLookupKey);
+    const rows = await findNamesakes(
+      Array.from(lookupsByKey.values(), equalLookups => equalLookups[0]!),
+    );
+    const listCandidateIds = (row: ArtistNamesakes): string[] =>
+      row.unlinked_ids.slice(0, lookupsByKey.get(getLookupKey(row))!.length);
+    const artists = await findArtistRows(db, rows.flatMap(listCandidateIds));
+    const artistsById = new Map(artists.map(artist => [artist.id, artist]));
+    const hasStaleRow = rows.some(row =>
+      listCandidateIds(row).some(id => isStale(row, artistsById.get(id)!)),
+    );
+    if (hasStaleRow) {
+      namesakesByNameKey.clear();
+      return findCandidates(lookups);
+    }
+    return artists;
+  };
+
   return {
-    findCandidateIds: async lookups => {
-      const lookupsByKey = groupBy(lookups, getLookupKey);
-      const rows = await findNamesakes(
-        Array.from(lookupsByKey.values(), equalLookups => equalLookups[0]!),
-      );
-      return rows.flatMap(row =>
-        row.unlinked_ids.slice(0, lookupsByKey.get(getLookupKey(row))!.length),
-      );
-    },
+    findCandidates,
     recordMatches: (lookups, artistIds) => {
       for (const [index, lookup] of lookups.entries()) {
         const namesakes = getCachedNamesakes(lookup);
