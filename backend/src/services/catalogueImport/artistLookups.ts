@@ -69,7 +69,7 @@ export const findAlbumArtistIds = async (
     lateral (
       select min(id) as artist_id from (
         select artist_id as id, source as album_source from albums
-        where ${isNamesakeOf('lookup')} and left(release_date, 4) = left(lookup.release_date, 4)
+        where ${isNamesakeOf('lookup')} and (left(release_date, 4) = left(lookup.release_date, 4)) is not false
         offset 0
       ) as artist
       where ${isUnlinked('artist', 'artist', LOOKUP_SOURCE)}
