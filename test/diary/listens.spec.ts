@@ -211,6 +211,22 @@ test.describe('a diary of 10,000 logs', () => {
   });
 });
 
+test('the first visit to a preloaded Diary shows a log from another device', async ({
+  api,
+  app,
+  page,
+}) => {
+  const member = await createMember(api);
+  await postLog(member, await createAlbum(api, { title: 'Blue' }));
+  await app.open('/search', member);
+  await expect(page.getByLabel('Options for Blue')).toBeAttached();
+  await postLog(member, await createAlbum(api, { title: 'Hejira' }));
+
+  await page.getByRole('tab', { name: 'Diary' }).tap();
+
+  await expect(getMenuButtons(page)).toHaveCount(2);
+});
+
 test('a preloaded Diary shows a log that was saved before its first visit', async ({
   api,
   app,

@@ -60,3 +60,16 @@ for (const { timezoneId, offset } of ZONES) {
     });
   });
 }
+
+test('a future date becomes valid at midnight', async ({ page, openAlbum }) => {
+  await page.clock.install({ time: '2025-06-15T23:30:00Z' });
+  await openAlbum();
+  await openSheet(page);
+  await getButton(page, 'Pick a date').tap();
+  await getButton(page, '16').tap();
+  await expect(getButton(page, 'Save')).toBeDisabled();
+
+  await page.clock.setSystemTime('2025-06-16T00:05:00Z');
+
+  await expect(getButton(page, 'Save')).toBeEnabled();
+});

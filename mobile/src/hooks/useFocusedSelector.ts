@@ -6,7 +6,7 @@ import { useAppStore } from './useAppStore';
 
 /**
  * Like `useAppSelector`, but a change does not re-render a covered screen until it is focused,
- * so that a tap renders only the visible one. `selector` must return the same value for the same state.
+ * so that a tap renders only the visible one. `selector` must be memoized.
  */
 export const useFocusedSelector = <Value>(
   selector: (state: RootState) => Value,

@@ -4,6 +4,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { INITIAL_RATING_FILTER } from '../../redux/api/diary';
 import StatsTab from '../stats/StatsTab';
 import TabStrip from '../TabStrip';
+import FirstVisitRefetch from './FirstVisitRefetch';
 import ListenList from './ListenList';
 import ListenSearch from './ListenSearch';
 import RatingsTab from './RatingsTab';
@@ -32,6 +33,7 @@ const DiaryTabs = ({ tab, onChangeTab, isSearching }: Props): ReactElement => {
 
   return (
     <>
+      <FirstVisitRefetch />
       <TabStrip
         tabs={TABS.map(value => ({ value, label: t(`diary.tabs.${value}`) }))}
         value={tab}

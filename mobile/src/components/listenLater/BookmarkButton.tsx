@@ -4,7 +4,7 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useToggleBookmark } from '../../hooks/useToggleBookmark';
 import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsBookmarked } from '../../redux/listenLater';
@@ -28,7 +28,7 @@ const BookmarkButton = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const toggleBookmark = useToggleBookmark();
-  const isBookmarked = useFocusedSelector(state =>
+  const isBookmarked = useAppSelector(state =>
     selectIsBookmarked(state, album.id),
   );
 

@@ -20,13 +20,13 @@ import {
   getDraftKey,
 } from '../../redux/drafts';
 import { saveLogForm } from '../../redux/saveLogForm';
-import { getToday } from '../../utils/dates';
 import {
   logFormSchema,
   type LogFormValues,
   type LogSubject,
   toLogFormValues,
 } from '../../utils/logForm';
+import { useToday } from './useToday';
 
 interface LogForm {
   subject: LogSubject;
@@ -85,7 +85,9 @@ export const useLogForm = (
   const hasDraft = useDeferredValue(
     useAppSelector(state => draftKey in state.drafts),
   );
-  const [openedOn] = useState(getToday);
+  // A new day renders the form, and so validates its date again.
+  const today = useToday();
+  const [openedOn] = useState(today);
   // Set synchronously, so that a second tap on Save or a late keystroke does nothing.
   const savedValues = useRef<LogFormValues>(null);
 
@@ -115,7 +117,7 @@ export const useLogForm = (
   });
   // Formik's own validation and `submitForm` are asynchronous, and render the form several times before the next frame.
   const validate = useFormValidator(logFormSchema);
-  const errors = useMemo(() => validate(values), [validate, values]);
+  const errors = validate(values);
   const isValid = Object.keys(errors).length === 0;
   const submitForm = useStableCallback(() => {
     if (isValid) {

@@ -1,4 +1,4 @@
-import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { type Action, createAction, isAnyOf } from '@reduxjs/toolkit';
 
 import { type ApiError, isUnreachableError } from '../../api/apiError';
 import { getBackoffDelayMs } from '../../utils/backoff';
@@ -83,7 +83,10 @@ const waitBeforeRetry = (
     : listener.condition(isSyncTrigger, getBackoffDelayMs(retryIndex));
 
 /** Sends pending writes one at a time, in order, retrying transient failures with backoff. */
-const flushOutbox = async (listener: Listener): Promise<void> => {
+const flushOutbox = async (
+  trigger: Action,
+  listener: Listener,
+): Promise<void> => {
   const { dispatch, getState } = listener;
   const syncedOperations: Operation[] = [];
   let retryIndex = 0;
@@ -92,8 +95,10 @@ const flushOutbox = async (listener: Listener): Promise<void> => {
   // Unsubscribing keeps a second instance of this loop from starting.
   listener.unsubscribe();
   try {
-    // The control that queued the write responds first.
-    await listener.delay(0);
+    // The control that queued a write responds first. Other triggers can come in the background, where Android pauses timers.
+    if (writeQueued.match(trigger)) {
+      await listener.delay(0);
+    }
     for (
       let write = selectNextWrite(getState());
       write;
@@ -137,6 +142,6 @@ const flushOutbox = async (listener: Listener): Promise<void> => {
 export const startOutboxSender = (startListening: StartListening): void => {
   startListening({
     matcher: isSyncTrigger,
-    effect: (_action, listener) => flushOutbox(listener),
+    effect: flushOutbox,
   });
 };
