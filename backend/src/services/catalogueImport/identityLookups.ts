@@ -83,6 +83,9 @@ export const findArtistRows = async (
   db: Database,
   ids: string[],
 ): Promise<FoundRow<StoredArtist>[]> => {
+  if (ids.length === 0) {
+    return [];
+  }
   const idsQuery = sql`select unnest(${ids}::bigint[])`;
   const { rows } = await selectRows<StoredArtist>('artist', idsQuery).execute(
     db,

@@ -94,7 +94,11 @@ const rankImportedTable = async (
   db: Database,
   tableName: SearchTableName,
 ): Promise<void> => {
-  await refreshTiers(db, tableName);
+  // The import's entries are merged while the tiers are computed, and the moved entries afterwards.
+  await Promise.all([
+    mergePendingLists(db, [tableName]),
+    refreshTiers(db, tableName),
+  ]);
   await mergePendingLists(db, [tableName]);
 };
 
