@@ -211,15 +211,21 @@ test.describe('a diary of 10,000 logs', () => {
   });
 });
 
+/** Starts the app at `path` for a new member who has logged Blue, and returns the member. */
+const openWithPreloadedDiary = async (api, app, path) => {
+  const member = await createMember(api);
+  await postLog(member, await createAlbum(api, { title: 'Blue' }));
+  await app.open(path, member);
+  await expect(app.page.getByLabel('Options for Blue')).toBeAttached();
+  return member;
+};
+
 test('the first visit to a preloaded Diary shows a log from another device', async ({
   api,
   app,
   page,
 }) => {
-  const member = await createMember(api);
-  await postLog(member, await createAlbum(api, { title: 'Blue' }));
-  await app.open('/search', member);
-  await expect(page.getByLabel('Options for Blue')).toBeAttached();
+  const member = await openWithPreloadedDiary(api, app, '/search');
   await postLog(member, await createAlbum(api, { title: 'Hejira' }));
 
   await page.getByRole('tab', { name: 'Diary' }).tap();
@@ -232,10 +238,7 @@ test('a preloaded Diary shows a log that was saved before its first visit', asyn
   app,
   page,
 }) => {
-  const member = await createMember(api);
-  await postLog(member, await createAlbum(api, { title: 'Blue' }));
-  await app.open('/', member);
-  await expect(page.getByLabel('Options for Blue')).toBeAttached();
+  await openWithPreloadedDiary(api, app, '/');
 
   await page.getByRole('button', { name: 'Log an album' }).tap();
   await page.getByRole('searchbox').fill('Blue');

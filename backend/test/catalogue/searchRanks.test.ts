@@ -171,15 +171,18 @@ test('a corrected search with two rare words still requires its common word', as
   ]);
 });
 
-test('a typo among four rare words excludes an album that has only the other three', async () => {
-  const artistName = 'Virginia Astley';
-  const album = await createAlbum(api, { artistName, title: 'Secure Gardens' });
-  await createAlbum(api, { artistName, title: 'Secure Heart' });
+test.each([
+  ['three', 'Virginia Astley', 'virginia astley gradens'],
+  ['four', 'Virginia Astley Quartet', 'virginia astley quartet gradens'],
+])(
+  'a typo among %s rare words excludes an album that has only the others',
+  async (_count, artistName, query) => {
+    const album = await createAlbum(api, { artistName, title: 'Gardens' });
+    await createAlbum(api, { artistName, title: 'Darkened Heart' });
 
-  expect(await searchIds(api.guest, 'virginia astley secure gradens')).toEqual([
-    album.id,
-  ]);
-});
+    expect(await searchIds(api.guest, query)).toEqual([album.id]);
+  },
+);
 
 test.each([
   ['three', 'Alice Cooper', 'alice coper school'],
@@ -194,20 +197,30 @@ test.each([
   },
 );
 
-test('a mistyped title is found if its artist has more albums than are ranked', async () => {
-  await importCsv(api, [
-    'artist,title,popularity',
-    ...Array.from(
-      { length: 40 },
-      (_value, index) => `Conrad Schnitzler Ensemble,Work ${index},1`,
-    ),
-    'Conrad Schnitzler Ensemble,Consequenz,0',
-  ]);
+test.each([
+  ['three', 'Conrad Schnitzler', 'conrad schnitzler consequnez'],
+  [
+    'four',
+    'Conrad Schnitzler Ensemble',
+    'conrad schnitzler ensemble consequnez',
+  ],
+])(
+  'a mistyped title among %s rare words is found if its artist has more albums than are ranked',
+  async (_count, artistName, query) => {
+    await importCsv(api, [
+      'artist,title,popularity',
+      ...Array.from(
+        { length: 40 },
+        (_value, index) => `${artistName},Work ${index},1`,
+      ),
+      `${artistName},Consequenz,0`,
+    ]);
 
-  expect(
-    await searchItems(api.guest, 'conrad schnitzler ensemble consequnez'),
-  ).toMatchObject([{ title: 'Consequenz' }]);
-});
+    expect(await searchItems(api.guest, query)).toMatchObject([
+      { title: 'Consequenz' },
+    ]);
+  },
+);
 
 test('an import promotes a popular artist who started in the last tier', async () => {
   await sql`select setval('artists_id_seq', 50000)`.execute(api.db);

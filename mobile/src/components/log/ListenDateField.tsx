@@ -12,10 +12,10 @@ import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import ErrorText from '../ErrorText';
 import Calendar from './Calendar';
-import { useToday } from './useToday';
 
 interface Props {
   value: string;
+  today: string;
   error: string | undefined;
   onChange: (changes: Draft) => void;
   /** Called with the offset of the calendar's bottom edge in the field's parent, or 0 while it is closed. */
@@ -24,6 +24,7 @@ interface Props {
 
 const ListenDateField = ({
   value,
+  today,
   error,
   onChange,
   onCalendarLayout,
@@ -32,7 +33,6 @@ const ListenDateField = ({
   const { formatShortDate } = useFormatters();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const isCompact = useIsCompact();
-  const today = useToday();
   const yesterday = addDays(today, -1);
   const pickedDate =
     value === today || value === yesterday ? undefined : formatShortDate(value);

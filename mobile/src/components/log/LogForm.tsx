@@ -81,6 +81,7 @@ const LogForm = ({ request, onSaved, onDiscarded }: Props): ReactElement => {
             {hasLog && (
               <ListenDateField
                 value={values.listenedOn}
+                today={form.today}
                 error={errors.listenedOn}
                 onChange={changeValues}
                 onCalendarLayout={revealCalendar}

@@ -31,6 +31,7 @@ import { useToday } from './useToday';
 interface LogForm {
   subject: LogSubject;
   history: AlbumHistory;
+  today: string;
   values: LogFormValues;
   errors: FormikErrors<LogFormValues>;
   isValid: boolean;
@@ -144,6 +145,7 @@ export const useLogForm = (
   return {
     subject,
     history,
+    today,
     values,
     errors,
     isValid,
