@@ -62,12 +62,7 @@ export const loadSampleCatalogue = async ({
     const filePath = await writeImportFiles(directory);
     const { stderr } = await promisify(execFile)(
       process.execPath,
-      [
-        '--import',
-        './backend/registerTsx.js',
-        'backend/src/commands/importCatalogue.ts',
-        filePath,
-      ],
+      ['backend/runImport.js', filePath],
       {
         cwd: resolveRepositoryPath(),
         env: {

@@ -27,11 +27,7 @@ import { readBatchesInThread } from './support/readerThread';
 
 const USAGE =
   'Usage: npm run catalogue:import -- [--format csv|musicbrainz] [--source NAME] [--date-order dmy|mdy] FILE... (- is standard input)';
-// The extension is `.ts` in the source tree and `.js` in the build.
-const READER_WORKER_URL = new URL(
-  `./support/readerWorker${path.extname(import.meta.filename)}`,
-  import.meta.url,
-);
+const READER_WORKER_URL = new URL('./support/readerWorker.js', import.meta.url);
 
 const optionsSchema = z.object({
   format: z.enum(['csv', 'musicbrainz']).default('csv'),
