@@ -73,6 +73,8 @@ test.each([
   ['ed sheeran +', '+'],
   ['simon and garfunkel', 'Bookends'],
   ['weezer 2002', 'Maladroit'],
+  ['the beatles white album', 'The Beatles'],
+  ['white album beatles', 'The Beatles'],
 ])('"%s" finds %s first', async (query, expectedTitle) => {
   const [album] = await searchItems(api.guest, query);
 
@@ -98,6 +100,10 @@ test.each(['%%', '__', "''", '\\\\', ':*'])(
     expect(await searchItems(api.guest, query)).toEqual([]);
   },
 );
+
+test('an unknown title finds nothing if its artist has no self-titled album', async () => {
+  expect(await searchItems(api.guest, 'radiohead white album')).toEqual([]);
+});
 
 test('a one-character query is refused', async () => {
   const { status, body } = await api.guest.get(buildSearchUrl(' 4 '));

@@ -2,6 +2,7 @@ import {
   joinNameKey,
   selectSignificantWords,
   splitSearchWords,
+  STOP_WORDS,
 } from '@fullspin/contract/searchText';
 
 import type { AlbumKeys } from '../catalogue/namesakes';
@@ -49,6 +50,12 @@ export const parseQuery = (text: string): ParsedQuery => {
     albumKeys: listAlbumKeys(allWords),
   };
 };
+
+/** Reads each start and end of the query as the artist of a self-titled album, as in "beatles white album". */
+export const listSelfTitledKeys = ({ albumKeys }: ParsedQuery): AlbumKeys[] =>
+  albumKeys
+    .filter(({ artist_key }) => !STOP_WORDS.includes(artist_key))
+    .map(({ artist_key }) => ({ artist_key, title_key: artist_key }));
 
 const isMostlyInitials = (words: string[]): boolean =>
   words.every(isLikelyCommon) &&
