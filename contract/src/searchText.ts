@@ -23,7 +23,7 @@ const ACCENTS_AND_FORMAT_CHARACTERS = /[\u0300-\u036f\p{Cf}]/gu;
 // A run is matched only from its start, which keeps the time linear in its length.
 const DOLLARS_AS_LETTERS = /(?<=[a-z])\$+|(?<!\$)\$+(?=[a-z])/g;
 const INITIAL_WITH_DOT = /\b([a-z])\.(?=[a-z]\b)/g;
-const PLAIN_WORD = /^[A-Za-z0-9]+$/;
+const PLAIN_WORDS = /^[A-Za-z0-9 ]+$/;
 const PUNCTUATED_PLAIN_WORD = /^[([]?([A-Za-z0-9]+)[,.:!?)\]]*$/;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
@@ -48,10 +48,13 @@ const splitChunks = (text: string): string[][] => {
 };
 
 const listWords = (text: string, includeJoinedForms: boolean): string[] => {
+  // Most names and words need no folding, which would dominate the time of a catalogue import.
+  if (PLAIN_WORDS.test(text)) {
+    return text.toLowerCase().split(' ').filter(Boolean);
+  }
   const words: string[] = [];
   for (const part of text.split(' ')) {
-    // Most words need no folding, which would dominate the time of a catalogue import.
-    const plainWord = PLAIN_WORD.test(part)
+    const plainWord = PLAIN_WORDS.test(part)
       ? part
       : PUNCTUATED_PLAIN_WORD.exec(part)?.[1];
     if (plainWord) {
@@ -97,7 +100,7 @@ export const createNameKey = (name: string): string =>
 
 /** Returns the distinct words of `names`, space-separated, with joined forms: "AC/DC" gives `ac dc acdc`. */
 export const buildSearchText = (...names: string[]): string =>
-  Array.from(new Set(listWords(names.join(' '), true))).join(' ');
+  [...new Set(listWords(names.join(' '), true))].join(' ');
 
 /** Returns the words of `query` that a match must contain. */
 export const getQueryWords = (query: string): string[] =>

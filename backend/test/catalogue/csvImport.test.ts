@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { readCsvRecords } from '../../src/services/catalogueImport/csvRecords';
 import { importBatches } from '../../src/services/catalogueImport/importPipeline';
 import { buildSourceBatches } from '../../src/services/catalogueImport/sourceBatches';
+import { createAlbum } from '../support/albumFactory';
 import { createMember, postLog } from '../support/factories';
 import { createTestApi } from '../support/testApi';
 import { importCsv, runScript } from './importSupport';
@@ -270,6 +271,28 @@ test('self-titled albums of different years stay apart, and an undated one is re
     'added',
     expect.stringContaining('several albums'),
   ]);
+});
+
+test.each([
+  ['matches an undated album with no namesake', 'Seefeel', [], 'updated'],
+  [
+    'does not match an undated album with a namesake of another year',
+    'Camel',
+    ['s1,Camel,Camel,1973'],
+    'added',
+  ],
+])('a dated row %s', async (_name, name, earlierRows, expectedOutcome) => {
+  const header = 'id,artist,title,release_date';
+  await importCsv(api, [header, ...earlierRows], 'dated.csv');
+  await createAlbum(api, { artistName: name, title: name, releaseDate: null });
+
+  const outcomes = await importCsv(
+    api,
+    [header, `${name},${name},${name},1994`],
+    'dated.csv',
+  );
+
+  expect(outcomes).toEqual([expectedOutcome]);
 });
 
 test('namesake albums and artists with different ids stay apart', async () => {

@@ -200,6 +200,31 @@ test('an alias in a later dump is indexed', async () => {
   ]);
 });
 
+test('a title alias in a later dump is indexed', async () => {
+  const releaseGroup = buildReleaseGroup('Звезда');
+  await importMusicBrainz(api, [releaseGroup]);
+
+  releaseGroup.aliases = [{ name: 'Zvezda' }];
+  await importMusicBrainz(api, [releaseGroup]);
+
+  expect(await searchItems(api.guest, 'zvezda')).toMatchObject([
+    { title: 'Звезда' },
+  ]);
+});
+
+test("another source's unchanged album is found by its artist's alias and its title", async () => {
+  await importCsv(api, ['artist,title,release_date', 'Аквариум,Табу,1999-05']);
+  const credit = buildCredit('Аквариум', { aliases: [{ name: 'Aquarium' }] });
+
+  await importMusicBrainz(api, [
+    buildReleaseGroup('Табу', { 'artist-credit': [credit] }),
+  ]);
+
+  expect(await searchItems(api.guest, 'aquarium табу')).toMatchObject([
+    { title: 'Табу' },
+  ]);
+});
+
 test('an artist is found by each name under which an album credits them', async () => {
   const { artist } = buildCredit('Will Oldham');
   for (const name of ['Palace Brothers', 'Bonnie Billy']) {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { finishImport } from '../../src/services/catalogueImport/importPipeline';
+import { createNamesakeCache } from '../../src/services/catalogueImport/namesakeCache';
 import { createTestApi } from '../support/testApi';
 import { importCsv } from './importSupport';
 import { searchIds, searchItems } from './searchClient';
@@ -103,6 +104,19 @@ test('a later batch skips a namesake who was renamed', async () => {
   expect(await findArtistId('alpha sunset')).toBe(
     await findArtistId('alpha volume 4'),
   );
+});
+
+test('the namesake cache skips an artist whom another import has linked', async () => {
+  await importNamesakes('Tempest');
+  const cache = createNamesakeCache(api.db);
+  const lookups = [{ name_key: 'tempest', source: 'other.csv' }];
+  await cache.findCandidates(lookups);
+
+  await importInSeparateBatches(['31,Tempest,Sunrise']);
+
+  expect(await cache.findCandidates(lookups)).toMatchObject([
+    { id: await findArtistId('tempest volume 4') },
+  ]);
 });
 
 test("a later batch's artist matches the heaviest namesake that is still unlinked", async () => {

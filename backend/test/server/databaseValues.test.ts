@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import { bindRows } from '../../src/db/bindRows';
 import { precompileQuery } from '../../src/db/precompiledQuery';
 import { createTestApi } from '../support/testApi';
 
@@ -16,6 +17,22 @@ test.each([
   const { rows } = await sql`select ${input}::timestamptz as value`.execute(db);
 
   expect(rows).toEqual([{ value: expected }]);
+});
+
+test.each([
+  ['no rows', []],
+  ['a single empty string', ['']],
+  ['nulls among empty strings', [null, '', 'null', null]],
+  ['line breaks and quotes', ['\n', 'a\r\nb\n', '\r', `\\N'"{,}`, '風街']],
+])('bindRows preserves %s', async (_name, values) => {
+  const expectedRows = values.map((value, index) => ({ index, value }));
+
+  const { rows } = await bindRows(expectedRows, {
+    index: 'integer',
+    value: 'text',
+  }).execute(db);
+
+  expect(rows).toEqual(expectedRows);
 });
 
 test('concurrent calls of a precompiled query bind their own values', async () => {

@@ -2,6 +2,7 @@ import { buildSearchText } from '@fullspin/contract/searchText';
 import { type RawBuilder, sql } from 'kysely';
 
 import { acquireLock } from '../../db/advisoryLock';
+import { bindRows, type ColumnTypes } from '../../db/bindRows';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { saveSearchEntries, type SearchEntry } from '../search/searchIndex';
 import {
@@ -13,12 +14,6 @@ import {
 /** An artist to save, with the other names by which search finds them. */
 export type ArtistWithAliases = StoredArtist & { aliases?: string[] };
 
-/** The search text of an album's other titles, and of its artist's names. */
-export interface AlbumAliases {
-  titleText: string;
-  artistText: string;
-}
-
 /** Serializes the transactions that match and create albums, so that no two create the same one. */
 export const lockCatalogue = (
   transaction: DatabaseTransaction,
@@ -28,61 +23,62 @@ export const lockCatalogue = (
 export const lockArtists = (transaction: DatabaseTransaction): Promise<void> =>
   acquireLock(transaction, 'artists');
 
-const WRITTEN_COLUMNS = {
-  artists: ['name', 'name_key', 'is_member_added'],
-  albums: [
-    'artist_id',
-    'artist_name',
-    'title',
-    'release_date',
-    'genre',
-    'track_count',
-    'popularity',
-    'is_member_added',
-    'source',
-    'artist_key',
-    'title_key',
-    'search_text',
-  ],
-};
+interface StoredRows {
+  artists: StoredArtist;
+  albums: StoredAlbum;
+}
 
-type TableName = keyof typeof WRITTEN_COLUMNS;
+type TableName = keyof StoredRows;
 
-const buildInsert = (
+const WRITTEN_COLUMNS: { [Name in TableName]: ColumnTypes<StoredRows[Name]> } =
+  {
+    artists: { name: 'text', name_key: 'text', is_member_added: 'boolean' },
+    albums: {
+      artist_id: 'bigint',
+      artist_name: 'text',
+      title: 'text',
+      release_date: 'text',
+      genre: 'text',
+      track_count: 'integer',
+      popularity: 'integer',
+      is_member_added: 'boolean',
+      source: 'text',
+      artist_key: 'text',
+      title_key: 'text',
+      search_text: 'text',
+    },
+  };
+
+const buildInsert = <Row extends object>(
   tableName: TableName,
-  columnNames: string[],
-  rows: object[],
-): RawBuilder<unknown> => {
-  const table = sql.table(tableName);
-  const columns = sql.raw(columnNames.join());
-  return sql`
-    insert into ${table} (${columns})
-    select ${columns} from json_populate_recordset(null::${table}, ${JSON.stringify(rows, columnNames)})
-  `;
-};
+  columnTypes: ColumnTypes<Row>,
+  rows: Row[],
+): RawBuilder<unknown> => sql`
+  insert into ${sql.table(tableName)} (${sql.raw(Object.keys(columnTypes).join())}) ${bindRows(rows, columnTypes)}
+`;
 
 /** Inserts or updates `rows`, but not their search entries. An existing album keeps its cover. */
-export const saveCatalogueRows = async (
+export const saveCatalogueRows = async <Name extends TableName>(
   db: Database,
-  tableName: TableName,
-  rows: { id: string }[],
+  tableName: Name,
+  rows: StoredRows[Name][],
 ): Promise<void> => {
-  const columnNames = WRITTEN_COLUMNS[tableName];
+  const columnTypes: ColumnTypes<StoredRows[Name]> = WRITTEN_COLUMNS[tableName];
   const savedRows = rows.filter(row => row.id !== UNSAVED_ID);
   const unsavedRows = rows.filter(row => row.id === UNSAVED_ID);
   if (savedRows.length > 0) {
-    const assignments = columnNames.map(
+    const assignments = Object.keys(columnTypes).map(
       column => `${column} = excluded.${column}`,
     );
     await sql`
-      ${buildInsert(tableName, ['id', ...columnNames], savedRows)}
+      ${buildInsert(tableName, { id: 'bigint', ...columnTypes }, savedRows)}
       on conflict (id) do update set ${sql.raw(assignments.join())}
     `.execute(db);
   }
   if (unsavedRows.length > 0) {
     // Rows take ascending ids in the order of their insertion.
     const result = await sql<{ id: string }>`
-      with inserted as (${buildInsert(tableName, columnNames, unsavedRows)} returning id)
+      with inserted as (${buildInsert(tableName, columnTypes, unsavedRows)} returning id)
       select id from inserted order by id
     `.execute(db);
     unsavedRows.forEach((row, index) => Object.assign(row, result.rows[index]));
@@ -101,16 +97,9 @@ export const buildArtistEntry = ({
   isMemberAdded: is_member_added,
 });
 
-export const buildAlbumEntry = (
-  album: StoredAlbum,
-  aliases: AlbumAliases[],
-): SearchEntry => ({
+export const buildAlbumEntry = (album: StoredAlbum): SearchEntry => ({
   id: album.id,
-  searchText: [
-    album.search_text,
-    ...aliases.map(({ titleText }) => titleText),
-  ].join(' '),
-  inheritedText: aliases.map(({ artistText }) => artistText).join(' '),
+  searchText: album.search_text,
   popularity: album.popularity,
   isMemberAdded: album.is_member_added,
 });
@@ -136,9 +125,5 @@ export const saveAlbums = async (
     return;
   }
   await saveCatalogueRows(db, 'albums', albums);
-  await saveSearchEntries(
-    db,
-    'album_search',
-    albums.map(album => buildAlbumEntry(album, [])),
-  );
+  await saveSearchEntries(db, 'album_search', albums.map(buildAlbumEntry));
 };

@@ -2,48 +2,67 @@ import { crc32 } from 'node:zlib';
 
 import { sql } from 'kysely';
 
+import { bindRows } from '../../db/bindRows';
 import type { Database } from '../../db/database';
-import { type ArtistRecord, getExternalIdKey } from './catalogueRecord';
+import {
+  type ArtistRecord,
+  type ExternalId,
+  getExternalIdKey,
+} from './catalogueRecord';
+import { EXTERNAL_ID_COLUMNS, runLookups } from './identityLookups';
 
-interface LinkedArtistRow {
-  record_index: number;
-  id: string;
-  has_other_aliases: boolean;
-  /** Loaded only for a record without aliases. */
-  name: string | null;
+interface ArtistLink extends ExternalId {
+  artist_id: string;
+  alias_checksum: string | null;
 }
 
-export interface LinkedArtist extends LinkedArtistRow {
+export interface LinkedArtist {
+  id: string;
   /** The record that has the artist's external id. */
   record: ArtistRecord;
+  /** False if the record that was merged last had the same names. */
+  isOutdated: boolean;
 }
 
-const getAliasChecksum = ({ aliases }: ArtistRecord): string | null =>
-  aliases.length > 0 ? String(crc32(aliases.join('\n'))) : null;
+/** A record with no aliases has its name as its only one. */
+export const getAliasChecksum = ({
+  name,
+  aliases,
+}: Pick<ArtistRecord, 'name' | 'aliases'>): string =>
+  String(crc32(aliases.join('\n') || name));
 
 /** Returns the stored artist of each record whose external id is known. */
 export const findLinkedArtists = async (
   db: Database,
   records: ArtistRecord[],
 ): Promise<LinkedArtist[]> => {
-  const lookups = records.map(record => ({
-    alias_checksum: getAliasChecksum(record),
-    ...record.externalId,
-  }));
-  // `offset 0` keeps the subquery from being flattened, so that each id is one index look-up.
-  const { rows } = await sql<LinkedArtistRow>`
-    select ordinality::int - 1 as record_index, artist.*
-    from json_populate_recordset(null::artist_external_ids, ${JSON.stringify(lookups)})
-      with ordinality as ids,
-    lateral (
-      select artist_id as id,
-        link.alias_checksum is distinct from ids.alias_checksum as has_other_aliases,
-        (select name from artists where id = link.artist_id and ids.alias_checksum is null)
-      from artist_external_ids as link
-      where source = ids.source and external_id = ids.external_id offset 0
-    ) as artist
-  `.execute(db);
-  return rows.map(row => ({ record: records[row.record_index]!, ...row }));
+  const identifiedRecords = records.filter(record => record.externalId);
+  const rows = await runLookups(
+    db,
+    identifiedRecords.map(({ externalId }, index) => ({
+      record_index: index,
+      source: externalId?.source,
+      external_id: externalId?.external_id,
+    })),
+    { record_index: 'integer', ...EXTERNAL_ID_COLUMNS },
+    lookupRows => sql<
+      Omit<ArtistLink, keyof ExternalId> & { record_index: number }
+    >`
+      select record_index, link.* from ${lookupRows} as lookup,
+      lateral (
+        select artist_id, alias_checksum from artist_external_ids
+        where source = lookup.source and external_id = lookup.external_id limit 1
+      ) as link
+    `,
+  );
+  return rows.map(row => {
+    const record = identifiedRecords[row.record_index]!;
+    return {
+      id: row.artist_id,
+      record,
+      isOutdated: row.alias_checksum !== getAliasChecksum(record),
+    };
+  });
 };
 
 /** Links the external id of each record to the artist id at the same index. Of equal ids the last wins. */
@@ -52,19 +71,23 @@ export const saveArtistLinks = async (
   records: ArtistRecord[],
   artistIds: string[],
 ): Promise<void> => {
-  const linksByKey = new Map<string, object>();
+  const linksByKey = new Map<string, ArtistLink>();
   for (const [index, record] of records.entries()) {
     if (record.externalId) {
       linksByKey.set(getExternalIdKey(record.externalId), {
-        artist_id: artistIds[index],
+        artist_id: artistIds[index]!,
         alias_checksum: getAliasChecksum(record),
         ...record.externalId,
       });
     }
   }
+  const links = bindRows([...linksByKey.values()], {
+    ...EXTERNAL_ID_COLUMNS,
+    artist_id: 'bigint',
+    alias_checksum: 'bigint',
+  });
   await sql`
-    insert into artist_external_ids
-    select * from json_populate_recordset(null::artist_external_ids, ${JSON.stringify([...linksByKey.values()])})
+    insert into artist_external_ids (source, external_id, artist_id, alias_checksum) ${links}
     on conflict (external_id, source) do update set
       artist_id = excluded.artist_id,
       alias_checksum = excluded.alias_checksum

@@ -1,15 +1,22 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import type { StoredArtist } from '../catalogue/catalogueRows';
 import { isNamesakeOf } from '../catalogue/namesakes';
-import { type ExternalId, getExternalIdKey } from './catalogueRecord';
+import { getExternalIdKey } from './catalogueRecord';
+import type { FoundRow } from './identityIndex';
 import {
   isUnlinked,
-  LOOKUP_SOURCE,
   runLookups,
+  selectFoundRows,
   WEIGHTS,
 } from './identityLookups';
 import type { BatchEntry } from './sourceBatches';
+
+/** It sorts an artist whom an album identifies after the namesakes that other records can match. */
+const IDENTIFIED_WEIGHT = sql.lit<number>(-1);
+
+export type FoundArtist = FoundRow<StoredArtist>;
 
 export interface ArtistLookup {
   name_key: string;
@@ -24,6 +31,19 @@ export interface ArtistNamesakes extends ArtistLookup {
   unlinked_ids: string[];
 }
 
+export const findArtistRows = (
+  db: Database,
+  ids: string[],
+): Promise<FoundArtist[]> =>
+  runLookups(
+    db,
+    ids.map(id => ({ id })),
+    { id: 'bigint' },
+    lookupRows => sql<FoundArtist>`
+      select artist.* from ${lookupRows} as lookup, lateral ${selectFoundRows('artist', sql`id = lookup.id`)} as artist
+    `,
+  );
+
 /** Returns one row for each of `lookups` whose name an artist has. */
 export const findArtistNamesakes = (
   db: Database,
@@ -32,12 +52,13 @@ export const findArtistNamesakes = (
   runLookups(
     db,
     lookups,
-    lookupsJson => sql`
-      select * from json_to_recordset(${lookupsJson}) as lookup (name_key text, source text),
+    { name_key: 'text', source: 'text' },
+    lookupRows => sql<ArtistNamesakes>`
+      select * from ${lookupRows} as lookup,
       lateral (
         select count(*)::int as artist_count, coalesce(
           array_agg(id order by ${WEIGHTS.artist} desc, id)
-            filter (where ${isUnlinked('artist', 'artists', LOOKUP_SOURCE)}),
+            filter (where ${isUnlinked('artist', 'artists', sql.ref('lookup.source'))}),
           '{}'
         ) as unlinked_ids
         from artists where name_key = lookup.name_key having count(*) > 0
@@ -46,42 +67,52 @@ export const findArtistNamesakes = (
   );
 
 /**
- * Returns, for each of `entries` and its lookup, the id of an unlinked namesake who has one of the artist's albums
- * in `entries`. A stored album counts only if its own source gave its artist an id, and so did not guess by name.
+ * Returns, for each of `entries` and its lookup, an unlinked namesake who has one of the artist's albums in
+ * `entries`. A stored album counts only if its own source gave its artist an id, and so did not guess by name.
  */
-export const findAlbumArtistIds = async (
+export const findAlbumArtists = async (
   db: Database,
   entries: BatchEntry[],
   lookups: ArtistLookup[],
-): Promise<(string | undefined)[]> => {
-  const albumLookups = entries.map(({ artist, draft }, index) => ({
-    artist_key: draft.artist_key,
-    title_key: draft.title_key,
-    release_date: draft.release_date,
-    name_key: lookups[index]!.name_key,
-    ...artist.externalId,
-  }));
-  const { rows } = await sql<ExternalId & { artist_id: string }>`
-    select source, external_id, artist_id
-    from json_to_recordset(${JSON.stringify(albumLookups)}) as lookup (
-      artist_key text, title_key text, release_date text, name_key text, source text, external_id text
-    ),
-    lateral (
-      select min(id) as artist_id from (
-        select artist_id as id, source as album_source from albums
-        where ${isNamesakeOf('lookup')} and (left(release_date, 4) = left(lookup.release_date, 4)) is not false
-        offset 0
-      ) as artist
-      where ${isUnlinked('artist', 'artist', LOOKUP_SOURCE)}
-        and not ${isUnlinked('artist', 'artist', sql.ref('album_source'))}
-        and (select name_key from artists where id = artist.id) = lookup.name_key
-    ) as namesake
-    where source is not null and artist_id is not null
-  `.execute(db);
-  const idsByKey = new Map(
-    rows.map(row => [getExternalIdKey(row), row.artist_id]),
+): Promise<(FoundArtist | undefined)[]> => {
+  const rows = await runLookups(
+    db,
+    entries
+      .map(({ draft }, index) => ({
+        entry_index: index,
+        artist_key: draft.artist_key,
+        title_key: draft.title_key,
+        release_date: draft.release_date,
+        name_key: lookups[index]!.name_key,
+        source: lookups[index]!.source,
+      }))
+      .filter(lookup => lookup.source !== null),
+    {
+      entry_index: 'integer',
+      artist_key: 'text',
+      title_key: 'text',
+      release_date: 'text',
+      name_key: 'text',
+      source: 'text',
+    },
+    lookupRows => sql<FoundArtist & { entry_index: number }>`
+      select entry_index, namesake.* from ${lookupRows} as lookup,
+      lateral (
+        select artist.* from (
+          select artist_id as album_artist_id, source as album_source from albums
+          where ${isNamesakeOf('lookup')} and (left(release_date, 4) = left(lookup.release_date, 4)) is not false
+          offset 0
+        ) as album,
+        lateral ${selectFoundRows('artist', sql`id = album_artist_id`, IDENTIFIED_WEIGHT)} as artist
+        where artist.name_key = lookup.name_key
+          and link_sources ? album_source and not link_sources ? lookup.source
+        order by album_artist_id limit 1
+      ) as namesake
+    `,
   );
-  return entries.map(({ artist: { externalId } }) =>
-    externalId ? idsByKey.get(getExternalIdKey(externalId)) : undefined,
+  const idKeys = entries.map(
+    ({ artist: { externalId } }) => externalId && getExternalIdKey(externalId),
   );
+  const artistsByKey = new Map(rows.map(row => [idKeys[row.entry_index], row]));
+  return idKeys.map(idKey => artistsByKey.get(idKey));
 };

@@ -1,6 +1,7 @@
 import { createNameKey } from '@fullspin/contract/searchText';
 import { sql } from 'kysely';
 
+import { bindRows } from '../../db/bindRows';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { UNSAVED_ID } from '../catalogue/catalogueRows';
 import {
@@ -15,10 +16,9 @@ import {
   type LinkedArtist,
   saveArtistLinks,
 } from './artistLinks';
-import { findAlbumArtistIds } from './artistLookups';
+import { findAlbumArtists, findArtistRows } from './artistLookups';
 import type { ArtistRecord } from './catalogueRecord';
 import { createIdentityIndex, type IdentityIndex } from './identityIndex';
-import { findArtistRows } from './identityLookups';
 import type { NamesakeCache } from './namesakeCache';
 import type { BatchEntry } from './sourceBatches';
 
@@ -77,45 +77,50 @@ const saveAliases = async (
       .filter(alias => alias.name_key !== artist.name_key),
   );
   const { rows } = await sql<{ artist_id: string }>`
-    insert into artist_aliases
-    select * from json_populate_recordset(null::artist_aliases, ${JSON.stringify(aliases)})
-    on conflict do nothing returning artist_id
+    with inserted as (
+      insert into artist_aliases (artist_id, name_key) ${bindRows(aliases, { artist_id: 'bigint', name_key: 'text' })}
+      on conflict do nothing returning artist_id
+    )
+    select distinct artist_id from inserted
   `.execute(db);
   return new Set(rows.map(row => row.artist_id));
 };
 
 /**
- * Matches each entry's artist to one of `linkedIds` by external id, or else by name, and stores what it adds.
+ * Matches each entry's artist to one of `linkedArtists` by external id, or else by name, and stores what it adds.
  * Of namesakes, one who has an album of theirs precedes the heaviest. Returns the artist ids, in order.
  */
 const mergeArtistRecords = async (
   transaction: DatabaseTransaction,
   namesakeCache: NamesakeCache,
   entries: BatchEntry[],
-  linkedIds: Set<string>,
+  linkedArtists: LinkedArtist[],
 ): Promise<string[]> => {
+  if (entries.length === 0) {
+    return [];
+  }
   const records = entries.map(entry => entry.artist);
   const lookups = records.map(({ name, externalId }) => ({
     name_key: createNameKey(name),
     source: externalId?.source ?? null,
   }));
-  const albumArtistIds = await findAlbumArtistIds(
-    transaction,
-    entries,
-    lookups,
-  );
+  const albumArtists = await findAlbumArtists(transaction, entries, lookups);
   const artistRows = await Promise.all([
-    findArtistRows(transaction, [
-      ...linkedIds,
-      ...albumArtistIds.filter(id => id !== undefined),
-    ]),
+    findArtistRows(
+      transaction,
+      linkedArtists.map(artist => artist.id),
+    ),
     // While the lock is held, other connections read the same artists as `transaction` would.
     namesakeCache.findCandidates(
-      lookups.filter((_lookup, recordIndex) => !albumArtistIds[recordIndex]),
+      lookups.filter((_lookup, recordIndex) => !albumArtists[recordIndex]),
     ),
   ]);
   const index = createIdentityIndex<Artist>(
-    artistRows.flat(),
+    [
+      ...albumArtists.filter(artist => artist !== undefined),
+      ...artistRows.flat(),
+    ],
+    new Map(linkedArtists.map(({ record, id }) => [record.externalId!, id])),
     artist => artist.name_key,
   );
   const changedArtists = new Set<Artist>();
@@ -125,7 +130,7 @@ const mergeArtistRecords = async (
       changedArtists,
       record,
       lookups[recordIndex]!.name_key,
-      albumArtistIds[recordIndex],
+      albumArtists[recordIndex]?.id,
     );
     const names = new Set([...(artist.aliases ?? []), ...record.aliases]);
     names.delete(artist.name);
@@ -151,14 +156,6 @@ const mergeArtistRecords = async (
   return artistIds;
 };
 
-/** Equal aliases show that the record was merged before. A record with none can only correct a joint credit. */
-const isOutdated = ({
-  name,
-  has_other_aliases,
-  record,
-}: LinkedArtist): boolean =>
-  name === null ? has_other_aliases : isJointCredit(name, record.name);
-
 /** Finds or creates the artist of each entry. Returns the artist id by artist record. */
 export const saveArtistRecords = async (
   transaction: DatabaseTransaction,
@@ -173,7 +170,7 @@ export const saveArtistRecords = async (
     entries.map(entry => entry.artist),
   );
   const outdatedIds = new Set(
-    linkedArtists.filter(isOutdated).map(artist => artist.id),
+    linkedArtists.filter(artist => artist.isOutdated).map(artist => artist.id),
   );
   const idsByRecord = new Map(
     linkedArtists
@@ -185,7 +182,7 @@ export const saveArtistRecords = async (
     transaction,
     namesakeCache,
     otherEntries,
-    outdatedIds,
+    linkedArtists.filter(artist => outdatedIds.has(artist.id)),
   );
   otherEntries.forEach((entry, index) =>
     idsByRecord.set(entry.artist, otherIds[index]!),

@@ -76,10 +76,10 @@ const tagClassesByName = new LRUCache<string, TagClass>({
   },
 });
 
-const classifyTag = ({ name, count }: GenreTag): ClassifiedTag => ({
-  count,
-  ...tagClassesByName.memo(name),
-});
+const classifyTag = ({ name, count }: GenreTag): ClassifiedTag => {
+  const { text, genre } = tagClassesByName.memo(name);
+  return { text, genre, count };
+};
 
 /** Scores the tags that name `genre`. */
 const scoreOwnTags = (genre: Genre, tags: ClassifiedTag[]): number => {
@@ -124,15 +124,17 @@ export const selectGenre = (tags: GenreTag[]): Genre | null => {
   const namedGenres = new Set(
     classifiedTags.map(tag => tag.genre).filter(genre => genre !== undefined),
   );
-  const [best] = Array.from(namedGenres, genre => ({
-    genre,
-    score:
-      scoreOwnTags(genre, classifiedTags) +
-      scoreSupportingTags(genre, classifiedTags),
-  })).sort(
-    (first, second) =>
-      second.score - first.score ||
-      TIE_LOSERS.indexOf(first.genre) - TIE_LOSERS.indexOf(second.genre),
-  );
+  const [best] = [...namedGenres]
+    .map(genre => ({
+      genre,
+      score:
+        scoreOwnTags(genre, classifiedTags) +
+        scoreSupportingTags(genre, classifiedTags),
+    }))
+    .sort(
+      (first, second) =>
+        second.score - first.score ||
+        TIE_LOSERS.indexOf(first.genre) - TIE_LOSERS.indexOf(second.genre),
+    );
   return best?.genre ?? null;
 };

@@ -10,15 +10,19 @@ export interface IdentityIndex<Row> {
   linkExternalId(externalId: ExternalId, row: Row): void;
 }
 
-/** A stored row, with its search weight and its external ids. */
+/** A stored row, with its search weight and the sources that have given it an id. */
 export type FoundRow<Row> = Row & {
   weight: number;
-  links: ExternalId[] | null;
+  link_sources: string[];
 };
 
-/** `foundRows` can repeat a row. Namesakes are listed heaviest first. */
+/**
+ * `foundRows` can repeat a row. `linkedIds` has the id of the found row for each of the batch's
+ * external ids that is stored. Namesakes are listed heaviest first.
+ */
 export const createIdentityIndex = <Row extends { id: string }>(
   foundRows: FoundRow<Row>[],
+  linkedIds: Map<ExternalId, string>,
   getNameKey: (row: Row) => string,
 ): IdentityIndex<Row> => {
   const rowsById = new Map(foundRows.map(row => [row.id, row]));
@@ -38,7 +42,10 @@ export const createIdentityIndex = <Row extends { id: string }>(
   };
   for (const row of rows) {
     addRow(row);
-    row.links?.forEach(link => linkExternalId(link, row));
+    sourcesByRow.set(row, row.link_sources);
+  }
+  for (const [externalId, id] of linkedIds) {
+    rowsByExternalId.set(getExternalIdKey(externalId), rowsById.get(id)!);
   }
 
   return {

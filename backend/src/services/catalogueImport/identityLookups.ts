@@ -1,16 +1,16 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { splitArray } from '../../core/collections';
+import { bindRows, type ColumnTypes } from '../../db/bindRows';
 import type { Database } from '../../db/database';
 import type { Bindable } from '../../db/precompiledQuery';
-import type { StoredAlbum, StoredArtist } from '../catalogue/catalogueRows';
-import { type AlbumKeys, isNamesakeOf } from '../catalogue/namesakes';
 import { ALBUM_WEIGHT } from '../search/searchRanks';
-import type { ExternalId } from './catalogueRecord';
-import type { FoundRow } from './identityIndex';
 
 const LOOKUP_CHUNK_SIZE = 250;
-export const LOOKUP_SOURCE = sql.ref<string>('lookup.source');
+export const EXTERNAL_ID_COLUMNS = {
+  source: 'text',
+  external_id: 'text',
+} as const;
 
 type Entity = 'album' | 'artist';
 
@@ -30,65 +30,31 @@ export const isUnlinked = (
 ) is null)`;
 
 /** Runs one query for each chunk of `lookups`, in parallel, and concatenates their rows. */
-export const runLookups = async <Row>(
+export const runLookups = async <Lookup extends object, Row>(
   db: Database,
-  lookups: unknown[],
-  buildQuery: (lookupsJson: string) => RawBuilder<Row>,
+  lookups: Lookup[],
+  columnTypes: ColumnTypes<NoInfer<Lookup>>,
+  buildQuery: (lookupRows: RawBuilder<unknown>) => RawBuilder<Row>,
 ): Promise<Row[]> => {
   const results = await Promise.all(
     splitArray(lookups, LOOKUP_CHUNK_SIZE).map(chunk =>
-      buildQuery(JSON.stringify(chunk)).execute(db),
+      buildQuery(bindRows(chunk, columnTypes)).execute(db),
     ),
   );
   return results.flatMap(result => result.rows);
 };
 
-const selectRows = <Row>(
+/** Returns a subquery of `FoundRow`s. `offset 0` keeps it from being flattened, so that it is one index look-up. */
+export const selectFoundRows = (
   entity: Entity,
-  idsQuery: RawBuilder<unknown>,
-): RawBuilder<FoundRow<Row>> => {
-  const links = sql.raw(
-    `(select json_agg(link) from ${entity}_external_ids as link where ${entity}_id = ${entity}s.id)`,
+  condition: RawBuilder<unknown>,
+  weight: RawBuilder<number> = WEIGHTS[entity],
+): RawBuilder<unknown> => {
+  const linkSources = sql.raw(
+    `to_jsonb(array(select source from ${entity}_external_ids where ${entity}_id = ${entity}s.id))`,
   );
-  return sql`
-    select *, ${links} as links, ${WEIGHTS[entity]} as weight
-    from ${sql.table(`${entity}s`)} where id = any(array(${idsQuery}))
-  `;
-};
-
-/** Finds the album with each external id, or else all its namesakes, unless the source has given each of them an id. */
-export const findAlbumRows = (
-  db: Database,
-  lookups: (AlbumKeys & Partial<ExternalId>)[],
-): Promise<FoundRow<StoredAlbum>[]> =>
-  runLookups(db, lookups, lookupsJson =>
-    selectRows(
-      'album',
-      sql`
-        select unnest(coalesce(
-          (
-            select array[album_id] from album_external_ids
-            where array[source, external_id] = array[lookup.source, lookup.external_id]
-          ),
-          (select array_agg(id) from albums where ${isNamesakeOf('lookup')} having bool_or(${isUnlinked('album', 'albums', LOOKUP_SOURCE)}))
-        ))
-        from json_to_recordset(${lookupsJson}) as lookup (
-          source text, external_id text, artist_key text, title_key text
-        )
-      `,
-    ),
-  );
-
-export const findArtistRows = async (
-  db: Database,
-  ids: string[],
-): Promise<FoundRow<StoredArtist>[]> => {
-  if (ids.length === 0) {
-    return [];
-  }
-  const idsQuery = sql`select unnest(${ids}::bigint[])`;
-  const { rows } = await selectRows<StoredArtist>('artist', idsQuery).execute(
-    db,
-  );
-  return rows;
+  return sql`(
+    select *, ${linkSources} as link_sources, ${weight} as weight
+    from ${sql.table(`${entity}s`)} where ${condition} offset 0
+  )`;
 };

@@ -1,16 +1,18 @@
 import { sql } from 'kysely';
 
-import { addToGroup, groupBy } from '../../core/collections';
+import { groupBy } from '../../core/collections';
+import { bindRows } from '../../db/bindRows';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import type { StoredAlbum } from '../catalogue/catalogueRows';
 import {
-  type AlbumAliases,
   buildAlbumEntry,
   lockCatalogue,
   saveCatalogueRows,
 } from '../catalogue/catalogueWrites';
 import { getNamesakeKey } from '../catalogue/namesakes';
+import type { SearchEntry } from '../search/searchIndex';
 import { queueSearchEntries } from '../search/searchQueue';
+import { loadAlbumIndex } from './albumLookups';
 import { findMatchingAlbum } from './albumMatching';
 import { mergeAlbum } from './albumMerging';
 import { type ArtistCorrection, moveRelatedAlbums } from './artistCorrections';
@@ -20,8 +22,7 @@ import {
   MUSICBRAINZ_SOURCE,
   type SkippedRow,
 } from './catalogueRecord';
-import { createIdentityIndex } from './identityIndex';
-import { findAlbumRows } from './identityLookups';
+import { EXTERNAL_ID_COLUMNS } from './identityLookups';
 import type { BatchEntry } from './sourceBatches';
 
 export interface ImportedRow {
@@ -32,31 +33,48 @@ export interface ImportedRow {
   isNewLink: boolean;
 }
 
+/** Builds an entry for each album that has new text. The names of an unchanged album are indexed already. */
+const listSearchEntries = (
+  rows: ImportedRow[],
+  changedAlbums: Set<StoredAlbum>,
+): SearchEntry[] => {
+  const indexedRows = rows.filter(
+    ({ album, entry: { aliases }, outcome }) =>
+      changedAlbums.has(album) ||
+      aliases.titleText ||
+      (aliases.artistText && outcome !== 'unchanged'),
+  );
+  return Array.from(
+    groupBy(indexedRows, row => row.album),
+    ([album, albumRows]) => {
+      const entry = buildAlbumEntry(album);
+      const titleTexts = albumRows.map(row => row.entry.aliases.titleText);
+      const artistTexts = albumRows.map(row => row.entry.aliases.artistText);
+      const nameText = changedAlbums.has(album) ? entry.searchText : '';
+      entry.searchText = `${nameText} ${titleTexts.join(' ')}`;
+      entry.inheritedText = artistTexts.join(' ');
+      return entry;
+    },
+  );
+};
+
 const saveRows = async (
   transaction: DatabaseTransaction,
   rows: ImportedRow[],
   changedAlbums: Set<StoredAlbum>,
 ): Promise<void> => {
   await saveCatalogueRows(transaction, 'albums', [...changedAlbums]);
-  const aliasesByAlbum = new Map<StoredAlbum, AlbumAliases[]>();
-  for (const { album, entry, outcome } of rows) {
-    if (outcome !== 'unchanged') {
-      addToGroup(aliasesByAlbum, album, entry.aliases);
-    }
-  }
   await queueSearchEntries(
     transaction,
     'album_search',
-    Array.from(aliasesByAlbum, ([album, aliases]) =>
-      buildAlbumEntry(album, aliases),
-    ),
+    listSearchEntries(rows, changedAlbums),
   );
   const links = rows
     .filter(row => row.isNewLink)
     .map(({ album, entry }) => ({ album_id: album.id, ...entry.externalId }));
   await sql`
-    insert into album_external_ids
-    select * from json_populate_recordset(null::album_external_ids, ${JSON.stringify(links)})
+    insert into album_external_ids (source, external_id, album_id)
+    ${bindRows(links, { ...EXTERNAL_ID_COLUMNS, album_id: 'bigint' })}
   `.execute(transaction);
 };
 
@@ -71,15 +89,7 @@ export const importBatch = async (
 
   await lockCatalogue(transaction);
   // While the lock is held, other connections read the same albums as `transaction` would.
-  const albumRows = await findAlbumRows(
-    db,
-    entries.map(({ draft, externalId }) => ({
-      artist_key: draft.artist_key,
-      title_key: draft.title_key,
-      ...externalId,
-    })),
-  );
-  const index = createIdentityIndex<StoredAlbum>(albumRows, getNamesakeKey);
+  const index = await loadAlbumIndex(db, entries);
   const writtenAlbums = new Set<StoredAlbum>();
   const changedAlbums = new Set<StoredAlbum>();
   const artistCorrections: ArtistCorrection[] = [];

@@ -4,7 +4,9 @@ import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import { analyzeGrownTable } from '../../db/statistics';
 import { refreshAlbumCounts } from '../artists/artistDetails';
+import { SEARCH_TABLE_NAMES } from '../search/searchIndex';
 import { createQueueIndexer, indexQueuedEntries } from '../search/searchQueue';
 import { rankImportedEntries } from '../search/searchRanks';
 import { saveArtistRecords } from './artistMatching';
@@ -101,15 +103,32 @@ export const importBatches = async (
   }
 };
 
+const recountAlbums = async (db: Database): Promise<void> => {
+  // This comes first, because a vacuum also records the table's size.
+  await analyzeGrownTable(db, 'albums');
+  // Until it is vacuumed, an index-only scan of `albums` also reads each new row.
+  await sql`vacuum albums`.execute(db);
+  await refreshAlbumCounts(db);
+};
+
+const analyzeSearchTables = async (db: Database): Promise<void> => {
+  for (const tableName of [
+    'artists',
+    'artist_aliases',
+    'search_words',
+  ] as const) {
+    await analyzeGrownTable(db, tableName);
+  }
+  for (const tableName of SEARCH_TABLE_NAMES) {
+    await analyzeGrownTable(db, tableName, ['id', 'weight', 'tier']);
+  }
+};
+
 /** Updates planner statistics, search ranks and album counts. Call it once, after the last file. */
 export const finishImport = async (db: Database): Promise<void> => {
   await Promise.all([
-    // Until it is vacuumed, an index-only scan of `albums` also reads each new row.
-    sql`vacuum analyze albums`.execute(db).then(() => refreshAlbumCounts(db)),
-    sql`
-      analyze artists, artist_aliases, search_words,
-        album_search (id, weight, tier), artist_search (id, weight, tier)
-    `.execute(db),
+    recountAlbums(db),
+    analyzeSearchTables(db),
     rankImportedEntries(db),
   ]);
 };

@@ -2,32 +2,29 @@ import { LRUCache } from 'lru-cache';
 
 import { groupBy } from '../../core/collections';
 import type { Database } from '../../db/database';
-import type { StoredArtist } from '../catalogue/catalogueRows';
 import {
   type ArtistLookup,
   type ArtistNamesakes,
   findArtistNamesakes,
+  findArtistRows,
+  type FoundArtist,
 } from './artistLookups';
-import type { FoundRow } from './identityIndex';
-import { findArtistRows } from './identityLookups';
 
 const MIN_CACHED_ARTIST_COUNT = 5;
 const MAX_CACHE_SIZE = 100_000;
-
-type Candidate = FoundRow<StoredArtist>;
 
 const getLookupKey = ({ name_key, source }: ArtistLookup): string =>
   `${name_key} ${source ?? ''}`;
 
 /** True if, since `namesakes` was loaded, `artist` was renamed or another import linked them. */
-const isStale = (namesakes: ArtistNamesakes, artist: Candidate): boolean =>
+const isStale = (namesakes: ArtistNamesakes, artist: FoundArtist): boolean =>
   artist.name_key !== namesakes.name_key ||
-  (artist.links ?? []).some(link => link.source === namesakes.source);
+  artist.link_sources.some(source => source === namesakes.source);
 
 /** Keeps an import from reading all artists of a common name again for each further one. Its caller holds `lockArtists`. */
 export interface NamesakeCache {
   /** Returns the artists that `lookups` can match: the heaviest unlinked namesakes, at most one per lookup. */
-  findCandidates(lookups: ArtistLookup[]): Promise<Candidate[]>;
+  findCandidates(lookups: ArtistLookup[]): Promise<FoundArtist[]>;
   /** Records that each of `lookups` resolved to the artist id at the same index. */
   recordMatches(lookups: ArtistLookup[], artistIds: string[]): void;
 }
@@ -65,7 +62,7 @@ export const createNamesakeCache = (db: Database): NamesakeCache => {
 
   const findCandidates = async (
     lookups: ArtistLookup[],
-  ): Promise<Candidate[]> => {
+  ): Promise<FoundArtist[]> => {
     const lookupsByKey = groupBy(lookups, getLookupKey);
     const rows = await findNamesakes(
       Array.from(lookupsByKey.values(), equalLookups => equalLookups[0]!),

@@ -5,7 +5,6 @@ import {
   type StoredAlbum,
   UNSAVED_ID,
 } from '../catalogue/catalogueRows';
-import type { AlbumAliases } from '../catalogue/catalogueWrites';
 import {
   type CatalogueRecord,
   isSkippedRow,
@@ -15,6 +14,12 @@ import {
 
 const BATCH_SIZE = 1000;
 const INDEXED_ALIAS_MAX_COUNT = 12;
+
+/** The search text of an album's other titles, and of its artist's names. */
+interface AlbumAliases {
+  titleText: string;
+  artistText: string;
+}
 
 export interface BatchEntry extends Pick<
   CatalogueRecord,

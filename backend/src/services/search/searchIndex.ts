@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
-import { acquireLock, acquireSharedLock } from '../../db/advisoryLock';
+import { acquireSharedLock, selectLock } from '../../db/advisoryLock';
+import { bindRows } from '../../db/bindRows';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { buildTokenVector } from './tokens';
 
@@ -83,10 +84,12 @@ export const saveDictionaryWords = async (
       }
     }
   }
-  // A transaction can add words twice, so sorting them does not prevent a deadlock.
-  await acquireLock(db, 'search_words');
+  // The lock prevents a deadlock. Sorting the words does not, because a transaction can add words twice.
   await sql`
-    insert into search_words select string_to_table(${words.join(' ')}, ' ') collate "C" order by 1
+    insert into search_words
+    select * from (select string_to_table(${words.join(' ')}, ' ') collate "C" as word order by 1) as input
+    where (${selectLock('search_words')}) is not null
+      and (select true from search_words where word = input.word) is null
     on conflict do nothing
   `.execute(db);
 };
@@ -97,7 +100,7 @@ export const saveTokens = async (
   tableName: SearchTableName,
   entries: SearchEntry[],
 ): Promise<void> => {
-  const rowsJson = JSON.stringify(
+  const rows = bindRows(
     entries.map(entry => ({
       id: entry.id,
       weight: entry.popularity,
@@ -108,13 +111,14 @@ export const saveTokens = async (
         `${entry.searchText} ${entry.inheritedText ?? ''}`,
       ),
     })),
+    { id: 'bigint', weight: 'integer', tier: 'integer', tokens: 'tsvector' },
   );
   const table = sql.table(tableName);
   // Writers that lock rows in id order cannot deadlock, so one can insert while another merges a pending list.
   await acquireSharedLock(db, tableName);
   await sql`
     insert into ${table} as entry
-    select * from json_populate_recordset(null::${table}, ${rowsJson}) order by id
+    select * from ${rows} as input order by id
     on conflict (id) do update set
       weight = greatest(entry.weight, excluded.weight),
       tier = least(entry.tier, excluded.tier),

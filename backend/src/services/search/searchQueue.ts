@@ -51,10 +51,8 @@ export const createQueueIndexer = (db: Database): (() => Promise<boolean>) => {
       if (seenWords.size > MAX_SEEN_WORD_COUNT) {
         seenWords.clear();
       }
-      // A short transaction of its own releases the dictionary's lock, so that the tables are indexed in parallel.
-      await runIndexTransaction(db, dictionaryTransaction =>
-        saveDictionaryWords(dictionaryTransaction, row.entries, seenWords),
-      );
+      // Outside `transaction`, the dictionary's lock is released at once, so that the tables are indexed in parallel.
+      await saveDictionaryWords(db, row.entries, seenWords);
       await saveTokens(transaction, row.table_name, row.entries);
       return true;
     });
