@@ -1,12 +1,8 @@
 import type { Database } from '../../db/database';
-import { type AlbumKeys, unzipAlbumKeys } from '../catalogue/namesakes';
+import { unzipAlbumKeys } from '../catalogue/namesakes';
 import { RANKED_MATCH_COUNT } from './candidates';
 import { loadWordUsages } from './dictionary';
-import {
-  buildLiteralSearch,
-  listSelfTitledKeys,
-  type ParsedQuery,
-} from './parsedQuery';
+import { buildLiteralSearch, type ParsedQuery } from './parsedQuery';
 import {
   buildCorrectedSearch,
   buildPartialSearch,
@@ -71,10 +67,7 @@ const isConclusive = (
       row.tier <= POPULAR_MAX_TIER || words.length >= CONCLUSIVE_WORD_COUNT,
   );
 
-/**
- * Tries the query as typed, then with a typo, then partially, and then as the nickname of a
- * self-titled album. Returns the matches and the last search.
- */
+/** Tries the query as typed, then with a typo, then partially. Returns the matches and the last search. */
 export const findBestMatches = async <Row extends Candidate>(
   db: Database,
   viewerId: string | null,
@@ -84,13 +77,14 @@ export const findBestMatches = async <Row extends Candidate>(
   const runSearch = async (
     search: TokenSearch,
     isRelaxed: boolean,
-    albumKeys: AlbumKeys[] = [],
   ): Promise<SearchResult<Row>> => {
     const rows = await target.loadTopRows(db, {
       viewerId,
       // The literal search has found the exact matches.
       key: isRelaxed ? null : query.key,
-      ...unzipAlbumKeys(albumKeys),
+      ...unzipAlbumKeys(
+        isRelaxed ? [] : [...query.albumKeys, ...query.selfTitledKeys],
+      ),
       ...search,
     });
     const matches = rows.map(row => ({
@@ -102,11 +96,7 @@ export const findBestMatches = async <Row extends Candidate>(
     return { matches, search };
   };
 
-  const literal = await runSearch(
-    buildLiteralSearch(query),
-    false,
-    query.albumKeys,
-  );
+  const literal = await runSearch(buildLiteralSearch(query), false);
   if (isConclusive(query, literal.matches)) {
     return literal;
   }
@@ -131,13 +121,7 @@ export const findBestMatches = async <Row extends Candidate>(
     literal,
     await runSearch(await buildCorrectedSearch(db, query, usages), true),
   );
-  if (corrected.matches.length > 0) {
-    return corrected;
-  }
-  const fallback = partialSearch
-    ? (partial ?? (await runSearch(partialSearch, true)))
+  return corrected.matches.length === 0 && partialSearch
+    ? (partial ?? runSearch(partialSearch, true))
     : corrected;
-  return fallback.matches.length > 0
-    ? fallback
-    : runSearch(literal.search, true, listSelfTitledKeys(query));
 };

@@ -2,7 +2,6 @@ import {
   joinNameKey,
   selectSignificantWords,
   splitSearchWords,
-  STOP_WORDS,
 } from '@fullspin/contract/searchText';
 
 import type { AlbumKeys } from '../catalogue/namesakes';
@@ -16,6 +15,9 @@ import {
 const WORD_MAX_COUNT = 8;
 const INITIAL = /^[a-z]$/;
 const INITIAL_MAX_COUNT = 3;
+/** Matches the name key of what people call a self-titled album. */
+const SELF_TITLED_NICKNAME =
+  /^(selftitled(album)?|(black|blue|brown|green|red|teal|white|yellow)album)$/;
 
 export interface ParsedQuery {
   /** The name key of the whole query. */
@@ -26,6 +28,8 @@ export interface ParsedQuery {
   typedWords: string[];
   /** Every reading of the query as an artist and a title, in either order. */
   albumKeys: AlbumKeys[];
+  /** The self-titled album that a query such as "beatles white album" can mean. */
+  selfTitledKeys: AlbumKeys[];
 }
 
 const listAlbumKeys = (words: string[]): AlbumKeys[] =>
@@ -41,21 +45,19 @@ const listAlbumKeys = (words: string[]): AlbumKeys[] =>
 export const parseQuery = (text: string): ParsedQuery => {
   const allWords = splitSearchWords(text);
   const significantWords = selectSignificantWords(allWords);
+  const albumKeys = listAlbumKeys(allWords);
   return {
     key: joinNameKey(allWords),
     words: [...new Set(significantWords)]
       .sort((first, second) => second.length - first.length)
       .slice(0, WORD_MAX_COUNT),
     typedWords: significantWords,
-    albumKeys: listAlbumKeys(allWords),
+    albumKeys,
+    selfTitledKeys: albumKeys
+      .filter(keys => SELF_TITLED_NICKNAME.test(keys.title_key))
+      .map(({ artist_key }) => ({ artist_key, title_key: artist_key })),
   };
 };
-
-/** Reads each start and end of the query as the artist of a self-titled album, as in "beatles white album". */
-export const listSelfTitledKeys = ({ albumKeys }: ParsedQuery): AlbumKeys[] =>
-  albumKeys
-    .filter(({ artist_key }) => !STOP_WORDS.includes(artist_key))
-    .map(({ artist_key }) => ({ artist_key, title_key: artist_key }));
 
 const isMostlyInitials = (words: string[]): boolean =>
   words.every(isLikelyCommon) &&
