@@ -13,7 +13,7 @@ const outputDirectory = mkdtempSync(path.join(tmpdir(), 'fullspin-import-'));
 const removeOutput = () =>
   rmSync(outputDirectory, { recursive: true, force: true });
 process.once('exit', removeOutput);
-for (const signal of ['SIGINT', 'SIGTERM']) {
+for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
   process.once(signal, () => {
     removeOutput();
     process.kill(process.pid, signal);

@@ -26,7 +26,7 @@ export interface CatalogueTables {
   artist_aliases: { name_key: string; artist_id: string };
   artist_external_ids: ExternalIdColumns & {
     artist_id: string;
-    /** Of the aliases that the source last listed. They are in `artist_aliases`. */
+    /** Of the aliases that the source last listed, or of the name if it listed none. */
     alias_checksum: string | null;
   };
   albums: {

@@ -14,38 +14,29 @@ import {
   type FoundRow,
   type IdentityIndex,
 } from './identityIndex';
-import {
-  EXTERNAL_ID_COLUMNS,
-  runLookups,
-  selectFoundRows,
-} from './identityLookups';
+import { runIdLookups, runLookups, selectFoundRows } from './identityLookups';
 import type { BatchEntry } from './sourceBatches';
 
 type FoundAlbum = FoundRow<StoredAlbum>;
-type LinkedAlbum = FoundAlbum & { id_index: number };
+type LinkedAlbum = FoundAlbum & { record_index: number };
 
 interface NamesakeLookup extends AlbumKeys {
   /** Albums to which this source has given an id are left out. */
   source: string | null;
-  /** The release dates whose years match, space-separated. An undated album always matches. Null matches all. */
-  dates: string | null;
+  /** The years of the dated albums to load, space-separated, or null for all years. */
+  years: string | null;
 }
 
-/** Returns the album that has each of `externalIds`, with the index of that id. */
+/** Returns the album that has the external id of each of `entries`, if one does. */
 const findLinkedAlbums = (
   db: Database,
-  externalIds: ExternalId[],
+  entries: BatchEntry[],
 ): Promise<LinkedAlbum[]> =>
-  runLookups(
+  runIdLookups(
     db,
-    externalIds.map(({ source, external_id }, index) => ({
-      id_index: index,
-      source,
-      external_id,
-    })),
-    { id_index: 'integer', ...EXTERNAL_ID_COLUMNS },
+    entries,
     lookupRows => sql<LinkedAlbum>`
-      select id_index, album.* from ${lookupRows} as lookup,
+      select record_index, album.* from ${lookupRows} as lookup,
       lateral (
         select album_id as linked_id from album_external_ids
         where array[source, external_id] = array[lookup.source, lookup.external_id] limit 1
@@ -58,11 +49,14 @@ const findNamesakes = (
   db: Database,
   lookups: NamesakeLookup[],
 ): Promise<FoundAlbum[]> => {
-  const condition = sql`${isNamesakeOf('lookup')} and (strpos(dates, left(release_date, 4)) > 0) is not false`;
+  const condition = sql`${isNamesakeOf('lookup')} and (
+    lookup.years is null or release_date is null
+    or left(release_date, 4) = any(string_to_array(lookup.years, ' '))
+  )`;
   return runLookups(
     db,
     lookups,
-    { artist_key: 'text', title_key: 'text', source: 'text', dates: 'text' },
+    { artist_key: 'text', title_key: 'text', source: 'text', years: 'text' },
     lookupRows => sql<FoundAlbum>`
       select album.* from ${lookupRows} as lookup, lateral ${selectFoundRows('album', condition)} as album
       where (link_sources ? lookup.source) is not true
@@ -83,14 +77,14 @@ const findCandidates = async (
   for (const { draft, externalId } of entries) {
     const namesakeKey = getNamesakeKey(draft);
     const lookupKey = `${namesakeKey} ${externalId?.source ?? ''}`;
-    const otherDates = lookupsByKey.get(lookupKey)?.dates ?? '';
+    const otherYears = lookupsByKey.get(lookupKey)?.years ?? '';
     lookupsByKey.set(lookupKey, {
       artist_key: draft.artist_key,
       title_key: draft.title_key,
       source: externalId?.source ?? null,
-      dates: undatedEntryKeys.has(namesakeKey)
+      years: undatedEntryKeys.has(namesakeKey)
         ? null
-        : `${otherDates} ${draft.release_date}`,
+        : `${otherYears} ${draft.release_date!.slice(0, 4)}`,
     });
   }
   const candidates = await findNamesakes(db, [...lookupsByKey.values()]);
@@ -101,7 +95,7 @@ const findCandidates = async (
     .filter(
       ([key]) => undatedEntryKeys.has(key) || undatedCandidateKeys.has(key),
     )
-    .map(([, albums]) => ({ ...albums[0]!, source: null, dates: null }));
+    .map(([, albums]) => ({ ...albums[0]!, source: null, years: null }));
   return [...candidates, ...(await findNamesakes(db, unfilteredLookups))];
 };
 
@@ -110,22 +104,18 @@ export const loadAlbumIndex = async (
   db: Database,
   entries: BatchEntry[],
 ): Promise<IdentityIndex<StoredAlbum>> => {
-  const externalIds = entries
-    .map(entry => entry.externalId)
-    .filter(externalId => externalId !== null);
-  const linkedAlbums = await findLinkedAlbums(db, externalIds);
-  const linkedIds = new Map(
-    linkedAlbums.map(album => [externalIds[album.id_index]!, album.id]),
-  );
+  const linkedAlbums = await findLinkedAlbums(db, entries);
+  const linkedIndexes = new Set(linkedAlbums.map(album => album.record_index));
   const candidates = await findCandidates(
     db,
-    entries.filter(
-      ({ externalId }) => !externalId || !linkedIds.has(externalId),
-    ),
+    entries.filter((_entry, index) => !linkedIndexes.has(index)),
   );
   return createIdentityIndex<StoredAlbum>(
     [...linkedAlbums, ...candidates],
-    linkedIds,
+    linkedAlbums.map(({ record_index, id }) => ({
+      externalId: entries[record_index]!.externalId!,
+      id,
+    })),
     getNamesakeKey,
   );
 };

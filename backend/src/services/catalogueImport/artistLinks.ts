@@ -9,9 +9,9 @@ import {
   type ExternalId,
   getExternalIdKey,
 } from './catalogueRecord';
-import { EXTERNAL_ID_COLUMNS, runLookups } from './identityLookups';
+import { EXTERNAL_ID_COLUMNS, runIdLookups } from './identityLookups';
 
-interface ArtistLink extends ExternalId {
+interface LinkColumns {
   artist_id: string;
   alias_checksum: string | null;
 }
@@ -24,7 +24,7 @@ export interface LinkedArtist {
   isOutdated: boolean;
 }
 
-/** A record with no aliases has its name as its only one. */
+/** A MusicBrainz record's aliases include its credited name. A CSV record has only a name. */
 export const getAliasChecksum = ({
   name,
   aliases,
@@ -36,18 +36,10 @@ export const findLinkedArtists = async (
   db: Database,
   records: ArtistRecord[],
 ): Promise<LinkedArtist[]> => {
-  const identifiedRecords = records.filter(record => record.externalId);
-  const rows = await runLookups(
+  const rows = await runIdLookups(
     db,
-    identifiedRecords.map(({ externalId }, index) => ({
-      record_index: index,
-      source: externalId?.source,
-      external_id: externalId?.external_id,
-    })),
-    { record_index: 'integer', ...EXTERNAL_ID_COLUMNS },
-    lookupRows => sql<
-      Omit<ArtistLink, keyof ExternalId> & { record_index: number }
-    >`
+    records,
+    lookupRows => sql<LinkColumns & { record_index: number }>`
       select record_index, link.* from ${lookupRows} as lookup,
       lateral (
         select artist_id, alias_checksum from artist_external_ids
@@ -56,7 +48,7 @@ export const findLinkedArtists = async (
     `,
   );
   return rows.map(row => {
-    const record = identifiedRecords[row.record_index]!;
+    const record = records[row.record_index]!;
     return {
       id: row.artist_id,
       record,
@@ -71,7 +63,7 @@ export const saveArtistLinks = async (
   records: ArtistRecord[],
   artistIds: string[],
 ): Promise<void> => {
-  const linksByKey = new Map<string, ArtistLink>();
+  const linksByKey = new Map<string, LinkColumns & ExternalId>();
   for (const [index, record] of records.entries()) {
     if (record.externalId) {
       linksByKey.set(getExternalIdKey(record.externalId), {

@@ -120,7 +120,10 @@ const mergeArtistRecords = async (
       ...albumArtists.filter(artist => artist !== undefined),
       ...artistRows.flat(),
     ],
-    new Map(linkedArtists.map(({ record, id }) => [record.externalId!, id])),
+    linkedArtists.map(({ record, id }) => ({
+      externalId: record.externalId!,
+      id,
+    })),
     artist => artist.name_key,
   );
   const changedArtists = new Set<Artist>();

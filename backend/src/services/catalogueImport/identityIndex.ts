@@ -16,13 +16,16 @@ export type FoundRow<Row> = Row & {
   link_sources: string[];
 };
 
-/**
- * `foundRows` can repeat a row. `linkedIds` has the id of the found row for each of the batch's
- * external ids that is stored. Namesakes are listed heaviest first.
- */
+/** One of a batch's external ids, and the found row that has it. */
+export interface StoredLink {
+  externalId: ExternalId;
+  id: string;
+}
+
+/** `foundRows` can repeat a row. Namesakes are listed heaviest first. */
 export const createIdentityIndex = <Row extends { id: string }>(
   foundRows: FoundRow<Row>[],
-  linkedIds: Map<ExternalId, string>,
+  links: StoredLink[],
   getNameKey: (row: Row) => string,
 ): IdentityIndex<Row> => {
   const rowsById = new Map(foundRows.map(row => [row.id, row]));
@@ -44,7 +47,7 @@ export const createIdentityIndex = <Row extends { id: string }>(
     addRow(row);
     sourcesByRow.set(row, row.link_sources);
   }
-  for (const [externalId, id] of linkedIds) {
+  for (const { externalId, id } of links) {
     rowsByExternalId.set(getExternalIdKey(externalId), rowsById.get(id)!);
   }
 

@@ -5,6 +5,7 @@ import { bindRows, type ColumnTypes } from '../../db/bindRows';
 import type { Database } from '../../db/database';
 import type { Bindable } from '../../db/precompiledQuery';
 import { ALBUM_WEIGHT } from '../search/searchRanks';
+import type { ExternalId } from './catalogueRecord';
 
 const LOOKUP_CHUNK_SIZE = 250;
 export const EXTERNAL_ID_COLUMNS = {
@@ -43,6 +44,25 @@ export const runLookups = async <Lookup extends object, Row>(
   );
   return results.flatMap(result => result.rows);
 };
+
+/** Runs `runLookups` on the external id of each of `records` that has one, with its `record_index`. */
+export const runIdLookups = <Row>(
+  db: Database,
+  records: { externalId: ExternalId | null }[],
+  buildQuery: (lookupRows: RawBuilder<unknown>) => RawBuilder<Row>,
+): Promise<Row[]> =>
+  runLookups(
+    db,
+    records
+      .map(({ externalId }, index) => ({
+        record_index: index,
+        source: externalId?.source,
+        external_id: externalId?.external_id,
+      }))
+      .filter(lookup => lookup.source !== undefined),
+    { record_index: 'integer', ...EXTERNAL_ID_COLUMNS },
+    buildQuery,
+  );
 
 /** Returns a subquery of `FoundRow`s. `offset 0` keeps it from being flattened, so that it is one index look-up. */
 export const selectFoundRows = (
