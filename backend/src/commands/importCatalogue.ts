@@ -14,7 +14,11 @@ import {
 } from '../services/catalogueImport/importPipeline';
 import { DATE_ORDERS } from '../services/catalogueImport/releaseDates';
 import { isHttpUrl } from '../services/covers/coverDownloads';
-import { type CoverRequest, storeCovers } from '../services/covers/storeCovers';
+import {
+  type QueueCovers,
+  runWithCoverQueue,
+} from '../services/covers/coverQueue';
+import type { CoverRequest } from '../services/covers/storeCovers';
 import { createDiskStorage } from '../storage/diskStorage';
 import {
   parseOptions,
@@ -102,8 +106,8 @@ const importFile = async (
     },
     report,
   );
-  try {
-    await importBatches(db, batches, {
+  const importAlbums = (queueCovers: QueueCovers): Promise<void> =>
+    importBatches(db, batches, {
       onSkippedRow: ({ lineNumber, reason, isInvalid }) => {
         report.incrementCounter('skipped');
         if (isInvalid) {
@@ -112,22 +116,22 @@ const importFile = async (
           excludedCounts.set(reason, (excludedCounts.get(reason) ?? 0) + 1);
         }
       },
-      onImportedRows: async rows => {
+      onImportedRows: rows => {
         rows.forEach(row => report.incrementCounter(row.outcome));
-        const requests = listCoverRequests(file, rows);
-        if (mediaDirectory) {
-          await storeCovers(
-            { db, mediaStorage: createDiskStorage(mediaDirectory) },
-            requests,
-            report,
-          );
-        } else {
-          requests.forEach(() =>
-            report.incrementCounter('covers not stored (MEDIA_DIR is not set)'),
-          );
-        }
+        return queueCovers(listCoverRequests(file, rows));
       },
     });
+  try {
+    if (mediaDirectory) {
+      const mediaStorage = createDiskStorage(mediaDirectory);
+      await runWithCoverQueue({ db, mediaStorage }, report, importAlbums);
+    } else {
+      await importAlbums(async requests =>
+        requests.forEach(() =>
+          report.incrementCounter('covers not stored (MEDIA_DIR is not set)'),
+        ),
+      );
+    }
   } finally {
     for (const [reason, count] of excludedCounts) {
       report.printWarning(`not an album or EP (${reason}): ${count}`);

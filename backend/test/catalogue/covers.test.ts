@@ -63,6 +63,54 @@ test('a failed cover is reported, and its album loads without one', async () => 
   ]);
 });
 
+test('the cover column is requested for the least popular album last', async () => {
+  const rows = [1, 2, 3, 4, 5].map(
+    popularity =>
+      `Neu!,Part ${popularity},${popularity},${imageServerUrl}/${popularity}`,
+  );
+
+  await runScript(api, 'catalogue:import', ['list.csv'], {
+    files: {
+      'list.csv': ['artist,title,popularity,cover', ...rows].join('\n'),
+    },
+  });
+
+  expect(requestedPaths.at(-1)).toBe('/1');
+});
+
+test('each file stores one cover for each of its albums', async () => {
+  const { stdout } = await runScript(
+    api,
+    'catalogue:import',
+    ['a.csv', 'b.csv'],
+    {
+      files: {
+        'a.csv':
+          'artist,title,cover\nCluster,Zuckerzeit,a.png\nCluster,Zuckerzeit,a.png',
+        'b.csv': 'artist,title,cover\nCluster,Sowiesoso,a.png',
+        'a.png': image,
+      },
+    },
+  );
+
+  expect(stdout.match(/\d+ covers stored/g)).toEqual([
+    '1 covers stored',
+    '1 covers stored',
+  ]);
+});
+
+test('a cover location with NUL fails only that cover', async () => {
+  const { stdout } = await runScript(api, 'catalogue:import', ['list.csv'], {
+    files: {
+      'list.csv':
+        'artist,title,cover\nEgg,Egg,a\0.png\nEgg,The Polite Force,a.png',
+      'a.png': image,
+    },
+  });
+
+  expect(stdout).toContain('1 covers failed, 1 covers stored');
+});
+
 test('a URL template is requested for the most popular album first', async () => {
   await importCsv(api, [
     'artist,title,popularity',
