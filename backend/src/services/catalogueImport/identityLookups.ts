@@ -7,7 +7,7 @@ import type { Bindable } from '../../db/precompiledQuery';
 import { ALBUM_WEIGHT } from '../search/searchRanks';
 import type { ExternalId } from './catalogueRecord';
 
-const LOOKUP_CHUNK_SIZE = 250;
+const LOOKUP_CHUNK_SIZE = 500;
 export const EXTERNAL_ID_COLUMNS = {
   source: 'text',
   external_id: 'text',
