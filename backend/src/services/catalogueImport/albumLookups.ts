@@ -8,7 +8,6 @@ import {
   getNamesakeKey,
   isNamesakeOf,
 } from '../catalogue/namesakes';
-import type { ExternalId } from './catalogueRecord';
 import {
   createIdentityIndex,
   type FoundRow,
