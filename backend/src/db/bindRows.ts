@@ -10,7 +10,7 @@ export type ColumnTypes<Row> = {
 
 /**
  * Returns a subquery that yields the `columnTypes` of `rows`, in order. Each column is bound as
- * one delimited string, which PostgreSQL reads several times faster than JSON or an array literal.
+ * one delimited string, which PostgreSQL reads faster than JSON or an array literal.
  */
 export const bindRows = <Row extends object>(
   rows: Row[],

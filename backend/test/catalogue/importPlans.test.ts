@@ -24,7 +24,7 @@ const selectNumber = async query => {
   return rows[0].value;
 };
 
-// Unlike the statistics themselves, this count does not depend on autovacuum.
+// This count leaves out autovacuum's runs.
 const getAnalyzeCount = () =>
   selectNumber(
     sql`select analyze_count from pg_stat_user_tables where relname = 'artists'`,

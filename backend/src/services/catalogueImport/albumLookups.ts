@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { groupBy } from '../../core/collections';
 import type { Database } from '../../db/database';
+import { lookUpRow } from '../../db/lookUpRow';
 import type { StoredAlbum } from '../catalogue/catalogueRows';
 import {
   type AlbumKeys,
@@ -36,11 +37,8 @@ const findLinkedAlbums = (
     entries,
     lookupRows => sql<LinkedAlbum>`
       select record_index, album.* from ${lookupRows} as lookup,
-      lateral (
-        select album_id as linked_id from album_external_ids
-        where array[source, external_id] = array[lookup.source, lookup.external_id] limit 1
-      ) as link,
-      lateral ${selectFoundRows('album', sql`id = linked_id`)} as album
+      lateral ${lookUpRow('album_external_ids', sql`array[source, external_id] = array[lookup.source, lookup.external_id]`)},
+      lateral ${selectFoundRows('album', sql`id = album_external_ids.album_id`)} as album
     `,
   );
 

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 
 import { bindRows } from '../../db/bindRows';
 import type { Database } from '../../db/database';
+import { lookUpRow } from '../../db/lookUpRow';
 import {
   type ArtistRecord,
   type ExternalId,
@@ -40,11 +41,8 @@ export const findLinkedArtists = async (
     db,
     records,
     lookupRows => sql<LinkColumns & { record_index: number }>`
-      select record_index, link.* from ${lookupRows} as lookup,
-      lateral (
-        select artist_id, alias_checksum from artist_external_ids
-        where source = lookup.source and external_id = lookup.external_id limit 1
-      ) as link
+      select record_index, artist_id, alias_checksum from ${lookupRows} as lookup,
+      lateral ${lookUpRow('artist_external_ids', sql`source = lookup.source and external_id = lookup.external_id`)}
     `,
   );
   return rows.map(row => {

@@ -84,8 +84,8 @@ export const saveDictionaryWords = async (
       }
     }
   }
-  // A transaction can add words twice, so sorting them does not prevent a deadlock, and a lock must.
-  // PostgreSQL evaluates its uncorrelated subquery once, before the first row, which saves a transaction.
+  // The lock prevents a deadlock. Sorting the words does not, because a transaction can add words twice.
+  // PostgreSQL evaluates the lock's uncorrelated subquery once, before the first row, which saves a transaction.
   await sql`
     insert into search_words
     select * from (select string_to_table(${words.join(' ')}, ' ') collate "C" as word order by 1) as input
