@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 
 import { createTemplateLocator } from '../../src/services/covers/coverLocators';
+import { createMember } from '../support/factories';
 import { createTestApi } from '../support/testApi';
 import { importCsv, runScript } from './importSupport';
 import { searchItems } from './searchClient';
@@ -76,6 +77,26 @@ test('the cover column is requested for the least popular album last', async () 
   });
 
   expect(requestedPaths.at(-1)).toBe('/1');
+});
+
+test('a rating moves an album forward in the order of the cover column', async () => {
+  const lines = [
+    'artist,title,popularity,cover',
+    ...[1, 2, 3, 4, 5].map(
+      popularity =>
+        `Harmonia,Take ${popularity},${popularity},${imageServerUrl}/${popularity}`,
+    ),
+  ];
+  await importCsv(api, lines);
+  const [album] = await searchItems(api.guest, 'harmonia take 1');
+  const member = await createMember(api);
+  await member.put(`/ratings/${album.id}`, { stars: 5 });
+
+  await runScript(api, 'catalogue:import', ['list.csv'], {
+    files: { 'list.csv': lines.join('\n') },
+  });
+
+  expect(requestedPaths.at(-1)).toBe('/2');
 });
 
 test('each file stores one cover for each of its albums', async () => {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { bindRows } from '../../db/bindRows';
 import { forEachRowBatch } from '../../db/rowBatches';
+import { ALBUM_WEIGHT } from '../search/searchRanks';
 import {
   type CoverContext,
   type CoverListener,
@@ -44,7 +45,10 @@ export const runWithCoverQueue = (
       sql<CoverRequest>`
         select album_id as "albumId", location
         from (select distinct on (album_id) * from cover_queue order by album_id, id) as requests
-        order by (select popularity from albums where id = album_id) desc, album_id
+        order by (
+          select ${ALBUM_WEIGHT} from albums left join album_totals on album_totals.album_id = albums.id
+          where albums.id = requests.album_id
+        ) desc, album_id
       `,
       REQUEST_BATCH_SIZE,
       requests => storeCovers(context, requests, listener),
