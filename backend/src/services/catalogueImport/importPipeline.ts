@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
-import { analyzeGrownTable } from '../../db/statistics';
+import { analyzeStaleTable } from '../../db/statistics';
 import { refreshAlbumCounts } from '../artists/artistDetails';
 import { SEARCH_TABLE_NAMES } from '../search/searchIndex';
 import { createQueueIndexer, indexQueuedEntries } from '../search/searchQueue';
@@ -105,7 +105,7 @@ export const importBatches = async (
 
 const recountAlbums = async (db: Database): Promise<void> => {
   // This comes first, because a vacuum also records the table's size.
-  await analyzeGrownTable(db, 'albums');
+  await analyzeStaleTable(db, 'albums');
   // Until it is vacuumed, an index-only scan of `albums` also reads each new row.
   await sql`vacuum albums`.execute(db);
   await refreshAlbumCounts(db);
@@ -117,10 +117,10 @@ const analyzeSearchTables = async (db: Database): Promise<void> => {
     'artist_aliases',
     'search_words',
   ] as const) {
-    await analyzeGrownTable(db, tableName);
+    await analyzeStaleTable(db, tableName);
   }
   for (const tableName of SEARCH_TABLE_NAMES) {
-    await analyzeGrownTable(db, tableName, ['id', 'weight', 'tier']);
+    await analyzeStaleTable(db, tableName, ['id', 'weight', 'tier']);
   }
 };
 
