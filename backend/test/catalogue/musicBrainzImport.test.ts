@@ -225,6 +225,19 @@ test("another source's unchanged album is found by its artist's alias and its ti
   ]);
 });
 
+test("an alias word that only MusicBrainz's spelling of the credit has is indexed", async () => {
+  await importCsv(api, ['artist,title,release_date', 'Le Tigre,Sweep,1999-05']);
+  const credit = buildCredit('Le-Tigre', { aliases: [{ name: 'Letigre' }] });
+
+  await importMusicBrainz(api, [
+    buildReleaseGroup('Sweep', { 'artist-credit': [credit] }),
+  ]);
+
+  expect(await searchItems(api.guest, 'leti')).toMatchObject([
+    { title: 'Sweep' },
+  ]);
+});
+
 test('an artist is found by each name under which an album credits them', async () => {
   const { artist } = buildCredit('Will Oldham');
   for (const name of ['Palace Brothers', 'Bonnie Billy']) {

@@ -27,13 +27,16 @@ const getEntry = (tableName, id) =>
     .where('id', '=', id)
     .executeTakeFirst();
 
-const createLastTierAlbum = async fields => {
-  const album = await createAlbum(api, fields);
-  await api.db
+const moveToLastTier = albumId =>
+  api.db
     .updateTable('album_search')
     .set({ tier: 2 })
-    .where('id', '=', album.id)
+    .where('id', '=', albumId)
     .execute();
+
+const createLastTierAlbum = async fields => {
+  const album = await createAlbum(api, fields);
+  await moveToLastTier(album.id);
   return album;
 };
 
@@ -105,6 +108,16 @@ test("an import that only fills a gap does not rewrite the album's search entry"
 
   expect(outcomes).toEqual(['updated']);
   expect((await selectLocation.execute(api.db)).rows).toEqual(expectedRows);
+});
+
+test('an update does not move an album with a low id out of the last tier', async () => {
+  await importCsv(api, ['id,artist,title', '7,Rodan,Rusty']);
+  const [albumId] = await searchIds(api.guest, 'rodan rusty');
+  await moveToLastTier(albumId);
+
+  await importCsv(api, ['id,artist,title', '7,Rodan,Rusty Remastered']);
+
+  expect((await getEntry('album_search', albumId)).tier).toBe(2);
 });
 
 test('an import stores the album count of a large discography', async () => {

@@ -1,7 +1,5 @@
 import { createNameKey } from '@fullspin/contract/searchText';
-import { sql } from 'kysely';
 
-import { bindRows } from '../../db/bindRows';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { UNSAVED_ID } from '../catalogue/catalogueRows';
 import {
@@ -11,6 +9,7 @@ import {
   saveCatalogueRows,
 } from '../catalogue/catalogueWrites';
 import { queueSearchEntries } from '../search/searchQueue';
+import { saveAliases } from './artistAliases';
 import {
   findLinkedArtists,
   type LinkedArtist,
@@ -66,31 +65,12 @@ const resolveArtist = (
   return artist;
 };
 
-/** Stores the aliases of `artists`, and returns the ids of those that gained one. */
-const saveAliases = async (
-  db: Database,
-  artists: Artist[],
-): Promise<Set<string>> => {
-  const aliases = artists.flatMap(artist =>
-    (artist.aliases ?? [])
-      .map(alias => ({ artist_id: artist.id, name_key: createNameKey(alias) }))
-      .filter(alias => alias.name_key !== artist.name_key),
-  );
-  const { rows } = await sql<{ artist_id: string }>`
-    with inserted as (
-      insert into artist_aliases (artist_id, name_key) ${bindRows(aliases, { artist_id: 'bigint', name_key: 'text' })}
-      on conflict do nothing returning artist_id
-    )
-    select distinct artist_id from inserted
-  `.execute(db);
-  return new Set(rows.map(row => row.artist_id));
-};
-
 /**
  * Matches each entry's artist to one of `linkedArtists` by external id, or else by name, and stores what it adds.
  * Of namesakes, one who has an album of theirs precedes the heaviest. Returns the artist ids, in order.
  */
 const mergeArtistRecords = async (
+  db: Database,
   transaction: DatabaseTransaction,
   namesakeCache: NamesakeCache,
   entries: BatchEntry[],
@@ -104,13 +84,12 @@ const mergeArtistRecords = async (
     name_key: createNameKey(name),
     source: externalId?.source ?? null,
   }));
-  const albumArtists = await findAlbumArtists(transaction, entries, lookups);
+  const albumArtists = await findAlbumArtists(db, entries, lookups);
   const artistRows = await Promise.all([
     findArtistRows(
-      transaction,
+      db,
       linkedArtists.map(artist => artist.id),
     ),
-    // While the lock is held, other connections read the same artists as `transaction` would.
     namesakeCache.findCandidates(
       lookups.filter((_lookup, recordIndex) => !albumArtists[recordIndex]),
     ),
@@ -143,10 +122,12 @@ const mergeArtistRecords = async (
 
   await saveCatalogueRows(transaction, 'artists', [...changedArtists]);
   const artistIds = artists.map(artist => artist.id);
-  await saveArtistLinks(transaction, records, artistIds);
   namesakeCache.recordMatches(lookups, artistIds);
   const distinctArtists = [...new Set(artists)];
-  const idsWithNewAlias = await saveAliases(transaction, distinctArtists);
+  const [idsWithNewAlias] = await Promise.all([
+    saveAliases(transaction, distinctArtists),
+    saveArtistLinks(transaction, records, artistIds),
+  ]);
   await queueSearchEntries(
     transaction,
     'artist_search',
@@ -161,15 +142,17 @@ const mergeArtistRecords = async (
 
 /** Finds or creates the artist of each entry. Returns the artist id by artist record. */
 export const saveArtistRecords = async (
+  db: Database,
   transaction: DatabaseTransaction,
   namesakeCache: NamesakeCache,
   entries: BatchEntry[],
 ): Promise<Map<ArtistRecord, string>> => {
+  // While the lock is held, other connections read the same artists as `transaction` would.
   await lockArtists(transaction);
   // A source repeats an artist on each of their albums, so most records need no merging.
   // If one does, it can move the artist's external id, so the artist's other records follow it.
   const linkedArtists = await findLinkedArtists(
-    transaction,
+    db,
     entries.map(entry => entry.artist),
   );
   const outdatedIds = new Set(
@@ -182,6 +165,7 @@ export const saveArtistRecords = async (
   );
   const otherEntries = entries.filter(entry => !idsByRecord.has(entry.artist));
   const otherIds = await mergeArtistRecords(
+    db,
     transaction,
     namesakeCache,
     otherEntries,

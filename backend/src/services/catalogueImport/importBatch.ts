@@ -33,6 +33,14 @@ export interface ImportedRow {
   isNewLink: boolean;
 }
 
+const omitWords = (text: string, omittedText: string): string => {
+  const omittedWords = new Set(omittedText.split(' '));
+  return text
+    .split(' ')
+    .filter(word => word && !omittedWords.has(word))
+    .join(' ');
+};
+
 /** Builds an entry for each album that has new text. The names of an unchanged album are indexed already. */
 const listSearchEntries = (
   rows: ImportedRow[],
@@ -44,18 +52,20 @@ const listSearchEntries = (
       aliases.titleText ||
       (aliases.artistText && outcome !== 'unchanged'),
   );
-  return Array.from(
-    groupBy(indexedRows, row => row.album),
-    ([album, albumRows]) => {
-      const entry = buildAlbumEntry(album);
-      const titleTexts = albumRows.map(row => row.entry.aliases.titleText);
-      const artistTexts = albumRows.map(row => row.entry.aliases.artistText);
-      const nameText = changedAlbums.has(album) ? entry.searchText : '';
-      entry.searchText = `${nameText} ${titleTexts.join(' ')}`;
-      entry.inheritedText = artistTexts.join(' ');
-      return entry;
-    },
-  );
+  const entries: SearchEntry[] = [];
+  for (const [album, albumRows] of groupBy(indexedRows, row => row.album)) {
+    const entry = buildAlbumEntry(album);
+    const titleTexts = albumRows.map(row => row.entry.aliases.titleText);
+    const artistTexts = albumRows.map(row => row.entry.aliases.artistText);
+    const nameText = changedAlbums.has(album) ? entry.searchText : '';
+    entry.searchText = `${nameText} ${titleTexts.join(' ')}`.trim();
+    // An artist's only alias is often their sort name, which has no new word.
+    entry.inheritedText = omitWords(artistTexts.join(' '), album.search_text);
+    if (changedAlbums.has(album) || entry.searchText || entry.inheritedText) {
+      entries.push(entry);
+    }
+  }
+  return entries;
 };
 
 const saveRows = async (

@@ -61,7 +61,7 @@ export const importBatches = async (
     const artistIds = await db
       .transaction()
       .execute(transaction =>
-        saveArtistRecords(transaction, namesakeCache, entries),
+        saveArtistRecords(db, transaction, namesakeCache, entries),
       );
     for (const { draft, artist } of entries) {
       draft.artist_id = artistIds.get(artist)!;

@@ -95,26 +95,33 @@ export const saveDictionaryWords = async (
   `.execute(db);
 };
 
-/** `entries` must have distinct ids. An entry that is already indexed also keeps its earlier tokens. */
+const SEARCH_COLUMNS = {
+  id: 'bigint',
+  weight: 'integer',
+  tier: 'integer',
+  tokens: 'tsvector',
+} as const;
+
+const buildSearchRow = (
+  entry: SearchEntry,
+): Record<keyof typeof SEARCH_COLUMNS, string | number> => ({
+  id: entry.id,
+  weight: entry.popularity,
+  tier: entry.isMemberAdded
+    ? MEMBER_ADDED_TIER
+    : getInitialTier(Number(entry.id), entry.popularity),
+  tokens: buildTokenVector(`${entry.searchText} ${entry.inheritedText ?? ''}`),
+});
+
+/** `entries` must have distinct ids. An entry that is already indexed keeps its earlier tokens and its catalogue tier. */
 export const saveTokens = async (
   db: Database,
   tableName: SearchTableName,
   entries: SearchEntry[],
 ): Promise<void> => {
-  const rows = bindRows(
-    entries.map(entry => ({
-      id: entry.id,
-      weight: entry.popularity,
-      tier: entry.isMemberAdded
-        ? MEMBER_ADDED_TIER
-        : getInitialTier(Number(entry.id), entry.popularity),
-      tokens: buildTokenVector(
-        `${entry.searchText} ${entry.inheritedText ?? ''}`,
-      ),
-    })),
-    { id: 'bigint', weight: 'integer', tier: 'integer', tokens: 'tsvector' },
-  );
+  const rows = bindRows(entries.map(buildSearchRow), SEARCH_COLUMNS);
   const table = sql.table(tableName);
+  const mergedTier = sql`(case entry.tier when ${sql.lit(MEMBER_ADDED_TIER)} then excluded.tier else entry.tier end)`;
   // Writers that lock rows in id order cannot deadlock, so one can insert while another merges a pending list.
   await acquireSharedLock(db, tableName);
   await sql`
@@ -122,9 +129,9 @@ export const saveTokens = async (
     select * from ${rows} as input order by id
     on conflict (id) do update set
       weight = greatest(entry.weight, excluded.weight),
-      tier = least(entry.tier, excluded.tier),
+      tier = ${mergedTier},
       tokens = entry.tokens || excluded.tokens
-    where excluded.weight > entry.weight or excluded.tier < entry.tier
+    where excluded.weight > entry.weight or ${mergedTier} <> entry.tier
       or length(entry.tokens || excluded.tokens) > length(entry.tokens)
   `.execute(db);
 };
