@@ -250,3 +250,12 @@ test('an import promotes a popular artist who started in the last tier', async (
     weight: 900,
   });
 });
+
+test('the lightest album leaves the last tier while the earlier ones have room', async () => {
+  const album = await createLastTierAlbum({ popularity: 1 });
+  await sql`update album_search set weight = 5 where tier < 2`.execute(api.db);
+
+  await finishImport(api.db);
+
+  expect((await getEntry('album_search', album.id)).tier).toBe(0);
+});

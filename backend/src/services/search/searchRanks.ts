@@ -47,10 +47,14 @@ const updateEntries = (
   );
 };
 
-/** Ranks the earlier tiers, and those rows of the last tier that outweigh any of their rows. */
+/** Ranks the earlier tiers with the last tier's rows that outweigh any of their rows, or have a weight while they have room. */
 const selectTierChanges = (tableName: SearchTableName): RawBuilder<unknown> => {
   const table = sql.table(tableName);
   const lastTier = sql.lit(LAST_TIER);
+  const minWeight = sql`(
+    select case when count(*) < ${sql.lit(Math.max(...TIER_MAX_RANKS))} then 0 else min(weight) end
+    from ${table} where tier < ${lastTier}
+  )`;
   return sql`
     select id, tier from (
       select id, tier as old_tier, ${sql.lit(CATALOGUE_TIERS[0])} + width_bucket(
@@ -58,10 +62,7 @@ const selectTierChanges = (tableName: SearchTableName): RawBuilder<unknown> => {
         array[${sql.join(TIER_MAX_RANKS.map(sql.lit))}]::bigint[]
       ) as tier
       from ${table}
-      where tier < ${lastTier} or (
-        tier = ${lastTier}
-        and weight > (select coalesce(min(weight), 0) from ${table} where tier < ${lastTier})
-      )
+      where tier < ${lastTier} or (tier = ${lastTier} and weight > ${minWeight})
     ) as ranks
     where tier <> old_tier
   `;
