@@ -331,6 +331,25 @@ test('an artist first seen in a joint credit takes their own name', async () => 
   ]);
 });
 
+test('a repeated import adds no artist for a joint credit that took its own name', async () => {
+  const lines = ['artist,title', 'Fripp & Eno,Evening Star'];
+  await importCsv(api, lines, 'other.csv');
+  await importCsv(api, [
+    'artist_id,artist,title',
+    '5,Fripp & Eno,Evening Star',
+    '5,Fripp,Exposure',
+  ]);
+  const selectArtists = api.db
+    .selectFrom('artists')
+    .select('name')
+    .orderBy('id');
+  const expectedArtists = await selectArtists.execute();
+
+  await importCsv(api, lines, 'other.csv');
+
+  expect(await selectArtists.execute()).toEqual(expectedArtists);
+});
+
 test('a solo album is not filed under a joint credit that ends with its artist', async () => {
   await importCsv(api, ['artist,title', 'Dolly Parton,Jolene'], 'other.csv');
 

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { StoredArtist } from '../catalogue/catalogueRows';
 import { isNamesakeOf } from '../catalogue/namesakes';
-import { getExternalIdKey } from './catalogueRecord';
+import { type ArtistRecord, getExternalIdKey } from './catalogueRecord';
 import type { FoundRow } from './identityIndex';
 import {
   isUnlinked,
@@ -15,6 +15,11 @@ import type { BatchEntry } from './sourceBatches';
 
 /** It sorts an artist whom an album identifies after the namesakes that other records can match. */
 const IDENTIFIED_WEIGHT = sql.lit<number>(-1);
+
+/** True if the row of `albums` has the names of the row `lookup`, and no other year. */
+const IS_SAME_ALBUM = sql`
+  ${isNamesakeOf('lookup')} and (left(release_date, 4) = left(lookup.release_date, 4)) is not false
+`;
 
 export type FoundArtist = FoundRow<StoredArtist>;
 
@@ -100,8 +105,7 @@ export const findAlbumArtists = async (
       lateral (
         select artist.* from (
           select artist_id as album_artist_id, source as album_source from albums
-          where ${isNamesakeOf('lookup')} and (left(release_date, 4) = left(lookup.release_date, 4)) is not false
-          offset 0
+          where ${IS_SAME_ALBUM} offset 0
         ) as album,
         lateral ${selectFoundRows('artist', sql`id = album_artist_id`, IDENTIFIED_WEIGHT)} as artist
         where artist.name_key = lookup.name_key
@@ -115,4 +119,39 @@ export const findAlbumArtists = async (
   );
   const artistsByKey = new Map(rows.map(row => [idKeys[row.entry_index], row]));
   return idKeys.map(idKey => artistsByKey.get(idKey));
+};
+
+/**
+ * Returns the stored album's artist for each of `entries` whose own artist has neither an id nor a namesake,
+ * as in a joint credit. The album keeps its artist, so a new one would have no album.
+ */
+export const findArtistsByCredit = async (
+  db: Database,
+  entries: BatchEntry[],
+): Promise<{ record: ArtistRecord; id: string }[]> => {
+  const unidentifiedEntries = entries.filter(entry => !entry.artist.externalId);
+  const rows = await runLookups(
+    db,
+    unidentifiedEntries.map(({ draft }, index) => ({
+      entry_index: index,
+      artist_key: draft.artist_key,
+      title_key: draft.title_key,
+      release_date: draft.release_date,
+    })),
+    {
+      entry_index: 'integer',
+      artist_key: 'text',
+      title_key: 'text',
+      release_date: 'text',
+    },
+    lookupRows => sql<{ entry_index: number; artist_id: string }>`
+      select entry_index, artist_id from ${lookupRows} as lookup,
+      lateral (select artist_id from albums where ${IS_SAME_ALBUM} limit 1) as album
+      where (select true from artists where name_key = lookup.artist_key limit 1) is null
+    `,
+  );
+  return rows.map(row => ({
+    record: unidentifiedEntries[row.entry_index]!.artist,
+    id: row.artist_id,
+  }));
 };

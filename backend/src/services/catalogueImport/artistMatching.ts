@@ -15,7 +15,11 @@ import {
   type LinkedArtist,
   saveArtistLinks,
 } from './artistLinks';
-import { findAlbumArtists, findArtistRows } from './artistLookups';
+import {
+  findAlbumArtists,
+  findArtistRows,
+  findArtistsByCredit,
+} from './artistLookups';
 import type { ArtistRecord } from './catalogueRecord';
 import { createIdentityIndex, type IdentityIndex } from './identityIndex';
 import type { NamesakeCache } from './namesakeCache';
@@ -151,17 +155,21 @@ export const saveArtistRecords = async (
   await lockArtists(transaction);
   // A source repeats an artist on each of their albums, so most records need no merging.
   // If one does, it can move the artist's external id, so the artist's other records follow it.
-  const linkedArtists = await findLinkedArtists(
-    db,
-    entries.map(entry => entry.artist),
-  );
+  const [linkedArtists, creditedArtists] = await Promise.all([
+    findLinkedArtists(
+      db,
+      entries.map(entry => entry.artist),
+    ),
+    findArtistsByCredit(db, entries),
+  ]);
   const outdatedIds = new Set(
     linkedArtists.filter(artist => artist.isOutdated).map(artist => artist.id),
   );
   const idsByRecord = new Map(
-    linkedArtists
-      .filter(artist => !outdatedIds.has(artist.id))
-      .map(artist => [artist.record, artist.id]),
+    [
+      ...linkedArtists.filter(artist => !outdatedIds.has(artist.id)),
+      ...creditedArtists,
+    ].map(artist => [artist.record, artist.id]),
   );
   const otherEntries = entries.filter(entry => !idsByRecord.has(entry.artist));
   const otherIds = await mergeArtistRecords(
