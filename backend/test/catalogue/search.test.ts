@@ -30,6 +30,8 @@ for (const [artistName, title, popularity, releaseDate] of [
   ['Percy Faith', 'The Beatles Album', 5],
   ['Prince', 'Prince', 90],
   ['Prince', 'The Black Album', 1],
+  ['Van Halen', 'Van Halen', 90],
+  ['Van Halen', 'Van Halen II', 20],
   ['Weezer', 'Pinkerton', 60, '1996'],
   ['Weezer', 'Maladroit', 10, '2002'],
 ]) {
@@ -78,6 +80,7 @@ test.each([
   ['weezer 2002', 'Maladroit'],
   ['beatles white album', 'The Beatles'],
   ['self-titled the beatles', 'The Beatles'],
+  ['van halen 2', 'Van Halen II'],
   ['prince black album', 'The Black Album'],
 ])('"%s" finds %s first', async (query, expectedTitle) => {
   const [album] = await searchItems(api.guest, query);

@@ -19,6 +19,19 @@ const INITIAL_MAX_COUNT = 3;
 const SELF_TITLED_NICKNAME =
   /^(selftitled(album)?|(black|blue|brown|green|red|teal|white|yellow)album)$/;
 
+const ROMAN_NUMERALS = new Map(
+  Object.entries({
+    2: 'ii',
+    3: 'iii',
+    4: 'iv',
+    5: 'v',
+    6: 'vi',
+    7: 'vii',
+    8: 'viii',
+    9: 'ix',
+  }),
+);
+
 export interface ParsedQuery {
   /** The name key of the whole query. */
   key: string;
@@ -28,7 +41,7 @@ export interface ParsedQuery {
   typedWords: string[];
   /** Every reading of the query as an artist and a title, in either order. */
   albumKeys: AlbumKeys[];
-  /** The self-titled album that a query such as "beatles white album" can mean. */
+  /** The self-titled album that a query such as "beatles white album" or "queen 2" can mean. */
   selfTitledKeys: AlbumKeys[];
 }
 
@@ -42,6 +55,18 @@ const listAlbumKeys = (words: string[]): AlbumKeys[] =>
     ];
   });
 
+const listSelfTitledKeys = ({
+  artist_key,
+  title_key,
+}: AlbumKeys): AlbumKeys[] => {
+  const suffix = SELF_TITLED_NICKNAME.test(title_key)
+    ? ''
+    : ROMAN_NUMERALS.get(title_key);
+  return suffix === undefined
+    ? []
+    : [{ artist_key, title_key: artist_key + suffix }];
+};
+
 export const parseQuery = (text: string): ParsedQuery => {
   const allWords = splitSearchWords(text);
   const significantWords = selectSignificantWords(allWords);
@@ -53,9 +78,7 @@ export const parseQuery = (text: string): ParsedQuery => {
       .slice(0, WORD_MAX_COUNT),
     typedWords: significantWords,
     albumKeys,
-    selfTitledKeys: albumKeys
-      .filter(keys => SELF_TITLED_NICKNAME.test(keys.title_key))
-      .map(({ artist_key }) => ({ artist_key, title_key: artist_key })),
+    selfTitledKeys: albumKeys.flatMap(listSelfTitledKeys),
   };
 };
 
