@@ -49,11 +49,10 @@ await runCommand(async () => {
       ['covers stored', 'covers failed'],
       0,
     );
-    await storeMissingCovers(
-      { db, mediaStorage },
-      locateCover,
-      limit,
-      report,
-    ).finally(report.finish);
+    await storeMissingCovers({ db, mediaStorage }, locateCover, limit, {
+      ...report,
+      onAlbumSkipped: () =>
+        report.incrementCounter('albums with no file or URL'),
+    }).finally(report.finish);
   });
 });

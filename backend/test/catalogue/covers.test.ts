@@ -58,6 +58,7 @@ test('a failed cover is reported, and its album loads without one', async () => 
 
   expect(stdout).toContain('2 covers failed');
   expect(stderr).toContain('HTTP status 404');
+  expect(stderr).toMatch(/GIF image \(.*unsupported image format/);
   expect(await searchItems(api.guest, 'gong')).toMatchObject([
     { coverUrl: null },
     { coverUrl: null },
@@ -148,6 +149,18 @@ test('a URL template is requested for the most popular album first', async () =>
 
   expect(requestedPaths).toEqual(['/AC%2FDC/Who%20Made%20Who%3F']);
   expect(await findCoverUrl('who made who')).toMatch(/^\/media\/covers\//);
+});
+
+test('albums that lack the value of a placeholder are counted', async () => {
+  await importCsv(api, ['artist,title', 'Popol Vuh,Aguirre']);
+
+  const { stdout } = await runScript(api, 'catalogue:covers', [
+    '--limit',
+    '1',
+    `${imageServerUrl}/{mbid}`,
+  ]);
+
+  expect(stdout).toContain('0 covers failed, 1 albums with no file or URL');
 });
 
 test('a directory is matched by id or name, and namesakes need the year', async () => {

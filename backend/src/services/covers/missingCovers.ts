@@ -13,12 +13,17 @@ import {
 
 const BATCH_SIZE = 200;
 
+interface MissingCoverListener extends CoverListener {
+  /** Called for each album for which the locator has no file or URL. */
+  onAlbumSkipped(): void;
+}
+
 /** Stores covers for up to `limit` catalogue albums that have none, most popular first. */
 export const storeMissingCovers = (
   context: CoverContext,
   locateCover: CoverLocator,
   limit: number | null,
-  listener: CoverListener,
+  listener: MissingCoverListener,
 ): Promise<void> => {
   const albumsQuery = sql<CoverlessAlbum>`
     select id, artist_name, title, left(release_date, 4) as year,
@@ -37,6 +42,9 @@ export const storeMissingCovers = (
       context,
       albums.flatMap(album => {
         const location = locateCover(album);
+        if (!location) {
+          listener.onAlbumSkipped();
+        }
         return location ? [{ albumId: album.id, location }] : [];
       }),
       listener,

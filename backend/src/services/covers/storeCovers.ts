@@ -23,6 +23,12 @@ export interface CoverListener {
   onCoverFailed(location: string, reason: string): void;
 }
 
+/** The messages of `fetch` and of the image check leave the reason to their cause. */
+const describeError = ({ message, cause }: Error): string =>
+  cause instanceof Error && cause.message
+    ? `${message} (${cause.message.split('\n')[0]})`
+    : message;
+
 /** Returns the cover key: a hash of the image, so that a cached URL never changes its content. */
 const writeCoverFiles = async (
   { mediaStorage }: CoverContext,
@@ -57,7 +63,7 @@ export const storeCovers = (
         if (error instanceof AppError && error.code === 'storage_unavailable') {
           throw error;
         }
-        listener.onCoverFailed(location, error.message);
+        listener.onCoverFailed(location, describeError(error));
       },
     );
     if (coverKey) {
