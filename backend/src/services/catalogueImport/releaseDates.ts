@@ -11,6 +11,8 @@ const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
 const TIME_OF_DAY = /[T ]\d\d?:\d\d.*$/;
 // Zeros and question marks stand for an unknown part.
 const UNKNOWN_YEAR = /^(0+|\?+)(-|\.0+$|$)/;
+// A spreadsheet can format a year as a number with a thousands separator.
+const GROUPED_YEAR = /^([12])[,.'’\s](\d{3})$/;
 const YEAR_FIRST = /^(\d{4})(?:[-/.]([\d?]{1,2})(?:[-/.]([\d?]{1,2}))?)?$/;
 const YEAR_LAST = /^(?:(\d\d?)[-/.])?(\d\d?)[-/.](\d{4})$/;
 const NAMED_MONTH =
@@ -64,7 +66,8 @@ export const parseReleaseDate = (
   if (!text || UNKNOWN_YEAR.test(text)) {
     return null;
   }
-  const parts = splitDate(text.replace(TIME_OF_DAY, ''), dateOrder) ?? [];
+  const dateText = text.replace(TIME_OF_DAY, '').replace(GROUPED_YEAR, '$1$2');
+  const parts = splitDate(dateText, dateOrder) ?? [];
   const [year, month, day] = parts.map(Number);
   const fullDate = [year, month || 1, day || 1]
     .map(part => String(part).padStart(2, '0'))
