@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import type { StoredArtist } from '../catalogue/catalogueRows';
-import { isNamesakeOf } from '../catalogue/namesakes';
+import { type AlbumKeys, isNamesakeOf } from '../catalogue/namesakes';
 import { type ArtistRecord, getExternalIdKey } from './catalogueRecord';
 import type { FoundRow } from './identityIndex';
 import {
@@ -15,6 +15,28 @@ import type { BatchEntry } from './sourceBatches';
 
 /** It sorts an artist whom an album identifies after the namesakes that other records can match. */
 const IDENTIFIED_WEIGHT = sql.lit<number>(-1);
+
+interface AlbumLookup extends AlbumKeys {
+  entry_index: number;
+  release_date: string | null;
+}
+
+const ALBUM_LOOKUP_COLUMNS = {
+  entry_index: 'integer',
+  artist_key: 'text',
+  title_key: 'text',
+  release_date: 'text',
+} as const;
+
+const buildAlbumLookup = (
+  { draft }: BatchEntry,
+  index: number,
+): AlbumLookup => ({
+  entry_index: index,
+  artist_key: draft.artist_key,
+  title_key: draft.title_key,
+  release_date: draft.release_date,
+});
 
 /** True if the row of `albums` has the names of the row `lookup`, and no other year. */
 const IS_SAME_ALBUM = sql`
@@ -83,23 +105,10 @@ export const findAlbumArtists = async (
   const rows = await runLookups(
     db,
     entries
-      .map(({ draft }, index) => ({
-        entry_index: index,
-        artist_key: draft.artist_key,
-        title_key: draft.title_key,
-        release_date: draft.release_date,
-        name_key: lookups[index]!.name_key,
-        source: lookups[index]!.source,
-      }))
+      .map(buildAlbumLookup)
+      .map((lookup, index) => Object.assign(lookup, lookups[index]!))
       .filter(lookup => lookup.source !== null),
-    {
-      entry_index: 'integer',
-      artist_key: 'text',
-      title_key: 'text',
-      release_date: 'text',
-      name_key: 'text',
-      source: 'text',
-    },
+    { ...ALBUM_LOOKUP_COLUMNS, name_key: 'text', source: 'text' },
     lookupRows => sql<FoundArtist & { entry_index: number }>`
       select entry_index, namesake.* from ${lookupRows} as lookup,
       lateral (
@@ -132,18 +141,8 @@ export const findArtistsByCredit = async (
   const unidentifiedEntries = entries.filter(entry => !entry.artist.externalId);
   const rows = await runLookups(
     db,
-    unidentifiedEntries.map(({ draft }, index) => ({
-      entry_index: index,
-      artist_key: draft.artist_key,
-      title_key: draft.title_key,
-      release_date: draft.release_date,
-    })),
-    {
-      entry_index: 'integer',
-      artist_key: 'text',
-      title_key: 'text',
-      release_date: 'text',
-    },
+    unidentifiedEntries.map(buildAlbumLookup),
+    ALBUM_LOOKUP_COLUMNS,
     lookupRows => sql<{ entry_index: number; artist_id: string }>`
       select entry_index, artist_id from ${lookupRows} as lookup,
       lateral (select artist_id from albums where ${IS_SAME_ALBUM} limit 1) as album
